@@ -1,0 +1,46 @@
+import { normalizeAzimuthDeg } from '@/lib/geo/angles';
+import type { DisplaySettings } from '@/lib/settings/settings';
+
+import { formatNumber, UNKNOWN_TEXT } from './numbers';
+import { KILOMETERS_PER_DISTANCE_UNIT, METERS_PER_HEIGHT_UNIT } from './units';
+
+/** A value and its unit, separated by one space: "−43.32 dBm". */
+export function formatFigure(value: number | null, unit: string, decimalCount = 2): string {
+  return value === null ? UNKNOWN_TEXT : `${formatNumber(value, decimalCount)} ${unit}`;
+}
+
+export function formatDistance(
+  distanceKm: number | null,
+  { distUnit }: DisplaySettings,
+  decimalCount = 2,
+): string {
+  if (distanceKm === null) return UNKNOWN_TEXT;
+  return formatFigure(distanceKm / KILOMETERS_PER_DISTANCE_UNIT[distUnit], distUnit, decimalCount);
+}
+
+export function formatHeight(
+  heightM: number | null,
+  { heightUnit }: DisplaySettings,
+  decimalCount = 2,
+): string {
+  if (heightM === null) return UNKNOWN_TEXT;
+  return formatFigure(heightM / METERS_PER_HEIGHT_UNIT[heightUnit], heightUnit, decimalCount);
+}
+
+export function formatAngle(angleDeg: number | null, decimalCount = 2): string {
+  return angleDeg === null ? UNKNOWN_TEXT : `${formatNumber(angleDeg, decimalCount)}°`;
+}
+
+/** Rounds before it normalizes, so that 359.999° shows as 0.00°. */
+export function formatAzimuth(azimuthDeg: number | null, decimalCount = 2): string {
+  if (azimuthDeg === null) return UNKNOWN_TEXT;
+  return formatAngle(normalizeAzimuthDeg(Number(azimuthDeg.toFixed(decimalCount))), decimalCount);
+}
+
+/** "0.29° DOWN", "0.21° UP" or "0.00° LEVEL". */
+export function formatTilt(tiltDeg: number | null): string {
+  if (tiltDeg === null) return UNKNOWN_TEXT;
+  const magnitude = formatAngle(Math.abs(tiltDeg));
+  if (magnitude === formatAngle(0)) return `${magnitude} LEVEL`;
+  return `${magnitude} ${tiltDeg > 0 ? 'UP' : 'DOWN'}`;
+}

@@ -1,0 +1,97 @@
+import ceil from 'lodash/ceil';
+import floor from 'lodash/floor';
+import round from 'lodash/round';
+
+import { formatCoordinate } from '@/lib/format/coordinates';
+import { formatCompactNumber } from '@/lib/format/numbers';
+import { METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
+import type { Axis } from '@/lib/geo/coordinates';
+import { parseCoordinate } from '@/lib/geo/parseCoordinates';
+import { type Quantity, type Range, RANGES } from '@/lib/link/limits';
+import type { DisplaySettings } from '@/lib/settings/settings';
+
+import { formatKFactor, parseKFactor } from './kFactor';
+import { parseNumber } from './parseNumber';
+import type { ParseResult } from './parseResult';
+
+/** Converts between the text of a field, in the display unit, and a value in the stored unit. */
+export interface NumberFormat {
+  unit: string;
+  parse: (text: string) => ParseResult<number>;
+  format: (value: number) => string;
+}
+
+const HEIGHT_UNIT_SPELLINGS = {
+  m: ['m', 'metre', 'metres', 'meter', 'meters'],
+  ft: ['ft', 'foot', 'feet', "'", '’', '′'],
+};
+
+/** The quantities whose unit does not depend on the settings. */
+const UNIT_SPELLINGS = {
+  antennaDiameterM: HEIGHT_UNIT_SPELLINGS.m,
+  efficiencyPct: ['%'],
+  gainDbi: ['dBi'],
+  freqGHz: ['GHz'],
+  txPowerDbm: ['dBm'],
+  extraLossDb: ['dB'],
+  rxThresholdDbm: ['dBm'],
+  targetAvailabilityPct: ['%'],
+  capacityMbps: ['Mbit/s', 'Mbps', 'Mb/s'],
+  rainRateMmH: ['mm/h', 'mm/hr'],
+  refractivityGradient: ['N/km', 'N-units/km'],
+  terrainRoughnessM: HEIGHT_UNIT_SPELLINGS.m,
+  measuredRxDbm: ['dBm'],
+} satisfies Partial<Record<Quantity, string[]>>;
+
+function createPlainFormat(range: Range, units: string[]): NumberFormat {
+  return {
+    unit: units[0],
+    parse: (text) => parseNumber(text, { range, units }),
+    format: (value) => formatCompactNumber(value, 6),
+  };
+}
+
+/** A format whose display unit is `scale` times the stored unit, in which `range` is given. */
+export function createScaledFormat(range: Range, units: string[], scale: number): NumberFormat {
+  const displayRange = { min: ceil(range.min / scale, 2), max: floor(range.max / scale, 2) };
+  return {
+    unit: units[0],
+    parse: (text) => {
+      const result = parseNumber(text, { range: displayRange, units });
+      // Rounding removes the binary error of the product: 3 ft is stored as 0.9144 m.
+      return result.ok ? { ok: true, value: round(result.value * scale, 9) } : result;
+    },
+    format: (value) => formatCompactNumber(value / scale),
+  };
+}
+
+function createCoordinateFormat(axis: Axis, settings: DisplaySettings): NumberFormat {
+  return {
+    unit: settings.coordFormat === 'dd' ? '°' : '',
+    parse: (text) => parseCoordinate(text, axis),
+    format: (value) => formatCoordinate(value, axis, settings),
+  };
+}
+
+/** The one declaration of how each quantity is typed, validated and shown in a field. */
+export function getNumberFormat(quantity: Quantity, settings: DisplaySettings): NumberFormat {
+  switch (quantity) {
+    case 'lat':
+    case 'lng':
+      return createCoordinateFormat(quantity, settings);
+    case 'groundElevM':
+    case 'antennaHeightM':
+    case 'clearanceMarginM':
+    case 'clutterHeightM':
+    case 'obstacleHeightM':
+      return createScaledFormat(
+        RANGES[quantity],
+        HEIGHT_UNIT_SPELLINGS[settings.heightUnit],
+        METERS_PER_HEIGHT_UNIT[settings.heightUnit],
+      );
+    case 'kFactor':
+      return { unit: '', parse: parseKFactor, format: formatKFactor };
+    default:
+      return createPlainFormat(RANGES[quantity], UNIT_SPELLINGS[quantity]);
+  }
+}
