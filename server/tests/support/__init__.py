@@ -1,0 +1,1 @@
+"""Temporary databases, SMTP sinks and server processes for the tests and the benchmarks."""
