@@ -1,0 +1,1 @@
+"""Climate inputs of the ITU-R P.530 availability models."""

@@ -1,0 +1,1 @@
+"""Ground elevation from local tiles and from the Copernicus DEM."""
