@@ -1,0 +1,6 @@
+/** The server's address, which Expo inlines into the bundle. */
+export function getApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled.');
+  return apiUrl;
+}

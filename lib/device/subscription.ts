@@ -1,0 +1,2 @@
+/** Stops the events of the subscription that returned it. */
+export type Unsubscribe = () => void;
