@@ -1,12 +1,31 @@
-import { getEntryValue } from '@/lib/input/numberEntry';
+import { getEntryValue, type NumberEntry } from '@/lib/input/numberEntry';
 import { computeAntennaGainDbi } from '@/lib/propagation/antenna';
+import { isSameBand } from '@/lib/radios/bands';
 
 import type { DraftSite } from './draftPlan';
 
-/** Null when an input that the gain depends on is empty or invalid. */
-export function computeSiteGainDbi(site: DraftSite, freqGHz: number | null): number | null {
+/** The datasheet gain of `site`, or null if it was typed for another diameter or band. */
+export function getApplicableDatasheetGain(site: DraftSite, freqGHz: number | null): NumberEntry {
+  const { datasheetGain, antennaDiameterM } = site;
+  if (!datasheetGain || freqGHz === null) return null;
+  const isApplicable =
+    datasheetGain.antennaDiameterM === antennaDiameterM &&
+    isSameBand(datasheetGain.freqGHz, freqGHz);
+  return isApplicable ? datasheetGain.gainDbi : null;
+}
+
+/** The gain from diameter and efficiency. Null when an input is empty or invalid. */
+export function estimateSiteGainDbi(site: DraftSite, freqGHz: number | null): number | null {
   const diameterM = getEntryValue(site.antennaDiameterM);
   const efficiencyPct = getEntryValue(site.efficiencyPct);
   if (diameterM === null || efficiencyPct === null || freqGHz === null) return null;
   return computeAntennaGainDbi(diameterM, efficiencyPct, freqGHz);
+}
+
+/** The datasheet gain where it applies, otherwise the estimate. Null when an input is invalid. */
+export function computeSiteGainDbi(site: DraftSite, freqGHz: number | null): number | null {
+  return getEntryValue(
+    getApplicableDatasheetGain(site, freqGHz),
+    estimateSiteGainDbi(site, freqGHz),
+  );
 }
