@@ -1,0 +1,95 @@
+import { computeMidpoint, EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
+import { getEntryValue } from '@/lib/input/numberEntry';
+import { PLAN_DEFAULTS } from '@/lib/link/defaults';
+import type { DraftPlan, DraftSite } from '@/lib/link/draftPlan';
+import type { Polarization } from '@/lib/link/schema';
+import { getPath, type Path } from '@/lib/link/sites';
+import { computeWorstCaseCriterion } from '@/lib/propagation/clearance';
+import { computeDeltaBullingtonLossDb } from '@/lib/propagation/diffraction';
+import { computeBullingtonLossDb } from '@/lib/propagation/diffractionBullington';
+import type { Profile } from '@/lib/terrain/profile';
+
+import { assessClearance, isMeasurable } from './assessClearance';
+import { locateObstacle } from './obstacles';
+import type { Antenna, PathAnalysis, PathGeometry } from './pathAnalysis';
+import { buildSurface } from './surface';
+
+/** A site whose ground elevation is still empty stands on the end of the profile. */
+function createAntenna(site: DraftSite, terrainElevM: number | null): Antenna | null {
+  const groundElevM = getEntryValue(site.groundElevM, terrainElevM);
+  const heightM = getEntryValue(site.antennaHeightM);
+  if (groundElevM === null || heightM === null) return null;
+  const isGroundManual = site.elevSource === 'manual' && typeof site.groundElevM === 'number';
+  return { groundElevM, isGroundManual, terrainElevM, heightM, elevationM: groundElevM + heightM };
+}
+
+function buildGeometry(
+  plan: DraftPlan,
+  path: Path,
+  { points: profilePoints }: Profile,
+  kFactor: number,
+): PathGeometry {
+  const [first, last] = [profilePoints[0], profilePoints[profilePoints.length - 1]];
+  const antennaA = createAntenna(plan.siteA, first.elevationM);
+  const antennaB = createAntenna(plan.siteB, last.elevationM);
+  const freqGHz = getEntryValue(plan.freqGHz);
+  const clutterHeightM = getEntryValue(plan.clutterHeightM, PLAN_DEFAULTS.clutterHeightM);
+  const obstacles = (plan.obstacles ?? []).map((item) => locateObstacle(item, path, freqGHz));
+
+  return {
+    ...buildSurface({
+      profilePoints,
+      groundElevAM: getEntryValue(plan.siteA.groundElevM) ?? first.elevationM,
+      groundElevBM: getEntryValue(plan.siteB.groundElevM) ?? last.elevationM,
+      clutterHeightM: clutterHeightM ?? 0,
+      obstacles,
+    }),
+    path,
+    distanceKm: last.distKm,
+    obstacles,
+    antennaA,
+    antennaB,
+    freqGHz,
+    clearanceMarginM: getEntryValue(plan.clearanceMarginM, PLAN_DEFAULTS.clearanceMarginM),
+    clutterHeightM,
+    kFactor,
+    worstCase: computeWorstCaseCriterion(last.distKm, computeMidpoint(path.siteA, path.siteB).lat),
+  };
+}
+
+function computeDiffractionLossDb(
+  geometry: PathGeometry,
+  polarization: Polarization,
+): number | null {
+  const { points, gaps, freqGHz, clutterHeightM, kFactor } = geometry;
+  if (!isMeasurable(geometry) || freqGHz === null || clutterHeightM === null) return null;
+  const input = {
+    points,
+    siteAAntennaElevationM: geometry.antennaA.elevationM,
+    siteBAntennaElevationM: geometry.antennaB.elevationM,
+    freqGHz,
+    effectiveEarthRadiusKm: kFactor * EARTH_RADIUS_KM,
+  };
+  // The smooth-earth correction needs the whole profile. The Bullington term is a lower bound.
+  if (gaps.length > 0) return computeBullingtonLossDb(input);
+  return computeDeltaBullingtonLossDb({ ...input, polarization, seaFraction: 0 });
+}
+
+/** `profile` runs from site A to site B. Null without a profile or a valid pair of sites. */
+export function analyzePath(
+  plan: DraftPlan,
+  profile: Profile | null,
+  kFactor: number,
+): PathAnalysis | null {
+  const path = getPath(plan);
+  if (!path || !profile) return null;
+  const geometry = buildGeometry(plan, path, profile, kFactor);
+  const polarization = plan.polarization ?? PLAN_DEFAULTS.polarization;
+  return {
+    ...geometry,
+    ...assessClearance(geometry),
+    hasGaps: geometry.gaps.length > 0,
+    diffractionLossDb: computeDiffractionLossDb(geometry, polarization),
+    sources: profile.sources,
+  };
+}

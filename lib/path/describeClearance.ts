@@ -1,0 +1,98 @@
+import { formatDistance, formatHeight } from '@/lib/format/figures';
+import { formatCompactNumber, formatNumber, UNKNOWN_TEXT } from '@/lib/format/numbers';
+import { METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
+import type { Obstacle } from '@/lib/link/schema';
+import type { DisplaySettings } from '@/lib/settings/settings';
+import type { TerrainSource } from '@/lib/terrain/profile';
+
+import type { ClearanceCheck, ClearanceStatus, CriticalPoint, PathAnalysis } from './pathAnalysis';
+
+export const CLEARANCE_LABELS: Record<ClearanceStatus, { short: string; long: string }> = {
+  clear: { short: 'Clear', long: 'Path clear' },
+  marginal: { short: 'Marginal', long: 'Path marginal' },
+  blocked: { short: 'Blocked', long: 'Path blocked' },
+  unknown: { short: 'Not checked', long: 'Path not checked' },
+};
+
+const SUBJECTS: Record<Obstacle['kind'] | 'terrain', string> = {
+  terrain: 'The terrain',
+  trees: 'Trees',
+  building: 'A building',
+  other: 'An obstacle',
+};
+
+const VERBS: Record<ClearanceCheck, { singular: string; plural: string }> = {
+  lineOfSight: { singular: 'blocks', plural: 'block' },
+  fresnelZone: { singular: 'reaches', plural: 'reach' },
+  worstCaseZone: { singular: 'leaves', plural: 'leave' },
+  heightMargin: { singular: 'leaves', plural: 'leave' },
+};
+
+/** A height as it was typed, without trailing zeros: "18 m". */
+export function formatCompactHeight(heightM: number, { heightUnit }: DisplaySettings): string {
+  return `${formatCompactNumber(heightM / METERS_PER_HEIGHT_UNIT[heightUnit])} ${heightUnit}`;
+}
+
+/** Rounds down, so that a zone that is not wholly free never shows as 100%. */
+export function formatFresnelFraction(fresnelFraction: number | null): string {
+  if (fresnelFraction === null) return UNKNOWN_TEXT;
+  return `${formatNumber(Math.floor(fresnelFraction * 100), 0)}%`;
+}
+
+/** "Copernicus GLO-30 (30 m grid)". */
+export function describeTerrainSources(sources: readonly TerrainSource[]): string {
+  const names = sources.map(({ name, resolutionM }) => {
+    return `${name} (${formatCompactNumber(resolutionM, resolutionM < 10 ? 1 : 0)} m grid)`;
+  });
+  return names.join(', ') || UNKNOWN_TEXT;
+}
+
+function describeFailedCheck(
+  analysis: PathAnalysis,
+  check: ClearanceCheck,
+  point: CriticalPoint,
+  settings: DisplaySettings,
+): string {
+  const { clearanceMarginM, clutterHeightM, worstCase } = analysis;
+  const objects: Record<ClearanceCheck, string> = {
+    lineOfSight: `the line of sight by ${formatHeight(-point.clearanceM, settings, 1)}`,
+    fresnelZone: 'into the first Fresnel zone',
+    worstCaseZone: `less than ${formatFresnelFraction(worstCase.fresnelFraction)} of the first Fresnel zone in worst-case refraction`,
+    heightMargin: `less than the ${formatCompactHeight(clearanceMarginM ?? 0, settings)} height margin`,
+  };
+  const kind = point.obstacle?.kind ?? 'terrain';
+  const verb = VERBS[check][kind === 'trees' ? 'plural' : 'singular'];
+  const clutterClause =
+    kind === 'terrain' && clutterHeightM
+      ? `, counting the ${formatCompactHeight(clutterHeightM, settings)} tree allowance`
+      : '';
+  return `${SUBJECTS[kind]} at ${formatDistance(point.distKm, settings)} ${verb} ${objects[check]}${clutterClause}.`;
+}
+
+function describeGaps({ gaps }: PathAnalysis, settings: DisplaySettings): string {
+  const start = formatDistance(gaps[0].startKm, settings);
+  const end = formatDistance(gaps[gaps.length - 1].endKm, settings);
+  const problem = gaps.length === 1 ? 'is missing' : `has ${gaps.length} gaps`;
+  return `Terrain data ${problem} between ${start} and ${end}, so the path cannot be confirmed.`;
+}
+
+function getMissingInputName(analysis: PathAnalysis): string {
+  if (!analysis.antennaA) return 'ground elevation and antenna height for site A';
+  if (!analysis.antennaB) return 'ground elevation and antenna height for site B';
+  if (analysis.freqGHz === null) return 'frequency';
+  return analysis.clutterHeightM === null ? 'tree allowance' : 'height margin';
+}
+
+/** One sentence that says where and why the path has its status, in the user's units. */
+export function describeClearance(analysis: PathAnalysis, settings: DisplaySettings): string {
+  const { clearanceStatus, criticalPoint, failedCheck } = analysis;
+  if (clearanceStatus === 'unknown' || !criticalPoint) {
+    return analysis.hasGaps
+      ? describeGaps(analysis, settings)
+      : `Enter a valid ${getMissingInputName(analysis)} to check the path.`;
+  }
+  if (failedCheck) return describeFailedCheck(analysis, failedCheck, criticalPoint, settings);
+  const clearance = formatHeight(criticalPoint.clearanceM, settings, 1);
+  const distance = formatDistance(criticalPoint.distKm, settings);
+  return `The first Fresnel zone is clear, with ${clearance} under the line of sight at ${distance}, the tightest point.`;
+}

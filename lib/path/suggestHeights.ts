@@ -1,0 +1,128 @@
+import clamp from 'lodash/clamp';
+import round from 'lodash/round';
+
+import { METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
+import { RANGES } from '@/lib/link/limits';
+import { getOtherSiteId, type SiteId } from '@/lib/link/sites';
+import { computeRequiredHeightM } from '@/lib/propagation/clearance';
+import type { DisplaySettings } from '@/lib/settings/settings';
+
+import { isMeasurable } from './assessClearance';
+import type { PathAnalysis } from './pathAnalysis';
+
+const MAX_HEIGHT_M = RANGES.antennaHeightM.max;
+/** Keeps a solution that falls on a rounding step above the floating-point error of the checks. */
+const ROUNDING_TOLERANCE_M = 1e-6;
+
+/** Above ground, in meters. */
+export type AntennaHeights = Record<SiteId, number>;
+
+/** The antennas that a suggestion moves. */
+export type SuggestionTarget = SiteId | 'both';
+
+export type HeightSuggestions =
+  | { kind: 'unavailable' }
+  /** A surface model may give a treetop or roof as the ground, so lowering would be unsafe. */
+  | { kind: 'needsManualGround' }
+  | {
+      kind: 'raise' | 'lower';
+      current: AntennaHeights;
+      /** Null where the highest valid antenna is not enough. */
+      suggested: Record<SuggestionTarget, AntennaHeights | null>;
+    };
+
+interface Solver {
+  current: AntennaHeights;
+  excessClearanceM: number;
+  clearanceMarginM: number;
+  /** The exact lowest Clear height of one antenna. */
+  solveHeightM: (siteId: SiteId, otherAntennaHeightM: number) => number;
+  /** Up to a tenth of the display unit, so that the displayed value is Clear too. */
+  roundUp: (heightM: number) => number;
+}
+
+function createSolver(analysis: PathAnalysis, { heightUnit }: DisplaySettings): Solver | null {
+  const { freqGHz, clearanceMarginM, excessClearanceM, kFactor, worstCase } = analysis;
+  if (!isMeasurable(analysis) || excessClearanceM === null) return null;
+  if (freqGHz === null || clearanceMarginM === null) return null;
+
+  const lastIndex = analysis.points.length - 1;
+  const points = analysis.points.map(({ distKm, elevationM }, index) => ({
+    distKm,
+    elevationM: index === 0 || index === lastIndex ? elevationM : elevationM + clearanceMarginM,
+  }));
+  const criteria = [{ kFactor, fresnelFraction: 1 }, worstCase];
+  const stepM = METERS_PER_HEIGHT_UNIT[heightUnit] / 10;
+  return {
+    current: { A: analysis.antennaA.heightM, B: analysis.antennaB.heightM },
+    excessClearanceM,
+    clearanceMarginM,
+    solveHeightM: (raisedSite, otherAntennaHeightM) => {
+      const input = { points, raisedSite, otherAntennaHeightM, freqGHz };
+      return Math.max(
+        ...criteria.map((item) => computeRequiredHeightM({ ...input, ...item }) ?? Infinity),
+      );
+    },
+    roundUp: (heightM) => round(Math.ceil((heightM + ROUNDING_TOLERANCE_M) / stepM) * stepM, 9),
+  };
+}
+
+function shiftHeights(heights: AntennaHeights, changeM: number): AntennaHeights {
+  return { A: round(heights.A + changeM, 9), B: round(heights.B + changeM, 9) };
+}
+
+function raiseOne(solver: Solver, siteId: SiteId, heights: AntennaHeights): AntennaHeights | null {
+  const requiredM = solver.solveHeightM(siteId, heights[getOtherSiteId(siteId)]);
+  if (requiredM > MAX_HEIGHT_M) return null;
+  return { ...heights, [siteId]: clamp(solver.roundUp(requiredM), heights[siteId], MAX_HEIGHT_M) };
+}
+
+/** Both rise by the same amount. Once the higher one is at the limit, the other rises alone. */
+function raiseBoth(solver: Solver): AntennaHeights | null {
+  const { current } = solver;
+  const heights = shiftHeights(current, solver.roundUp(-solver.excessClearanceM));
+  const higherSiteId = current.A >= current.B ? 'A' : 'B';
+  if (heights[higherSiteId] <= MAX_HEIGHT_M) return heights;
+  return raiseOne(solver, getOtherSiteId(higherSiteId), {
+    ...current,
+    [higherSiteId]: MAX_HEIGHT_M,
+  });
+}
+
+/** A lowered antenna keeps the height margin above its own ground too. */
+function lowerOne(solver: Solver, siteId: SiteId): AntennaHeights {
+  const { current, clearanceMarginM } = solver;
+  const requiredM = solver.solveHeightM(siteId, current[getOtherSiteId(siteId)]);
+  const lowestM = Math.max(solver.roundUp(requiredM), clearanceMarginM);
+  return { ...current, [siteId]: Math.min(lowestM, current[siteId]) };
+}
+
+function lowerBoth(solver: Solver): AntennaHeights {
+  const { current, clearanceMarginM } = solver;
+  const changeToGroundM = clearanceMarginM - Math.min(current.A, current.B);
+  const changeM = solver.roundUp(Math.max(-solver.excessClearanceM, changeToGroundM));
+  return changeM < 0 ? shiftHeights(current, changeM) : current;
+}
+
+/** The lowest antenna heights at which the path is Clear, solved in closed form. */
+export function suggestHeights(
+  analysis: PathAnalysis,
+  settings: DisplaySettings,
+): HeightSuggestions {
+  const isClear = analysis.clearanceStatus === 'clear';
+  if (isClear && !(analysis.antennaA?.isGroundManual && analysis.antennaB?.isGroundManual)) {
+    return { kind: 'needsManualGround' };
+  }
+  const solver = createSolver(analysis, settings);
+  if (!solver) return { kind: 'unavailable' };
+
+  const { current } = solver;
+  const suggested = isClear
+    ? { A: lowerOne(solver, 'A'), B: lowerOne(solver, 'B'), both: lowerBoth(solver) }
+    : {
+        A: raiseOne(solver, 'A', current),
+        B: raiseOne(solver, 'B', current),
+        both: raiseBoth(solver),
+      };
+  return { kind: isClear ? 'lower' : 'raise', current, suggested };
+}
