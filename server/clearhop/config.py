@@ -4,8 +4,10 @@ from collections.abc import Mapping
 from typing import Any
 
 import limits
-from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
+from marshmallow import EXCLUDE, ValidationError, fields, validate
 from webargs.fields import DelimitedList
+
+from clearhop.terrain.config import TerrainEnvironmentSchema
 
 # RFC 7518, section 3.2: an HS256 key is at least as long as the hash.
 MIN_SECRET_KEY_LENGTH = 32
@@ -26,7 +28,7 @@ def create_rate_limit_field(default: str) -> fields.String:
     return fields.String(load_default=default, validate=validate_rate_limit)
 
 
-class EnvironmentSchema(Schema):
+class EnvironmentSchema(TerrainEnvironmentSchema):
     """Every variable that the server reads. Each becomes a key of `app.config`."""
 
     DATABASE_URL = fields.String(
@@ -53,6 +55,7 @@ class EnvironmentSchema(Schema):
     MAIL_DEFAULT_SENDER = fields.String(load_default="Clearhop <clearhop@localhost>")
 
     RATE_LIMIT_DEFAULT = create_rate_limit_field("3000/minute")
+    RATE_LIMIT_TERRAIN_DOWNLOADS = create_rate_limit_field("100/hour")
     RATE_LIMIT_CODE_REQUESTS_PER_EMAIL = create_rate_limit_field("5/10 minutes;20/day")
     RATE_LIMIT_CODE_REQUESTS_PER_CLIENT = create_rate_limit_field("60/hour")
     RATE_LIMIT_CODE_FAILURES_PER_EMAIL = create_rate_limit_field("20/day")

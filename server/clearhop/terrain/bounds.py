@@ -10,7 +10,8 @@ from clearhop.geodesy import FloatArray
 
 def wrap_longitudes(lngs: FloatArray, center_lng: float = 0) -> FloatArray:
     """Shift each longitude by whole turns to within 180° of `center_lng`."""
-    return lngs - 360 * np.rint((lngs - center_lng) / 360)
+    turn_counts: FloatArray = np.rint((lngs - center_lng) / 360)
+    return lngs - 360 * turn_counts
 
 
 class Bounds(NamedTuple):

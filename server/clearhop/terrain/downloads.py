@@ -49,7 +49,7 @@ class DownloadManager:
             ) from error
 
     def cache_tile(self, geocell: Geocell, retained_geocells: Collection[Geocell]) -> None:
-        """Run a scheduled job. Does nothing for a duplicate or expired one. Raises DownloadError."""
+        """Run a scheduled job, unless it is a duplicate or has expired. Raises DownloadError."""
         if not self._jobs.is_queued(geocell):
             return
         with self._jobs.run_job(geocell) as job:
