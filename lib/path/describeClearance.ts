@@ -96,3 +96,9 @@ export function describeClearance(analysis: PathAnalysis, settings: DisplaySetti
   const distance = formatDistance(criticalPoint.distKm, settings);
   return `The first Fresnel zone is clear, with ${clearance} under the line of sight at ${distance}, the tightest point.`;
 }
+
+/** The text alternative of a profile chart. */
+export function describeProfileChart(analysis: PathAnalysis, settings: DisplaySettings): string {
+  const distance = formatDistance(analysis.distanceKm, settings);
+  return `Path profile over ${distance}. ${describeClearance(analysis, settings)}`;
+}
