@@ -44,7 +44,9 @@ function computeInclinationDeg({ x, y, z }: AccelerometerMeasurement): number {
 export const deviceCompass: Compass = {
   isAvailable: () => Magnetometer.isAvailableAsync(),
   watchHeading: async (listener) => {
-    const subscription = await Location.watchHeadingAsync((heading) => listener(toHeading(heading)));
+    const subscription = await Location.watchHeadingAsync((heading) =>
+      listener(toHeading(heading)),
+    );
     return () => subscription.remove();
   },
   watchIsFlat: (listener) => {

@@ -1,0 +1,37 @@
+/** Entry point of the browser preview: the phone's app and the real server, with fake devices. */
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import noop from 'lodash/noop';
+
+import { AppRoot } from '@/components/AppRoot';
+import type { Services } from '@/context/services';
+import { browserCompass, browserNetwork } from '@/dev/fakes/events';
+import { browserLocation } from '@/dev/fakes/location';
+import { browserFiles, browserShare } from '@/dev/fakes/sharing';
+import { browserTokenStore, createBrowserFileStorage } from '@/dev/fakes/storage';
+import { createApiClient } from '@/lib/api/client';
+import { createLinkNotifier } from '@/lib/api/linkNotifier';
+import { getApiUrl } from '@/lib/device/apiUrl';
+import { deviceAppState } from '@/lib/device/appState';
+import { deviceStorage } from '@/lib/device/storage';
+
+const baseUrl = getApiUrl();
+
+const services: Services = {
+  api: createApiClient({ baseUrl }),
+  linkNotifier: createLinkNotifier({ baseUrl }),
+  storage: deviceStorage,
+  profileFiles: createBrowserFileStorage('profiles'),
+  tokenStore: browserTokenStore,
+  location: browserLocation,
+  compass: browserCompass,
+  network: browserNetwork,
+  appState: deviceAppState,
+  share: browserShare,
+  files: browserFiles,
+  haptics: { playFeedback: noop },
+  keepAwake: { acquireLock: () => noop },
+};
+
+registerRootComponent(() => <AppRoot services={services} />);

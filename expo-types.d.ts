@@ -1,0 +1,2 @@
+// Declares `require.context` and CSS imports.
+/// <reference types="expo/types" />

@@ -1,0 +1,18 @@
+import { deviceKeepAwake } from '@/lib/device/keepAwake';
+
+const mockActiveTags = new Set<string>();
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag: string) => mockActiveTags.add(tag),
+  deactivateKeepAwake: async (tag: string) => mockActiveTags.delete(tag),
+}));
+
+test('keeps the screen on until the last lock is released', () => {
+  const releaseFirstLock = deviceKeepAwake.acquireLock();
+  const releaseSecondLock = deviceKeepAwake.acquireLock();
+
+  releaseFirstLock();
+  expect(mockActiveTags.size).toBe(1);
+  releaseSecondLock();
+  expect(mockActiveTags.size).toBe(0);
+});

@@ -1,0 +1,19 @@
+import { expect, request } from '@playwright/test';
+
+import { API_URL, PREVIEW_URL } from '@/dev/addresses';
+
+const API_START_TIMEOUT_MS = 120_000;
+const COLD_BUNDLE_TIMEOUT_MS = 900_000;
+
+/** Waits for the API and builds the preview's bundle, so that no test's timeout includes them. */
+export default async function waitForServers() {
+  const client = await request.newContext({ baseURL: PREVIEW_URL });
+  await expect(async () => {
+    await expect(await client.get(`${API_URL}/health`)).toBeOK();
+  }).toPass({ timeout: API_START_TIMEOUT_MS });
+
+  const page = await client.get('/', { timeout: COLD_BUNDLE_TIMEOUT_MS });
+  const [, bundlePath] = /<script src="([^"]+)"/.exec(await page.text())!;
+  await expect(await client.get(bundlePath, { timeout: COLD_BUNDLE_TIMEOUT_MS })).toBeOK();
+  await client.dispose();
+}

@@ -1,0 +1,2 @@
+// Replaces global.css, which only Metro can compile. Tests therefore see no Tailwind styles.
+module.exports = {};
