@@ -5,7 +5,7 @@ from flask.json.provider import JSONProvider
 
 
 class OrjsonProvider(JSONProvider):
-    """Faster than the standard library, and rejects NaN, lone surrogates and deep nesting."""
+    """Serializes large responses, such as a first pull, faster than the standard library."""
 
     def dumps(self, obj: Any, **kwargs: Any) -> str:
         return orjson.dumps(obj).decode()

@@ -31,6 +31,8 @@ def init_task_queue(app: Flask) -> None:
         worker_pool="threads",
         worker_concurrency=8,
         worker_enable_remote_control=False,
+        # The schedule follows the wall clock, so beat needs no state file.
+        beat_scheduler="celery.beat:Scheduler",
     )
     celery.set_default()
     app.extensions["celery"] = celery

@@ -27,3 +27,23 @@ def create_temporary_database() -> Iterator[str]:
         yield make_url(BASE_DATABASE_URL).set(database=name).render_as_string(hide_password=False)
     finally:
         execute_admin_statement(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+def terminate_connections(database_url: str) -> None:
+    name = make_url(database_url).database
+    execute_admin_statement(
+        f"SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = '{name}'"
+        " AND backend_type = 'client backend'"
+    )
+
+
+@contextmanager
+def refuse_connections(database_url: str) -> Iterator[None]:
+    """Simulate an outage of a temporary database."""
+    name = make_url(database_url).database
+    execute_admin_statement(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+    try:
+        terminate_connections(database_url)
+        yield
+    finally:
+        execute_admin_statement(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")

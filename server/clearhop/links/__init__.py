@@ -1,0 +1,1 @@
+"""Storage and sync of saved links."""

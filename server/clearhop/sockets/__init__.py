@@ -1,0 +1,1 @@
+"""Socket.IO notifications. Sync is correct without them; they only trigger a pull sooner."""

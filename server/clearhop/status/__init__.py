@@ -1,0 +1,1 @@
+"""The health check and the switch for cloud saving."""
