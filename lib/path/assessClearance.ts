@@ -1,7 +1,7 @@
 import { computePositionAlongPath } from '@/lib/geo/geodesy';
 import { RANGES } from '@/lib/link/limits';
-import { computeEarthBulgeM } from '@/lib/propagation/clearance';
-import { computeFresnelRadiusM } from '@/lib/propagation/fresnel';
+import { computeBulgeCoefficient, computeEarthBulgeM } from '@/lib/propagation/clearance';
+import { computeFresnelCoefficient, computeFresnelRadiusM } from '@/lib/propagation/fresnel';
 
 import type {
   Antenna,
@@ -36,15 +36,9 @@ export function isMeasurable<T extends PathGeometry>(
   return geometry.antennaA !== null && geometry.antennaB !== null && geometry.points.length > 2;
 }
 
-/** Returns a function that gives the height of the line of sight above a point on a flat earth. */
-function createRayOffset({
-  antennaA,
-  antennaB,
-  distanceKm,
-}: MeasurableGeometry): (point: SurfacePoint) => number {
-  const startElevationM = antennaA.elevationM;
-  const slope = (antennaB.elevationM - startElevationM) / distanceKm;
-  return (point) => startElevationM + slope * point.distKm - point.elevationM;
+/** In meters per kilometer, from site A. */
+function computeRaySlope({ antennaA, antennaB, distanceKm }: MeasurableGeometry): number {
+  return (antennaB.elevationM - antennaA.elevationM) / distanceKm;
 }
 
 /** `point` must lie between the ends, where the Fresnel radius is greater than 0. */
@@ -54,28 +48,32 @@ export function measureClearance(
 ): PointClearance {
   const { distanceKm, freqGHz, kFactor } = geometry;
   const bulgeM = computeEarthBulgeM(point.distKm, distanceKm, kFactor);
-  const clearanceM = createRayOffset(geometry)(point) - bulgeM;
+  const rayElevationM = geometry.antennaA.elevationM + computeRaySlope(geometry) * point.distKm;
+  const clearanceM = rayElevationM - point.elevationM - bulgeM;
   const fresnelFraction =
     freqGHz === null ? null : clearanceM / computeFresnelRadiusM(point.distKm, distanceKm, freqGHz);
   return { ...point, clearanceM, fresnelFraction };
 }
 
 function findClearanceMinima(geometry: MeasurableGeometry, freqGHz: number): ClearanceMinima {
-  const { points, distanceKm, kFactor } = geometry;
-  const { kFactor: worstCaseKFactor, fresnelFraction: requiredFraction } = geometry.worstCase;
-  const computeRayOffsetM = createRayOffset(geometry);
-  const worstCaseBulgeRatio = kFactor / worstCaseKFactor;
+  const { points, distanceKm, worstCase } = geometry;
+  const requiredFraction = worstCase.fresnelFraction;
+  const startElevationM = geometry.antennaA.elevationM;
+  const raySlope = computeRaySlope(geometry);
+  const bulgeCoefficient = computeBulgeCoefficient(geometry.kFactor);
+  const worstCaseCoefficient = computeBulgeCoefficient(worstCase.kFactor);
+  const fresnelCoefficient = computeFresnelCoefficient(distanceKm, freqGHz);
 
   let [minFraction, fractionIndex] = [Infinity, 1];
   let [minWorstCaseFraction, worstCaseIndex] = [Infinity, 1];
   let [minExcessM, excessIndex] = [Infinity, 1];
-  for (let index = 1; index < points.length - 1; index++) {
-    const { distKm } = points[index];
-    const rayOffsetM = computeRayOffsetM(points[index]);
-    const bulgeM = computeEarthBulgeM(distKm, distanceKm, kFactor);
-    const radiusM = computeFresnelRadiusM(distKm, distanceKm, freqGHz);
-    const fraction = (rayOffsetM - bulgeM) / radiusM;
-    const worstCaseFraction = (rayOffsetM - bulgeM * worstCaseBulgeRatio) / radiusM;
+  for (let index = 1, lastIndex = points.length - 1; index < lastIndex; index++) {
+    const { distKm, elevationM } = points[index];
+    const distanceProduct = distKm * (distanceKm - distKm);
+    const radiusM = fresnelCoefficient * Math.sqrt(distanceProduct);
+    const flatClearanceM = startElevationM + raySlope * distKm - elevationM;
+    const fraction = (flatClearanceM - bulgeCoefficient * distanceProduct) / radiusM;
+    const worstCaseFraction = (flatClearanceM - worstCaseCoefficient * distanceProduct) / radiusM;
     const excessM = radiusM * Math.min(fraction - 1, worstCaseFraction - requiredFraction);
     if (fraction < minFraction) {
       minFraction = fraction;

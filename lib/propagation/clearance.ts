@@ -2,7 +2,7 @@ import { EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
 import type { SiteId } from '@/lib/link/sites';
 import type { ProfilePoint } from '@/lib/terrain/profile';
 
-import { computeFresnelRadiusM } from './fresnel';
+import { computeFresnelCoefficient } from './fresnel';
 
 const TROPIC_LATITUDE_DEG = 23.44;
 const LONG_TROPICAL_PATH_KM = 30;
@@ -21,9 +21,14 @@ interface RequiredHeightInput extends ClearanceCriterion {
   freqGHz: number;
 }
 
+/** The bulge in meters is this coefficient times d1·d2, the distances to both ends in kilometers. */
+export function computeBulgeCoefficient(kFactor: number): number {
+  return 500 / (kFactor * EARTH_RADIUS_KM);
+}
+
 /** The height of the effective earth above the chord between the sites, `distKm` along a path. */
 export function computeEarthBulgeM(distKm: number, distanceKm: number, kFactor: number): number {
-  return (500 * distKm * (distanceKm - distKm)) / (kFactor * EARTH_RADIUS_KM);
+  return computeBulgeCoefficient(kFactor) * distKm * (distanceKm - distKm);
 }
 
 /**
@@ -51,21 +56,25 @@ export function computeRequiredHeightM(input: RequiredHeightInput): number | nul
   const { points, raisedSite, otherAntennaHeightM, freqGHz, kFactor, fresnelFraction } = input;
   const lastIndex = points.length - 1;
   const distanceKm = points[lastIndex].distKm;
-  const raisedGroundElevM = points[raisedSite === 'A' ? 0 : lastIndex].elevationM;
-  const otherGroundElevM = points[raisedSite === 'A' ? lastIndex : 0].elevationM;
+  const isSiteARaised = raisedSite === 'A';
+  const raisedGroundElevM = points[isSiteARaised ? 0 : lastIndex].elevationM;
+  const otherGroundElevM = points[isSiteARaised ? lastIndex : 0].elevationM;
   if (raisedGroundElevM === null || otherGroundElevM === null) return null;
 
   const otherElevationM = otherGroundElevM + otherAntennaHeightM;
+  const bulgeCoefficient = computeBulgeCoefficient(kFactor);
+  const zoneCoefficient = fresnelFraction * computeFresnelCoefficient(distanceKm, freqGHz);
   let maxSlope = -Infinity;
   for (let index = 1; index < lastIndex; index++) {
     const { distKm, elevationM } = points[index];
     if (elevationM === null) return null;
+    const remainingKm = distanceKm - distKm;
+    const distanceProduct = distKm * remainingKm;
     const requiredElevationM =
       elevationM +
-      computeEarthBulgeM(distKm, distanceKm, kFactor) +
-      fresnelFraction * computeFresnelRadiusM(distKm, distanceKm, freqGHz);
-    const runKm = raisedSite === 'A' ? distanceKm - distKm : distKm;
-    const slope = (requiredElevationM - otherElevationM) / runKm;
+      bulgeCoefficient * distanceProduct +
+      zoneCoefficient * Math.sqrt(distanceProduct);
+    const slope = (requiredElevationM - otherElevationM) / (isSiteARaised ? remainingKm : distKm);
     if (slope > maxSlope) maxSlope = slope;
   }
   return Math.max(0, otherElevationM + maxSlope * distanceKm - raisedGroundElevM);

@@ -56,9 +56,10 @@ function computeObstructionOffsets(input: BullingtonInput): EndHeights {
     const { distKm, elevationM } = points[index];
     const heightAboveRayM = elevationM - siteAAntennaElevationM - raySlope * distKm;
     if (heightAboveRayM <= 0) continue;
-    obstructionM = Math.max(obstructionM, heightAboveRayM);
-    slopeA = Math.max(slopeA, heightAboveRayM / distKm);
-    slopeB = Math.max(slopeB, heightAboveRayM / (distanceKm - distKm));
+    const remainingKm = distanceKm - distKm;
+    if (heightAboveRayM > obstructionM) obstructionM = heightAboveRayM;
+    if (heightAboveRayM > slopeA * distKm) slopeA = heightAboveRayM / distKm;
+    if (heightAboveRayM > slopeB * remainingKm) slopeB = heightAboveRayM / remainingKm;
   }
   if (obstructionM === 0) return [0, 0];
   return [(obstructionM * slopeA) / (slopeA + slopeB), (obstructionM * slopeB) / (slopeA + slopeB)];

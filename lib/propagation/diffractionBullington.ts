@@ -40,24 +40,24 @@ function computeDiffractionParameter(input: BullingtonInput): number {
   const curvature = 500 / input.effectiveEarthRadiusKm;
 
   let maxNormalizedHeight = -Infinity;
-  let horizonSlopeA = 0;
-  let horizonSlopeB = 0;
+  let slopeA = 0;
+  let slopeB = 0;
   for (let index = 1; index < lastIndex; index++) {
     const { distKm, elevationM } = points[index];
-    const distanceProduct = distKm * (distanceKm - distKm);
+    const remainingKm = distanceKm - distKm;
+    const distanceProduct = distKm * remainingKm;
     const rayElevationM = siteAAntennaElevationM + raySlope * distKm;
     const heightAboveRayM = elevationM + curvature * distanceProduct - rayElevationM;
     if (heightAboveRayM > 0) {
-      horizonSlopeA = Math.max(horizonSlopeA, heightAboveRayM / distKm);
-      horizonSlopeB = Math.max(horizonSlopeB, heightAboveRayM / (distanceKm - distKm));
+      if (heightAboveRayM > slopeA * distKm) slopeA = heightAboveRayM / distKm;
+      if (heightAboveRayM > slopeB * remainingKm) slopeB = heightAboveRayM / remainingKm;
     } else {
       const normalizedHeight = heightAboveRayM / Math.sqrt(distanceProduct);
       if (normalizedHeight > maxNormalizedHeight) maxNormalizedHeight = normalizedHeight;
     }
   }
 
-  const edgeHeight =
-    horizonSlopeA > 0 ? Math.sqrt(horizonSlopeA * horizonSlopeB) : maxNormalizedHeight;
+  const edgeHeight = slopeA > 0 ? Math.sqrt(slopeA * slopeB) : maxNormalizedHeight;
   return edgeHeight * Math.sqrt((0.002 * distanceKm) / computeWavelengthM(input.freqGHz));
 }
 
