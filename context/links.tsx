@@ -1,0 +1,37 @@
+import { createContext, type PropsWithChildren, type ReactNode, useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import type { Link } from '@/lib/link/schema';
+import { type LinkStore, loadLinkStore } from '@/lib/storage/linkStore';
+
+import { useServices } from './services';
+import { useAsyncInitialization } from './useAsyncInitialization';
+import { useRequiredContext } from './useRequiredContext';
+
+const LinksContext = createContext<LinkStore | null>(null);
+
+/** Renders its children once the saved links are loaded. */
+export function LinksProvider({ children }: PropsWithChildren): ReactNode {
+  const { storage } = useServices();
+  const store = useAsyncInitialization(useCallback(() => loadLinkStore(storage), [storage]));
+  return store && <LinksContext value={store}>{children}</LinksContext>;
+}
+
+export function useLinkStore(): LinkStore {
+  return useRequiredContext(LinksContext, 'LinksProvider');
+}
+
+/** Live links, the last edited first. */
+export function useLinks(): readonly Link[] {
+  const store = useLinkStore();
+  return useStore(store, store.getLinks);
+}
+
+export function useLink(id: string | null): Link | null {
+  const store = useLinkStore();
+  return useStore(store, () => (id === null ? null : store.getLink(id)));
+}
+
+export function useUnreadableLinkCount(): number {
+  return useStore(useLinkStore(), (state) => state.unreadableCount);
+}
