@@ -1,5 +1,6 @@
 """A memory-bounded LRU cache of decoded raster blocks, shared by all request threads."""
 
+from collections.abc import Iterator
 from threading import Lock
 
 import numpy as np
@@ -24,30 +25,36 @@ class BlockCache:
         """Return the elevations of nodes inside `tile`, NaN for voids. Raises UnusableTileError."""
         block_ids = rows // BLOCK_SIZE * _count_block_columns(tile) + columns // BLOCK_SIZE
         elevations_m = np.empty(rows.shape)
-        unique_block_ids = np.flatnonzero(np.bincount(block_ids.ravel())).tolist()
-        for block_id, block in self._load_blocks(tile, unique_block_ids).items():
+        for block_id, block in self._load_blocks(tile, _list_unique_ids(block_ids)):
             first_row, first_column = _compute_block_origin(tile, block_id)
             mask = block_ids == block_id
             elevations_m[mask] = block[rows[mask] - first_row, columns[mask] - first_column]
         return elevations_m
 
-    def _load_blocks(self, tile: Tile, block_ids: list[int]) -> dict[int, Block]:
-        with self._lock:
-            blocks = {
-                block_id: self._blocks[tile, block_id]
-                for block_id in block_ids
-                if (tile, block_id) in self._blocks
-            }
-        missing_ids = [block_id for block_id in block_ids if block_id not in blocks]
+    def _load_blocks(self, tile: Tile, block_ids: list[int]) -> Iterator[tuple[int, Block]]:
+        """Yield blocks one by one, so that a path over a fine raster never holds all at once."""
+        missing_ids = []
+        for block_id in block_ids:
+            with self._lock:
+                cached_block = self._blocks.get((tile, block_id))
+            if cached_block is None:
+                missing_ids.append(block_id)
+            else:
+                yield block_id, cached_block
         if not missing_ids:
-            return blocks
+            return
         # Decoding runs outside the lock, so that a cold request does not delay warm ones.
         windows = [_compute_block_window(tile, block_id) for block_id in missing_ids]
-        decoded_blocks = read_windows(tile, windows)
-        with self._lock:
-            for block_id, block in zip(missing_ids, decoded_blocks, strict=True):
-                blocks[block_id] = self._blocks[tile, block_id] = block
-        return blocks
+        for block_id, block in zip(missing_ids, read_windows(tile, windows), strict=True):
+            with self._lock:
+                self._blocks[tile, block_id] = block
+            yield block_id, block
+
+
+def _list_unique_ids(block_ids: IndexArray) -> list[int]:
+    # Nodes along a path come in long runs of one block. Dropping the repeats first saves a sort.
+    flat_ids = block_ids.ravel()
+    return sorted({*flat_ids[:1].tolist(), *flat_ids[1:][flat_ids[1:] != flat_ids[:-1]].tolist()})
 
 
 def _count_block_columns(tile: Tile) -> int:

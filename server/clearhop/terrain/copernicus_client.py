@@ -96,6 +96,9 @@ class CopernicusClient:
         center_lats, center_lngs = np.array([geocell.south + 0.5]), np.array([geocell.west + 0.5])
         if not tile.bounds.contains_points(center_lats, center_lngs).all():
             raise UnusableTileError(path, f"it does not cover geocell {geocell.name}")
-        for first_row in range(0, tile.row_count, VERIFICATION_ROW_COUNT):
-            read_windows(tile, [Window(0, first_row, tile.column_count, VERIFICATION_ROW_COUNT)])
+        windows = [
+            Window(0, first_row, tile.column_count, VERIFICATION_ROW_COUNT)
+            for first_row in range(0, tile.row_count, VERIFICATION_ROW_COUNT)
+        ]
+        for _ in read_windows(tile, windows):
             self._report_progress()

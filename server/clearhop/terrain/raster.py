@@ -56,7 +56,7 @@ def open_tile(path: Path) -> Tile:
         )
 
 
-def read_windows(tile: Tile, windows: Sequence[Window]) -> list[Block]:
+def read_windows(tile: Tile, windows: Sequence[Window]) -> Iterator[Block]:
     """Decode windows to meters, with NaN for voids. Windows are cropped to the raster."""
     with _open_dataset(tile.path) as dataset:
         if dataset.transform != tile.transform or dataset.shape != (
@@ -64,7 +64,8 @@ def read_windows(tile: Tile, windows: Sequence[Window]) -> list[Block]:
             tile.column_count,
         ):
             raise UnusableTileError(tile.path, "its grid has changed since it was indexed")
-        return [_read_window(dataset, window) for window in windows]
+        for window in windows:
+            yield _read_window(dataset, window)
 
 
 def _read_window(dataset: DatasetReader, window: Window) -> Block:
@@ -107,6 +108,9 @@ def _validate_dataset(dataset: DatasetReader, path: Path) -> None:
         raise UnusableTileError(path, f"expected 1 band, found {dataset.count}")
     if dataset.dtypes[0] == "uint8" and dataset.scales[0] == 1:
         raise UnusableTileError(path, "it is an 8-bit image, such as a hillshade or a mask")
+    is_grid_in_feet = dataset.crs.is_projected and dataset.crs.linear_units_factor[1] != 1
+    if is_grid_in_feet and not _get_unit(dataset):
+        raise UnusableTileError(path, "its grid is not in meters; set the band's unit to m or ft")
     if _get_unit(dataset) not in METERS_PER_UNIT:
         raise UnusableTileError(path, f"unknown elevation unit {dataset.units[0]!r}")
 

@@ -1,6 +1,7 @@
 """A spatial index of the tiles that are permanently on disk."""
 
 import logging
+import os
 from collections.abc import Iterator, Sequence
 from pathlib import Path
 from threading import Lock
@@ -61,8 +62,11 @@ class TileIndex:
 
     def _list_files(self) -> Iterator[FileVersion]:
         for directory in self._directories:
-            for path in sorted(directory.rglob("*")):
-                if not path.is_dir() and path.suffix.lower() not in SIDECAR_SUFFIXES:
+            entries = os.walk(directory, followlinks=True)
+            for path in sorted(
+                Path(parent, name) for parent, _, names in entries for name in names
+            ):
+                if path.suffix.lower() not in SIDECAR_SUFFIXES:
                     yield FileVersion(path, read_modification_time(path))
 
 
