@@ -1,0 +1,73 @@
+import findLast from 'lodash/findLast';
+import findLastIndex from 'lodash/findLastIndex';
+import Papa from 'papaparse';
+
+import { normalizePunctuation } from '@/lib/input/parseNumber';
+
+import {
+  isBlankCell,
+  isModulationCell,
+  isNumericCell,
+  isThresholdCell,
+  splitAtSpaces,
+} from './tableCells';
+
+type Row = string[];
+
+export interface ModeTable {
+  /** Empty when the table has no header. */
+  headings: Row;
+  /** One row for each mode. */
+  rows: Row[];
+}
+
+/** The comma is last because it is also a decimal separator. */
+const DELIMITERS = ['\t', ';', '|', ','];
+
+function countNumericCells(row: Row): number {
+  return row.filter(isNumericCell).length;
+}
+
+function splitRows(text: string): Row[] {
+  const lines = text.split(/\r\n?|\n/);
+  for (const delimiter of DELIMITERS) {
+    const { data } = Papa.parse<Row>(lines.join('\n'), { delimiter });
+    const rows = data.map((row) => row.map(normalizePunctuation));
+    if (rows.some((row) => countNumericCells(row) >= 2)) return rows;
+  }
+  return lines.map((line) => splitAtSpaces(normalizePunctuation(line)));
+}
+
+/** Whether `row` heads a table that has one column for each mode. */
+function isModulationHeader(row: Row): boolean {
+  return row.filter(isModulationCell).length >= 2 && countNumericCells(row) === 0;
+}
+
+/** Returns `rows` with one row for each mode. */
+function orientRows(rows: Row[]): Row[] {
+  const valueRows = rows.filter((row) => countNumericCells(row) >= 2);
+  const header = findLast(rows, isModulationHeader);
+  if (!header || valueRows.some((row) => row.some(isModulationCell))) return rows;
+
+  // A copied header often lacks the empty cell above the row labels.
+  const hasRowLabels = valueRows.some((row) => !isNumericCell(row[0]));
+  const paddedHeader = hasRowLabels && isModulationCell(header[0]) ? ['', ...header] : header;
+  return paddedHeader.map((cell, index) => [cell, ...valueRows.map((row) => row[index] ?? '')]);
+}
+
+function isModeRow(row: Row): boolean {
+  return row.some(isThresholdCell) || (row.some(isModulationCell) && row.some(isNumericCell));
+}
+
+/** Splits pasted text into cells, without titles, footnotes, rules and repeated headers. */
+export function splitModeTable(text: string): ModeTable {
+  const rows = orientRows(splitRows(text).filter((row) => !row.every(isBlankCell)));
+  const firstIndex = rows.findIndex(isModeRow);
+  if (firstIndex < 0) return { headings: [], rows: [] };
+  return {
+    headings: rows[firstIndex - 1] ?? [],
+    rows: rows
+      .slice(firstIndex, findLastIndex(rows, isModeRow) + 1)
+      .filter((row) => row.some(isNumericCell)),
+  };
+}
