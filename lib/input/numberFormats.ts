@@ -17,11 +17,13 @@ import type { ParseResult } from './parseResult';
 /** Converts between the text of a field, in the display unit, and a value in the stored unit. */
 export interface NumberFormat {
   unit: string;
+  /** Digits and a decimal separator suffice to type every valid value. */
+  isUnsignedDecimal: boolean;
   parse: (text: string) => ParseResult<number>;
   format: (value: number) => string;
 }
 
-const HEIGHT_UNIT_SPELLINGS = {
+export const HEIGHT_UNIT_SPELLINGS = {
   m: ['m', 'metre', 'metres', 'meter', 'meters'],
   ft: ['ft', 'foot', 'feet', "'", '’', '′'],
 };
@@ -46,6 +48,7 @@ const UNIT_SPELLINGS = {
 function createPlainFormat(range: Range, units: string[]): NumberFormat {
   return {
     unit: units[0],
+    isUnsignedDecimal: range.min >= 0,
     parse: (text) => parseNumber(text, { range, units }),
     format: (value) => formatCompactNumber(value, 6),
   };
@@ -56,6 +59,7 @@ export function createScaledFormat(range: Range, units: string[], scale: number)
   const displayRange = { min: ceil(range.min / scale, 2), max: floor(range.max / scale, 2) };
   return {
     unit: units[0],
+    isUnsignedDecimal: range.min >= 0,
     parse: (text) => {
       const result = parseNumber(text, { range: displayRange, units });
       // Rounding removes the binary error of the product: 3 ft is stored as 0.9144 m.
@@ -68,6 +72,7 @@ export function createScaledFormat(range: Range, units: string[], scale: number)
 function createCoordinateFormat(axis: Axis, settings: DisplaySettings): NumberFormat {
   return {
     unit: settings.coordFormat === 'dd' ? '°' : '',
+    isUnsignedDecimal: false,
     parse: (text) => parseCoordinate(text, axis),
     format: (value) => formatCoordinate(value, axis, settings),
   };
@@ -90,7 +95,7 @@ export function getNumberFormat(quantity: Quantity, settings: DisplaySettings): 
         METERS_PER_HEIGHT_UNIT[settings.heightUnit],
       );
     case 'kFactor':
-      return { unit: '', parse: parseKFactor, format: formatKFactor };
+      return { unit: '', isUnsignedDecimal: false, parse: parseKFactor, format: formatKFactor };
     default:
       return createPlainFormat(RANGES[quantity], UNIT_SPELLINGS[quantity]);
   }

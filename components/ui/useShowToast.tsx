@@ -1,0 +1,79 @@
+import { createToastHook } from '@gluestack-ui/toast';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { type PropsWithChildren, type ReactElement, useCallback } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type Action, Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { FLOATING_SHADOW, TONES } from './theme';
+
+const ICONS = { info: Info, success: CircleCheck, danger: CircleAlert };
+
+const SHORT_DURATION_MS = 3000;
+/** For an error, or a toast with an action. */
+const LONG_DURATION_MS = 8000;
+
+const TAB_BAR_CLEARANCE_PT = 68;
+const MAX_WIDTH_PT = 420;
+
+interface Toast {
+  tone: keyof typeof ICONS;
+  message: string;
+  action?: Action;
+}
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
+
+/** Lets touches beside and below the toast reach the screen. */
+function PassThroughView({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.passThrough}>{children}</View>;
+}
+
+const useToast = createToastHook(PassThroughView, PassThroughView);
+
+function ToastCard({ tone, message, action }: Toast): ReactElement {
+  const { width } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className="min-h-12 flex-row items-center gap-2.5 rounded-[14px] border border-border bg-surface px-3.5"
+      style={[
+        FLOATING_SHADOW,
+        { width: Math.min(width - 32, MAX_WIDTH_PT), marginBottom: bottom + TAB_BAR_CLEARANCE_PT },
+      ]}
+    >
+      <Icon icon={ICONS[tone]} color={TONES[tone].color} />
+      <Text role="alert" variant="detail" weight="medium" className="flex-1 py-3">
+        {message}
+      </Text>
+      {action && <Button variant="link" {...action} />}
+    </View>
+  );
+}
+
+/** Returns a function that shows a short message above the tab bar, replacing the previous one. */
+export function useShowToast(): (toast: Toast) => void {
+  const { show, closeAll } = useToast();
+  return useCallback(
+    ({ tone, message, action }) => {
+      const closingAction = action && {
+        label: action.label,
+        onPress: (): void => {
+          closeAll();
+          action.onPress();
+        },
+      };
+      closeAll();
+      show({
+        duration: action || tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+        render: () => <ToastCard tone={tone} message={message} action={closingAction} />,
+      });
+      AccessibilityInfo.announceForAccessibility(message);
+    },
+    [show, closeAll],
+  );
+}
