@@ -35,9 +35,16 @@ export function hasMinimumLength({ siteA, siteB }: Path): boolean {
   return computeDistanceKm(siteA, siteB) * 1000 >= MIN_PATH_LENGTH_M;
 }
 
-/** Null unless both sites have valid coordinates that are far enough apart. */
-export function getPath(plan: DraftPlan): Path | null {
-  const siteA = getSitePosition(plan.siteA);
-  const siteB = getSitePosition(plan.siteB);
+/** Null unless both positions are known and far enough apart. */
+export function createPath(siteA: Coordinates | null, siteB: Coordinates | null): Path | null {
   return siteA && siteB && hasMinimumLength({ siteA, siteB }) ? { siteA, siteB } : null;
+}
+
+export function getPath(plan: DraftPlan): Path | null {
+  return createPath(getSitePosition(plan.siteA), getSitePosition(plan.siteB));
+}
+
+export function areSitesTooClose(plan: DraftPlan): boolean {
+  const hasPositions = getSitePosition(plan.siteA) !== null && getSitePosition(plan.siteB) !== null;
+  return hasPositions && getPath(plan) === null;
 }

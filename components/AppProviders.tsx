@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { DraftProvider } from '@/context/draft';
+import { DraftTerrainLoader } from '@/context/DraftTerrainLoader';
+import { LinksProvider } from '@/context/links';
+import { RadiosProvider } from '@/context/radios';
+import { SessionProvider } from '@/context/session';
+import { SettingsProvider } from '@/context/settings';
+import { SheetsProvider } from '@/context/sheets';
+import { SyncProvider } from '@/context/sync';
+import { TerrainQueriesProvider } from '@/context/terrainQueries';
+import { ThemeProvider } from '@/context/theme';
+
+/** The app's state. `children` render once everything stored on the device is loaded. */
+export function AppProviders({ children }: PropsWithChildren): ReactElement {
+  return (
+    <SettingsProvider>
+      <ThemeProvider>
+        <LinksProvider>
+          <SessionProvider>
+            <SyncProvider>
+              <RadiosProvider>
+                <TerrainQueriesProvider>
+                  <DraftProvider>
+                    <DraftTerrainLoader />
+                    <SheetsProvider>{children}</SheetsProvider>
+                  </DraftProvider>
+                </TerrainQueriesProvider>
+              </RadiosProvider>
+            </SyncProvider>
+          </SessionProvider>
+        </LinksProvider>
+      </ThemeProvider>
+    </SettingsProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useEffect } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { SystemThemeProvider } from '@/context/theme';
+
+/** Replaces the whole app, providers included, after a render error. */
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <SystemThemeProvider>
+      <ThemeScope>
+        <Screen>
+          <EmptyState
+            icon={TriangleAlert}
+            title="Something went wrong"
+            message="Your saved links are still on this phone. Try again, or restart Clearhop."
+            action={{ label: 'Try again', onPress: () => void retry() }}
+          >
+            <Text
+              selectable
+              variant="label"
+              color="muted"
+              numberOfLines={4}
+              className="pt-4 text-center"
+            >
+              {error.message}
+            </Text>
+          </EmptyState>
+        </Screen>
+      </ThemeScope>
+    </SystemThemeProvider>
+  );
+}

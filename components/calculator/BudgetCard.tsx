@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { RowList } from '@/components/ui/Row';
+import { useLinkAnalysis } from '@/context/analysis';
+import { useDraft } from '@/context/draft';
+import { formatFigure } from '@/lib/format/figures';
+import { getEntryValue } from '@/lib/input/numberEntry';
+
+import { LevelCaveats } from './LevelCaveats';
+import { ResultRow, ResultsHeader, SiteResultRow } from './ResultRow';
+
+export function BudgetCard(): ReactElement {
+  const { results, budget } = useLinkAnalysis();
+  const extraLossDb = useDraft(({ plan }) => getEntryValue(plan.extraLossDb));
+  const receivedPower = formatFigure(results.rxDbm, 'dBm');
+  return (
+    <Card variant="rows">
+      <RowList>
+        <ResultsHeader title="Link budget" />
+        <SiteResultRow
+          label="Antenna gain"
+          textA={formatFigure(results.siteA.gainDbi, 'dBi')}
+          textB={formatFigure(results.siteB.gainDbi, 'dBi')}
+        />
+        <SiteResultRow
+          label="EIRP"
+          textA={formatFigure(budget.eirpADbm, 'dBm')}
+          textB={formatFigure(budget.eirpBDbm, 'dBm')}
+        />
+        <ResultRow label="Free-space path loss" text={formatFigure(results.fsplDb, 'dB')} />
+        <ResultRow label="Extra losses" text={formatFigure(extraLossDb, 'dB')} />
+        <SiteResultRow
+          isEmphasized
+          label="Received power"
+          textA={receivedPower}
+          textB={receivedPower}
+        />
+        <ResultRow label="Gases" text={formatFigure(budget.gasLossDb, 'dB')} />
+        <ResultRow
+          label="Obstruction"
+          text={formatFigure(budget.isTerrainChecked ? budget.diffractionLossDb : null, 'dB')}
+        />
+        <View>
+          <ResultRow
+            isEmphasized
+            label="Expected on site"
+            text={formatFigure(budget.expectedRxDbm, 'dBm')}
+          />
+          <LevelCaveats className="pb-2" />
+        </View>
+        <ResultRow label="Fade margin" text={formatFigure(budget.fadeMarginDb, 'dB')} />
+      </RowList>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { useDraftFormState } from '@/context/draft';
+
+import { AimingCard } from './AimingCard';
+import { BudgetCard } from './BudgetCard';
+import { DraftStorageNotice } from './DraftStorageNotice';
+import { KEY_FIGURES_OFFSET_PT, ProfileCard } from './ProfileCard';
+import { RadioCard } from './RadioCard';
+import { SiteCard } from './SiteCard';
+import { SummaryLine } from './SummaryLine';
+import { TopBar } from './TopBar';
+
+/** Takes the cards as `children`, so that showing the summary line does not re-render them. */
+function SummarizedScrollView({ children }: PropsWithChildren): ReactElement {
+  const [isSummaryVisible, setIsSummaryVisible] = useState(false);
+  return (
+    <View className="flex-1">
+      <ScreenScrollView
+        onScroll={({ nativeEvent }) =>
+          setIsSummaryVisible(nativeEvent.contentOffset.y > KEY_FIGURES_OFFSET_PT)
+        }
+      >
+        {children}
+      </ScreenScrollView>
+      {isSummaryVisible && <SummaryLine />}
+    </View>
+  );
+}
+
+export function CalculatorScreen(): ReactElement {
+  const draftKey = useDraftFormState((state) => state.draftKey);
+  return (
+    <Screen>
+      <TopBar />
+      <SummarizedScrollView key={draftKey}>
+        <ProfileCard />
+        <DraftStorageNotice />
+        <SiteCard siteId="A" />
+        <SiteCard siteId="B" />
+        <RadioCard />
+        <AimingCard />
+        <BudgetCard />
+      </SummarizedScrollView>
+    </Screen>
+  );
+}

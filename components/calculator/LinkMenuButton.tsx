@@ -1,0 +1,30 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useShowMenu } from '@/components/ui/useShowMenu';
+import { useDraftActions } from '@/context/draft';
+import { EMPTY_DRAFT, getDraftTitle } from '@/lib/draft/draft';
+import { swapSites } from '@/lib/link/editPlan';
+
+import { useOpenDraft } from './useOpenDraft';
+
+export function LinkMenuButton(): ReactElement {
+  const { getDraft, updatePlan } = useDraftActions();
+  const openDraft = useOpenDraft();
+  const showMenu = useShowMenu();
+
+  function showLinkMenu(): void {
+    showMenu({
+      title: getDraftTitle(getDraft()),
+      items: [
+        { label: 'New link', icon: Plus, onPress: () => void openDraft(EMPTY_DRAFT) },
+        { label: 'Swap sites', icon: ArrowLeftRight, onPress: () => updatePlan(swapSites) },
+      ],
+    });
+  }
+
+  return <IconButton icon={Ellipsis} accessibilityLabel="Link actions" onPress={showLinkMenu} />;
+}

@@ -1,0 +1,64 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
+import { useDraft, useDraftActions, useDraftFormState } from '@/context/draft';
+import { useSettings } from '@/context/settings';
+import { getNumberFormat } from '@/lib/input/numberFormats';
+import { setEntry } from '@/lib/link/editPlan';
+import { type FieldPath, getEntry } from '@/lib/link/fieldPaths';
+import type { Quantity } from '@/lib/link/limits';
+
+interface PlanFieldProps extends Omit<NumberFieldProps, 'format' | 'entry' | 'onChange'> {
+  fieldPath: FieldPath;
+  quantity: Quantity;
+  isOptional?: boolean;
+  /** Replaces the default, which writes the entry to `fieldPath`. */
+  onChange?: NumberFieldProps['onChange'];
+}
+
+/** A numeric field of the open link. */
+export function PlanField({
+  fieldPath,
+  quantity,
+  isOptional = false,
+  error,
+  onChange,
+  onBlur,
+  ...fieldProps
+}: PlanFieldProps): ReactElement {
+  const settings = useSettings();
+  const { updatePlan, clearFieldToFocus } = useDraftActions();
+  const entry = useDraft(({ plan }) => getEntry(plan, fieldPath));
+  const isSaveRefused = useDraftFormState((state) => state.isSaveRefused);
+  const needsFocus = useDraftFormState((state) => state.fieldToFocus === fieldPath);
+  const [editPhase, setEditPhase] = useState<'untouched' | 'editing' | 'edited'>('untouched');
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (!needsFocus) return;
+    // The scroll view brings a focused field into view.
+    inputRef.current?.focus();
+    clearFieldToFocus();
+  }, [needsFocus, clearFieldToFocus]);
+
+  const isMissing = !isOptional && entry === undefined && (isSaveRefused || editPhase === 'edited');
+  return (
+    <NumberField
+      ref={inputRef}
+      format={getNumberFormat(quantity, settings)}
+      entry={entry}
+      error={isMissing ? 'Enter a value' : error}
+      onChange={(typedEntry, isPaste) => {
+        setEditPhase('editing');
+        if (onChange) onChange(typedEntry, isPaste);
+        else updatePlan((plan) => setEntry(plan, fieldPath, typedEntry));
+      }}
+      onBlur={(event) => {
+        if (editPhase === 'editing') setEditPhase('edited');
+        onBlur?.(event);
+      }}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Card, CardHeader } from '@/components/ui/Card';
+import { FieldRow } from '@/components/ui/FieldRow';
+
+import { PlanField } from './PlanField';
+
+export function RadioCard(): ReactElement {
+  return (
+    <Card>
+      <CardHeader title="Radio" />
+      <FieldRow>
+        <PlanField fieldPath="freqGHz" quantity="freqGHz" label="Frequency" />
+        <PlanField fieldPath="txPowerDbm" quantity="txPowerDbm" label="Transmit power" />
+      </FieldRow>
+      <PlanField
+        fieldPath="extraLossDb"
+        quantity="extraLossDb"
+        label="Extra losses (cables and connectors, both ends)"
+        accessibilityLabel="Extra losses"
+      />
+    </Card>
+  );
+}

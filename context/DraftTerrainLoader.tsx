@@ -1,0 +1,59 @@
+import isEqual from 'lodash/isEqual';
+import { type ReactElement, useEffect } from 'react';
+
+import { setAutomaticElevation } from '@/lib/link/editPlan';
+import { needsAutomaticElevation } from '@/lib/link/groundElevation';
+import { getPath, type SiteId } from '@/lib/link/sites';
+
+import {
+  useDraft,
+  useDraftActions,
+  useDraftFormState,
+  useDraftPath,
+  useSitePosition,
+} from './draft';
+import { useClimateRequest, useElevationRequest, useProfileRequest } from './draftTerrain';
+import { useIsSettled } from './useIsSettled';
+
+const DEBOUNCE_MS = 800;
+
+/** `profileElevationM`, the profile's end at this site, serves when there is no network. */
+function useAutomaticElevation(siteId: SiteId, profileElevationM: number | null = null): void {
+  const { updatePlan } = useDraftActions();
+  const position = useSitePosition(siteId);
+  const isMissing = useDraft(({ plan }) => needsAutomaticElevation(plan[`site${siteId}`]));
+  const isSettled = useIsSettled(position, DEBOUNCE_MS);
+  const { data } = useElevationRequest(siteId, { enabled: isMissing && isSettled });
+  const elevationM = data?.elevationM ?? profileElevationM;
+
+  useEffect(() => {
+    if (!isMissing || position === null || elevationM === null) return;
+    updatePlan((plan) => setAutomaticElevation(plan, siteId, position, elevationM));
+  }, [elevationM, isMissing, position, siteId, updatePlan]);
+}
+
+function useAutomaticClimate(isPathSettled: boolean): void {
+  const { updatePlan } = useDraftActions();
+  const path = useDraftPath();
+  const isMissing = useDraft(({ plan }) => plan.climate === undefined);
+  const { data: climate } = useClimateRequest({ enabled: isMissing && isPathSettled });
+
+  useEffect(() => {
+    if (!isMissing || climate === null) return;
+    updatePlan((plan) => (isEqual(getPath(plan), path) ? { ...plan, climate } : plan));
+  }, [climate, isMissing, path, updatePlan]);
+}
+
+function TerrainRequests(): null {
+  const isPathSettled = useIsSettled(useDraftPath(), DEBOUNCE_MS);
+  const { data: profile } = useProfileRequest({ enabled: isPathSettled });
+  useAutomaticElevation('A', profile?.points.at(0)?.elevationM);
+  useAutomaticElevation('B', profile?.points.at(-1)?.elevationM);
+  useAutomaticClimate(isPathSettled);
+  return null;
+}
+
+/** Requests the draft's elevations, profile and climate. A newly opened link skips the debounce. */
+export function DraftTerrainLoader(): ReactElement {
+  return <TerrainRequests key={useDraftFormState((state) => state.draftKey)} />;
+}
