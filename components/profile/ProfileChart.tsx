@@ -11,13 +11,12 @@ import {
   projectMarker,
 } from '@/lib/chart/profileChart';
 import { formatHeight } from '@/lib/format/figures';
-import { describeProfileChart } from '@/lib/path/describeClearance';
 import type { PathAnalysis } from '@/lib/path/pathAnalysis';
 
+import { ChartFrame } from './ChartFrame';
 import { ChartLayers } from './ChartLayers';
 import { ChartText } from './ChartText';
 import { ClearanceMarker } from './ClearanceMarker';
-import { useLayoutWidth } from './useLayoutWidth';
 
 const PADDING = { left: 14, right: 14, top: 22, bottom: 0 };
 
@@ -91,17 +90,9 @@ export const ProfileChart = memo(function ProfileChart({
   pathAnalysis,
   height,
 }: ProfileChartProps): ReactElement {
-  const settings = useSettings();
-  const [width, updateWidth] = useLayoutWidth();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={describeProfileChart(pathAnalysis, settings)}
-      onLayout={updateWidth}
-      style={{ height }}
-    >
-      {width !== null && <ChartDrawing pathAnalysis={pathAnalysis} width={width} height={height} />}
-    </View>
+    <ChartFrame pathAnalysis={pathAnalysis} height={height}>
+      {(width) => <ChartDrawing pathAnalysis={pathAnalysis} width={width} height={height} />}
+    </ChartFrame>
   );
 });

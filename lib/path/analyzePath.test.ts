@@ -127,6 +127,7 @@ describe('invalid input', () => {
     { clutterHeightM: INVALID_ENTRY },
     { siteA: { antennaHeightM: undefined } },
     { siteB: { groundElevM: INVALID_ENTRY } },
+    { siteB: { groundElevM: null, elevSource: 'manual' as const } },
   ])('%j leaves the status and the loss unknown', (scenario) => {
     expect(analyzeScenario(scenario)).toMatchObject({
       clearanceStatus: 'unknown',

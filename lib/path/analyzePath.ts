@@ -14,12 +14,12 @@ import { locateObstacle } from './obstacles';
 import type { Antenna, PathAnalysis, PathGeometry } from './pathAnalysis';
 import { buildSurface } from './surface';
 
-/** A site whose ground elevation is still empty stands on the end of the profile. */
+/** Until its automatic ground elevation arrives, a site stands on the end of the profile. */
 function createAntenna(site: DraftSite, terrainElevM: number | null): Antenna | null {
-  const groundElevM = getEntryValue(site.groundElevM, terrainElevM);
+  const isGroundManual = site.elevSource === 'manual';
+  const groundElevM = getEntryValue(site.groundElevM, isGroundManual ? null : terrainElevM);
   const heightM = getEntryValue(site.antennaHeightM);
   if (groundElevM === null || heightM === null) return null;
-  const isGroundManual = site.elevSource === 'manual' && typeof site.groundElevM === 'number';
   return { groundElevM, isGroundManual, terrainElevM, heightM, elevationM: groundElevM + heightM };
 }
 

@@ -1,5 +1,6 @@
 import { toRadians } from '@/lib/geo/angles';
 import { computeAzimuthDeg, computeDistanceKm, EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
+import type { DraftPlan } from '@/lib/link/draftPlan';
 import type { Obstacle } from '@/lib/link/schema';
 import type { Path } from '@/lib/link/sites';
 import { computeFresnelRadiusM } from '@/lib/propagation/fresnel';
@@ -40,4 +41,20 @@ export function locateObstacle(
   const fresnelRadiusM = freqGHz === null ? 0 : computeFresnelRadiusM(distKm, distanceKm, freqGHz);
   const isOnPath = offsetM <= Math.max(MIN_CORRIDOR_RADIUS_M, fresnelRadiusM);
   return { obstacle, distKm, offsetM, isOnPath };
+}
+
+/** A plan without obstacles omits the key, as it did before the first one was added. */
+export function removeObstacle(plan: DraftPlan, id: string): DraftPlan {
+  const obstacles = plan.obstacles?.filter((obstacle) => obstacle.id !== id);
+  return { ...plan, obstacles: obstacles?.length ? obstacles : undefined };
+}
+
+export function upsertObstacle(plan: DraftPlan, obstacle: Obstacle): DraftPlan {
+  const { obstacles = [] } = plan;
+  return {
+    ...plan,
+    obstacles: obstacles.some(({ id }) => id === obstacle.id)
+      ? obstacles.map((item) => (item.id === obstacle.id ? obstacle : item))
+      : [...obstacles, obstacle],
+  };
 }

@@ -1,0 +1,1 @@
+export { PathProfileScreen as default } from '@/components/profile/PathProfileScreen';

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Card, CardHeader } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useDraftActions } from '@/context/draft';
+import { useSettings } from '@/context/settings';
+import { updateSite } from '@/lib/link/editPlan';
+import { SITE_IDS } from '@/lib/link/sites';
+import {
+  describeSuggestions,
+  listSuggestionOptions,
+  type SuggestionOption,
+} from '@/lib/path/describeSuggestions';
+import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import { type AntennaHeights, suggestHeights } from '@/lib/path/suggestHeights';
+
+import { HeightSlider } from './HeightSlider';
+
+function SuggestionButton({ label, value, heights }: SuggestionOption): ReactElement {
+  const { updatePlan } = useDraftActions();
+  const color = heights ? 'primary' : 'muted';
+
+  function applyHeights({ A, B }: AntennaHeights): void {
+    updatePlan((plan) =>
+      updateSite(updateSite(plan, 'A', { antennaHeightM: A }), 'B', { antennaHeightM: B }),
+    );
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${value}`}
+      disabled={!heights}
+      onPress={() => heights && applyHeights(heights)}
+      className={`min-h-14 flex-1 items-center justify-center rounded-control px-0.5 py-1.5 active:opacity-60 ${heights ? 'bg-primarySubtle' : 'bg-input'}`}
+    >
+      <Text variant="unit" color={color}>
+        {label}
+      </Text>
+      <Text
+        variant={heights ? 'body' : 'label'}
+        weight="semibold"
+        color={color}
+        isTabular={heights !== null}
+        className="text-center"
+      >
+        {value}
+      </Text>
+    </Pressable>
+  );
+}
+
+function HeightSuggestions({ pathAnalysis }: { pathAnalysis: PathAnalysis }): ReactElement {
+  const settings = useSettings();
+  const suggestions = suggestHeights(pathAnalysis, settings);
+  const options = listSuggestionOptions(suggestions, settings);
+  return (
+    <View className="gap-2">
+      <Text variant="label" color="muted">
+        {describeSuggestions(suggestions, settings)}
+      </Text>
+      {options.length > 0 && (
+        <View className="flex-row gap-2">
+          {options.map((option) => (
+            <SuggestionButton key={option.label} {...option} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function HeightsCard({ pathAnalysis }: { pathAnalysis: PathAnalysis | null }): ReactElement {
+  return (
+    <Card>
+      <View className="gap-1.5">
+        <CardHeader title="Antenna heights" />
+        {SITE_IDS.map((siteId) => (
+          <HeightSlider key={siteId} siteId={siteId} />
+        ))}
+      </View>
+      {pathAnalysis && <HeightSuggestions pathAnalysis={pathAnalysis} />}
+    </Card>
+  );
+}

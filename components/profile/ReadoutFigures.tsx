@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Figure } from '@/components/ui/Figure';
+import { Text } from '@/components/ui/Text';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
+import { useSettings } from '@/context/settings';
+import { formatDistance, formatHeight } from '@/lib/format/figures';
+import { formatFresnelFraction } from '@/lib/path/describeClearance';
+import type { Readout } from '@/lib/path/readout';
+
+/** The values at the chart's cursor. They sit above the chart, where a finger does not hide them. */
+export function ReadoutFigures({ readout }: { readout: Readout | null }): ReactElement {
+  const settings = useSettings();
+  const isNarrow = useIsNarrowScreen();
+  const figures = [
+    { label: 'From A', text: formatDistance(readout?.distKm ?? null, settings) },
+    { label: 'Ground', text: formatHeight(readout?.groundElevM ?? null, settings, 0) },
+    { label: 'Clearance', text: formatHeight(readout?.clearanceM ?? null, settings, 1) },
+    { label: 'Fresnel', text: formatFresnelFraction(readout?.fresnelFraction ?? null) },
+  ];
+  return (
+    <View className="flex-row flex-wrap rounded-control bg-input px-1 py-1.5">
+      {figures.map(({ label, text }) => (
+        <View key={label} className="min-w-[22%] grow items-center">
+          <Text variant="unit" weight="regular" color="muted">
+            {label}
+          </Text>
+          <Figure
+            variant={isNarrow ? 'label' : 'body'}
+            weight="semibold"
+            label={label}
+            text={text}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}

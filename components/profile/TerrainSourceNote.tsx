@@ -1,0 +1,20 @@
+import Mountain from 'lucide-react-native/icons/mountain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { InlineMessage } from '@/components/ui/InlineMessage';
+import { describeTerrainSources } from '@/lib/path/describeClearance';
+import type { TerrainSource } from '@/lib/terrain/profile';
+
+export function TerrainSourceNote({ sources }: { sources: TerrainSource[] }): ReactNode {
+  if (sources.length === 0) return null;
+  return (
+    <View className="px-4">
+      <InlineMessage
+        tone="neutral"
+        icon={Mountain}
+        message={`Terrain: ${describeTerrainSources(sources)}. Clearance by ITU-R P.530.`}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { formatHeight } from '@/lib/format/figures';
+import { RANGES } from '@/lib/link/limits';
+import type { DisplaySettings } from '@/lib/settings/settings';
+
+import type { AntennaHeights, HeightSuggestions, SuggestionTarget } from './suggestHeights';
+
+const TARGETS = ['A', 'B', 'both'] as const;
+const VERBS = { raise: 'Raise', lower: 'Lower' };
+
+export interface SuggestionOption {
+  label: string;
+  value: string;
+  /** Null where there is nothing to apply. */
+  heights: AntennaHeights | null;
+}
+
+function formatMaxHeight(settings: DisplaySettings): string {
+  return formatHeight(RANGES.antennaHeightM.max, settings, 0);
+}
+
+/** One antenna shows its new height. Both show their change, or two heights if that differs. */
+function formatSuggestion(
+  target: SuggestionTarget,
+  heights: AntennaHeights,
+  current: AntennaHeights,
+  settings: DisplaySettings,
+): string {
+  const format = (heightM: number): string => formatHeight(heightM, settings, 1);
+  if (target !== 'both') return format(heights[target]);
+  const change = format(heights.A - current.A);
+  if (change !== format(heights.B - current.B)) return `${format(heights.A)}, ${format(heights.B)}`;
+  return heights.A > current.A ? `+${change}` : change;
+}
+
+export function listSuggestionOptions(
+  suggestions: HeightSuggestions,
+  settings: DisplaySettings,
+): SuggestionOption[] {
+  if (!('suggested' in suggestions)) return [];
+  const { kind, current, suggested } = suggestions;
+  return TARGETS.map((target) => {
+    const label = target === 'both' ? 'Both' : `${VERBS[kind]} ${target}`;
+    const heights = suggested[target];
+    if (!heights) return { label, value: `Over ${formatMaxHeight(settings)}`, heights };
+    if (heights.A === current.A && heights.B === current.B)
+      return { label, value: 'At lowest', heights: null };
+    return { label, value: formatSuggestion(target, heights, current, settings), heights };
+  });
+}
+
+/** The caption above the options, or the reason why there are none. */
+export function describeSuggestions(
+  suggestions: HeightSuggestions,
+  settings: DisplaySettings,
+): string {
+  switch (suggestions.kind) {
+    case 'unavailable':
+      return 'Heights are suggested once the terrain has no gaps and every field is valid.';
+    case 'needsManualGround':
+      return 'To see how far the antennas could come down, type both ground elevations on the Calculator. The terrain data may give a treetop or a roof as the ground.';
+    case 'lower':
+      return 'Lowest heights that keep the path clear';
+    case 'raise':
+      return suggestions.suggested.both
+        ? 'Lowest heights that clear the path'
+        : `${formatMaxHeight(settings)} at both ends is not enough. Move a site or add a repeater.`;
+  }
+}
