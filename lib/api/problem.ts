@@ -1,6 +1,6 @@
 import type { ErrorBody, ErrorCode } from './types';
 
-/** Why a request has no value. After the first three kinds, a write may have been applied. */
+/** Why a request has no value. */
 export type ApiProblem =
   | { kind: 'unreachable' }
   | { kind: 'timeout' }
@@ -45,4 +45,13 @@ export function getResponseProblem({ status, body, retryAfterMs }: ErrorResponse
 
 export function hasErrorCode(problem: ApiProblem, code: ErrorCode): boolean {
   return problem.kind === 'rejected' && problem.code === code;
+}
+
+export function isConnectionProblem({ kind }: { kind: string }): boolean {
+  return kind === 'unreachable' || kind === 'timeout';
+}
+
+/** Whether the server may have applied the request despite `problem`. */
+export function isOutcomeUnknown(problem: ApiProblem): boolean {
+  return isConnectionProblem(problem) || problem.kind === 'serverError';
 }

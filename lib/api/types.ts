@@ -9,8 +9,7 @@ export type RemoteConfig = Schemas['Config'];
 export type Session = Schemas['Session'];
 
 export type LinkInput = Schemas['LinkInput'];
-export type RemoteLink = Schemas['Link'];
-/** A `RemoteLink`, or a tombstone when `deletedAt` is set. */
+/** A link, or a tombstone when `deletedAt` is set. */
 export type LinkEntry = Schemas['LinkEntry'];
 export type LinkChanges = Schemas['LinkChanges'];
 

@@ -9,11 +9,13 @@ export function isSameName(first: string, second: string): boolean {
   return normalizeName(first) === normalizeName(second);
 }
 
-/** Truncates `name` so that it fits `MAX_NAME_LENGTH` together with `suffix`. */
+/** Cuts at a code point, the unit in which the link schema and the server count length. */
+export function truncateName(name: string, maxLength = MAX_NAME_LENGTH): string {
+  return Array.from(name.trim()).slice(0, maxLength).join('').trimEnd();
+}
+
 function appendSuffix(name: string, suffix: string): string {
-  const prefix = name.trim().slice(0, MAX_NAME_LENGTH - suffix.length);
-  // The server refuses the unpaired surrogate that a cut through an emoji leaves.
-  return prefix.replace(/[\uD800-\uDBFF]$/, '').trimEnd() + suffix;
+  return truncateName(name, MAX_NAME_LENGTH - suffix.length) + suffix;
 }
 
 function findFreeName(
@@ -35,7 +37,7 @@ export function createUniqueNames(
     // A copy of "Ridge (2)" is "Ridge (3)". A longer number, such as a year, is part of the name.
     const stem = name.trim().replace(/ \(\d{1,2}\)$/, '');
     const uniqueName = findFreeName(takenNames, (ordinal) =>
-      ordinal === 1 ? appendSuffix(name, '') : appendSuffix(stem, ` (${ordinal})`),
+      ordinal === 1 ? truncateName(name) : appendSuffix(stem, ` (${ordinal})`),
     );
     takenNames.add(normalizeName(uniqueName));
     return uniqueName;

@@ -15,6 +15,7 @@ import {
   saveEdits,
   updateLink,
 } from './linkEdits';
+import { claimUnownedLinks } from './linkOwnership';
 import { isLive, type LinkRecord, type LinkVersion } from './linkRecord';
 import { restoreLinks, type RestoreSummary } from './linkRestore';
 import { LinkWriteError, loadLinkTable } from './linkTable';
@@ -52,6 +53,8 @@ export interface LinkStore extends Omit<StoreApi<LinkState>, 'setState'> {
   /** Not an edit: `updatedAt` and `syncState` stay. */
   fillFetchedValues: (id: string, values: FetchedValues) => Write<void>;
 
+  /** Queues every Local link for upload to the signed-in account. */
+  claimUnownedLinks: () => Write<void>;
   /** Sets the account that owns the links saved from now on. */
   setOwnerId: (ownerId: string | null) => void;
   /** Record-level access, for sync. */
@@ -118,6 +121,7 @@ export async function loadLinkStore(
     deleteLink: (id) => runEdit((transaction) => deleteLink(transaction, id)),
     fillFetchedValues: (id, values) =>
       runTransaction((transaction) => fillFetchedValues(transaction, id, values)),
+    claimUnownedLinks: () => runEdit(claimUnownedLinks),
     setOwnerId: (newOwnerId) => {
       ownerId = newOwnerId;
     },
