@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AvailabilityRow } from '@/components/availability/AvailabilityRow';
 import { Card } from '@/components/ui/Card';
 import { RowList } from '@/components/ui/Row';
 import { useLinkAnalysis } from '@/context/analysis';
@@ -51,6 +52,7 @@ export function BudgetCard(): ReactElement {
           <LevelCaveats className="pb-2" />
         </View>
         <ResultRow label="Fade margin" text={formatFigure(budget.fadeMarginDb, 'dB')} />
+        <AvailabilityRow />
       </RowList>
     </Card>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RadioMoreFields } from '@/components/availability/RadioMoreFields';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 
@@ -19,6 +20,7 @@ export function RadioCard(): ReactElement {
         label="Extra losses (cables and connectors, both ends)"
         accessibilityLabel="Extra losses"
       />
+      <RadioMoreFields />
     </Card>
   );
 }

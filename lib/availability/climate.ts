@@ -1,4 +1,8 @@
-import { getEntryValue } from '@/lib/input/numberEntry';
+import isEmpty from 'lodash/isEmpty';
+import isNil from 'lodash/isNil';
+import omitBy from 'lodash/omitBy';
+
+import { getEntryValue, type NumberEntry } from '@/lib/input/numberEntry';
 import type { DraftPlan } from '@/lib/link/draftPlan';
 import type { Climate } from '@/lib/link/schema';
 
@@ -19,4 +23,10 @@ export const CLIMATE_LABELS: Record<ClimateKey, string> = {
 /** The typed value, otherwise the fetched one. There is no default: a climate is never assumed. */
 export function getClimateValue(plan: DraftPlan, key: ClimateKey): number | null {
   return getEntryValue(plan.manualClimate?.[key], plan.climate?.[key]);
+}
+
+/** An empty `entry` returns `key` to the fetched value. */
+export function setManualClimate(plan: DraftPlan, key: ClimateKey, entry: NumberEntry): DraftPlan {
+  const manualClimate = omitBy({ ...plan.manualClimate, [key]: entry }, isNil);
+  return { ...plan, manualClimate: isEmpty(manualClimate) ? undefined : manualClimate };
 }

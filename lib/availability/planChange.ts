@@ -1,8 +1,9 @@
+import isEqual from 'lodash/isEqual';
 import upperFirst from 'lodash/upperFirst';
 
 import type { DraftPlan } from '@/lib/link/draftPlan';
 import type { Polarization } from '@/lib/link/schema';
-import type { SiteId } from '@/lib/link/sites';
+import { getPath, type SiteId } from '@/lib/link/sites';
 
 import { setAntennaDiameter } from './compareAntennas';
 
@@ -26,6 +27,18 @@ export function applyPlanChange(
   return antennas
     ? setAntennaDiameter(changedPlan, antennas.diameterM, antennas.siteIds)
     : changedPlan;
+}
+
+/** Restores the inputs that a `PlanChange` can alter, unless `plan` is now another path. */
+export function revertPlanChange(plan: DraftPlan, previousPlan: DraftPlan): DraftPlan {
+  if (!isEqual(getPath(plan), getPath(previousPlan))) return plan;
+  return {
+    ...plan,
+    freqGHz: previousPlan.freqGHz,
+    polarization: previousPlan.polarization,
+    siteA: { ...plan.siteA, antennaDiameterM: previousPlan.siteA.antennaDiameterM },
+    siteB: { ...plan.siteB, antennaDiameterM: previousPlan.siteB.antennaDiameterM },
+  };
 }
 
 function describeAntennaChange({ diameterM, siteIds }: AntennaChange): string {

@@ -4,14 +4,16 @@ import { createProfile, createSpikes, type PathScenario } from '@/test/pathFixtu
 import { describePlanChange } from './planChange';
 import { suggestChanges } from './suggestChanges';
 
-// At −65 dBm the margin is 23.8 dB. By P.530-17 equations (32) and (33), rain exceeds about 25.4 dB
-// (horizontal) and 21.1 dB (vertical) for 0.01 % of the year, and 18.9 dB at 15 GHz.
+// At −65 dBm the margin is 23.8 dB. By P.530-17 equations (32) and (33), rain exceeds about 24.1 dB
+// (horizontal) and 20.6 dB (vertical) for 0.01 % of the year, and 18.3 dB at 15 GHz.
 function listSuggestions(scenario: PathScenario = {}) {
   const plan = createClimatePlan({ rxThresholdDbm: -65, ...scenario });
   const analyzePlan = createAnalyzer(
     createProfile(scenario.distanceKm, scenario.computeElevationM),
   );
-  return suggestChanges(plan, analyzePlan).map(({ change }) => describePlanChange(change));
+  return suggestChanges(plan, analyzePlan)?.suggestions.map(({ change }) =>
+    describePlanChange(change),
+  );
 }
 
 test('offers the smallest change of each kind', () => {
@@ -50,7 +52,10 @@ test('offers larger antennas to a link that has no margin at all', () => {
 test.each<[string, PathScenario]>([
   ['the target is met', { rxThresholdDbm: -80 }],
   ['the path is blocked', { computeElevationM: createSpikes({ 5: 30 }) }],
-  ['the rain method cannot confirm the target', { targetAvailabilityPct: 99.9995 }],
-])('offers nothing when %s', (_, scenario) => {
-  expect(listSuggestions(scenario)).toEqual([]);
+])('does not search when %s', (_, scenario) => {
+  expect(listSuggestions(scenario)).toBeUndefined();
+});
+
+test('finds nothing for a target that the rain method cannot confirm', () => {
+  expect(listSuggestions({ targetAvailabilityPct: 99.9995 })).toEqual([]);
 });

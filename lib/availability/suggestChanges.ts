@@ -13,6 +13,11 @@ export interface Suggestion {
   analysis: LinkAnalysis;
 }
 
+export interface TargetSuggestions {
+  targetPct: number;
+  suggestions: Suggestion[];
+}
+
 /** Smallest first. An end that already has a larger antenna keeps it. */
 function listAntennaChanges(plan: DraftPlan, freqGHz: number): PlanChange[] {
   return listUsableDiametersM(freqGHz).flatMap((diameterM) => {
@@ -33,9 +38,9 @@ function isAcceptable(candidate: LinkAnalysis, current: LinkAnalysis): boolean {
 }
 
 /** Whether the link lacks margin, as opposed to an input or a line of sight. */
-export function isBelowTarget({ availability }: LinkAnalysis): boolean {
-  const { status, annual, fadingParameters, targetPct } = availability;
-  if (!fadingParameters || targetPct === null) return false;
+function isBelowTarget({ availability }: LinkAnalysis): boolean {
+  const { status, annual, fadingParameters } = availability;
+  if (!fadingParameters) return false;
   return status === 'noMargin' || (annual !== null && annual.target?.status !== 'met');
 }
 
@@ -43,10 +48,13 @@ export function isBelowTarget({ availability }: LinkAnalysis): boolean {
  * The smallest change of each kind that meets the target: the other polarization, larger antennas
  * and a lower band. Where none does alone, the smallest combinations with larger antennas.
  */
-export function suggestChanges(plan: DraftPlan, analyzePlan: AnalyzePlan): Suggestion[] {
-  const current = analyzePlan(plan);
+function searchChanges(
+  plan: DraftPlan,
+  current: LinkAnalysis,
+  analyzePlan: AnalyzePlan,
+): Suggestion[] {
   const currentFreqGHz = getEntryValue(plan.freqGHz);
-  if (currentFreqGHz === null || !isBelowTarget(current)) return [];
+  if (currentFreqGHz === null) return [];
 
   function findFirstAcceptable(changes: PlanChange[]): Suggestion[] {
     for (const change of changes) {
@@ -78,4 +86,15 @@ export function suggestChanges(plan: DraftPlan, analyzePlan: AnalyzePlan): Sugge
   return [polarizationChanges, bandChanges]
     .map((changes) => changes.flatMap(combineWithAntennas))
     .flatMap(findFirstAcceptable);
+}
+
+/** Null when the link meets its target, or when more margin is not what it lacks. */
+export function suggestChanges(
+  plan: DraftPlan,
+  analyzePlan: AnalyzePlan,
+): TargetSuggestions | null {
+  const current = analyzePlan(plan);
+  const { targetPct } = current.availability;
+  if (targetPct === null || !isBelowTarget(current)) return null;
+  return { targetPct, suggestions: searchChanges(plan, current, analyzePlan) };
 }

@@ -2,7 +2,9 @@ import { getEntryValue, type NumberEntry } from '@/lib/input/numberEntry';
 import { computeAntennaGainDbi } from '@/lib/propagation/antenna';
 import { isSameBand } from '@/lib/radios/bands';
 
-import type { DraftSite } from './draftPlan';
+import type { DraftPlan, DraftSite } from './draftPlan';
+import { updateSite } from './editPlan';
+import type { SiteId } from './sites';
 
 /** The datasheet gain of `site`, or null if it was typed for another diameter or band. */
 export function getApplicableDatasheetGain(site: DraftSite, freqGHz: number | null): NumberEntry {
@@ -28,4 +30,13 @@ export function computeSiteGainDbi(site: DraftSite, freqGHz: number | null): num
     getApplicableDatasheetGain(site, freqGHz),
     estimateSiteGainDbi(site, freqGHz),
   );
+}
+
+/** Stores `gainDbi` with the current diameter and frequency. An empty entry removes it. */
+export function setDatasheetGain(plan: DraftPlan, siteId: SiteId, gainDbi: NumberEntry): DraftPlan {
+  const antennaDiameterM = getEntryValue(plan[`site${siteId}`].antennaDiameterM);
+  const freqGHz = getEntryValue(plan.freqGHz);
+  if (antennaDiameterM === null || freqGHz === null) return plan;
+  const datasheetGain = gainDbi === undefined ? undefined : { gainDbi, antennaDiameterM, freqGHz };
+  return updateSite(plan, siteId, { datasheetGain });
 }

@@ -1,0 +1,1 @@
+export { RadioEditorScreen as default } from '@/components/radios/RadioEditorScreen';

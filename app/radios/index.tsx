@@ -1,0 +1,1 @@
+export { RadioLibraryScreen as default } from '@/components/radios/RadioLibraryScreen';

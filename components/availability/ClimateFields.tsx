@@ -1,0 +1,98 @@
+import round from 'lodash/round';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { PlanField } from '@/components/calculator/PlanField';
+import { Button } from '@/components/ui/Button';
+import { FieldRow } from '@/components/ui/FieldRow';
+import { InlineMessage } from '@/components/ui/InlineMessage';
+import { useDraft, useDraftActions } from '@/context/draft';
+import { useClimateRequest } from '@/context/draftTerrain';
+import { useSettings } from '@/context/settings';
+import {
+  CLIMATE_KEYS,
+  CLIMATE_LABELS,
+  type ClimateKey,
+  getClimateValue,
+  setManualClimate,
+} from '@/lib/availability/climate';
+import { getNumberFormat } from '@/lib/input/numberFormats';
+
+function ClimateField({ climateKey }: { climateKey: ClimateKey }): ReactElement {
+  const { updatePlan } = useDraftActions();
+  const { unit } = getNumberFormat(climateKey, useSettings());
+  const { status } = useClimateRequest();
+  const manualEntry = useDraft(({ plan }) => plan.manualClimate?.[climateKey]);
+  const automaticValue = useDraft(({ plan }) => plan.climate?.[climateKey]);
+  // The automatic value returns on blur, not as soon as the user has deleted the last digit.
+  const [isEditing, setIsEditing] = useState(false);
+  const isAutomatic = automaticValue !== undefined && manualEntry === undefined && !isEditing;
+
+  return (
+    <PlanField
+      isOptional
+      fieldPath={`manualClimate.${climateKey}`}
+      quantity={climateKey}
+      label={CLIMATE_LABELS[climateKey]}
+      entry={isAutomatic ? round(automaticValue, 1) : manualEntry}
+      placeholder={status === 'loading' && automaticValue === undefined ? 'Loading…' : undefined}
+      suffix={isAutomatic ? `auto · ${unit}` : unit}
+      onChange={(entry) => {
+        setIsEditing(true);
+        updatePlan((plan) => setManualClimate(plan, climateKey, entry));
+      }}
+      onBlur={() => setIsEditing(false)}
+    />
+  );
+}
+
+function ClimateStatus(): ReactElement {
+  const { updatePlan } = useDraftActions();
+  const { status } = useClimateRequest();
+  const isManual = useDraft(({ plan }) => plan.manualClimate !== undefined);
+  const isMissing = useDraft(
+    ({ plan }) => !plan.climate && CLIMATE_KEYS.some((key) => getClimateValue(plan, key) === null),
+  );
+
+  if (isMissing && status === 'unavailable') {
+    return (
+      <InlineMessage
+        tone="warning"
+        icon={CloudOff}
+        message="Climate unavailable — enter manually"
+      />
+    );
+  }
+  if (!isManual) {
+    return (
+      <InlineMessage
+        tone="neutral"
+        message="The climate comes from the ITU maps, midway between the sites. Type local figures if you have them."
+      />
+    );
+  }
+  return (
+    <Button
+      variant="link"
+      icon={Undo2}
+      label="Use ITU map values"
+      className="-my-2.5 self-start"
+      onPress={() => updatePlan((plan) => ({ ...plan, manualClimate: undefined }))}
+    />
+  );
+}
+
+export function ClimateFields(): ReactElement {
+  return (
+    <View className="gap-3">
+      <FieldRow minFieldWidth={150}>
+        {CLIMATE_KEYS.map((key) => (
+          <ClimateField key={key} climateKey={key} />
+        ))}
+      </FieldRow>
+      <ClimateStatus />
+    </View>
+  );
+}

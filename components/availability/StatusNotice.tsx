@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Action } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useDraft } from '@/context/draft';
+import { useClimateRequest, useProfileRequest } from '@/context/draftTerrain';
+import type { AvailabilityStatus } from '@/lib/availability/analyzeAvailability';
+
+import { useShowInputSheet } from './useShowInputSheet';
+
+export const CALCULATOR_ACTION: Action = {
+  label: 'Open the Calculator',
+  onPress: () => router.dismissTo('/'),
+};
+
+function ClimateNotice(): ReactElement {
+  const showInputSheet = useShowInputSheet();
+  const { status } = useClimateRequest();
+  const isFetched = useDraft(({ plan }) => plan.climate !== undefined);
+  const action = { label: 'Enter the climate', onPress: () => showInputSheet('climate') };
+
+  if (isFetched) {
+    return (
+      <Notice
+        tone="warning"
+        icon={TriangleAlert}
+        title="A climate figure is not valid"
+        action={action}
+      />
+    );
+  }
+  if (status !== 'unavailable') {
+    return <Notice tone="neutral" icon={CloudDownload} title="Loading the climate…" />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon={CloudOff}
+      title="Climate unavailable"
+      message="It loads by itself when you are back online, or you can type it."
+      action={action}
+    />
+  );
+}
+
+function ElevationNotice(): ReactElement {
+  const { status } = useProfileRequest();
+  if (status === 'loading' || status === 'downloading') {
+    return <Notice tone="neutral" icon={CloudDownload} title="Loading terrain…" />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon={CloudOff}
+      title="Ground elevations missing"
+      message="Multipath depends on the height above sea level. Enter the ground elevation of both sites."
+      action={CALCULATOR_ACTION}
+    />
+  );
+}
+
+const NOTICES: Record<AvailabilityStatus, ReactNode> = {
+  ready: null,
+  // The summary asks for the threshold with a field.
+  noThreshold: null,
+  noClimate: <ClimateNotice />,
+  noElevation: <ElevationNotice />,
+  incomplete: (
+    <Notice
+      tone="warning"
+      icon={TriangleAlert}
+      title="A field is empty or not valid"
+      message="Correct it to see the availability."
+      action={CALCULATOR_ACTION}
+    />
+  ),
+  blocked: (
+    <Notice
+      tone="danger"
+      icon={CircleX}
+      title="The path is blocked"
+      message="Availability can only be predicted with a line of sight. Raise an antenna or move a site."
+      action={{ label: 'Open the path profile', onPress: () => router.navigate('/profile') }}
+    />
+  ),
+  noMargin: (
+    <Notice
+      tone="danger"
+      icon={CircleX}
+      title="The link fails even in clear air"
+      message="The expected level is below the receiver threshold. Use larger antennas, more power or a shorter path."
+    />
+  ),
+};
+
+/** Why the link has no availability figure, and what to do about it. */
+export function StatusNotice({ status }: { status: AvailabilityStatus }): ReactNode {
+  return NOTICES[status];
+}

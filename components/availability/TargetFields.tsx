@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { PlanField } from '@/components/calculator/PlanField';
+import { FieldRow } from '@/components/ui/FieldRow';
+import { InlineMessage } from '@/components/ui/InlineMessage';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { useDraft, useDraftActions } from '@/context/draft';
+import { POLARIZATION_LABELS } from '@/lib/availability/describeAvailability';
+import { PLAN_DEFAULTS } from '@/lib/link/defaults';
+
+const POLARIZATION_OPTIONS = (['horizontal', 'vertical'] as const).map((value) => ({
+  value,
+  label: POLARIZATION_LABELS[value],
+}));
+
+function PolarizationField(): ReactElement {
+  const { updatePlan } = useDraftActions();
+  const value = useDraft(({ plan }) => plan.polarization ?? PLAN_DEFAULTS.polarization);
+  return (
+    <View className="gap-1">
+      <Text variant="label" color="muted">
+        Polarisation
+      </Text>
+      <SegmentedControl
+        accessibilityLabel="Polarisation"
+        options={POLARIZATION_OPTIONS}
+        value={value}
+        onChange={(polarization) => updatePlan((plan) => ({ ...plan, polarization }))}
+      />
+    </View>
+  );
+}
+
+export function ThresholdField(): ReactElement {
+  const hasRadio = useDraft(({ plan }) => plan.radio !== undefined);
+  return (
+    <PlanField
+      isOptional
+      fieldPath="rxThresholdDbm"
+      quantity="rxThresholdDbm"
+      label="Receiver threshold"
+      placeholder={hasRadio ? 'From radio' : undefined}
+    />
+  );
+}
+
+export function TargetFields(): ReactElement {
+  const overridesRadio = useDraft(
+    ({ plan }) => plan.radio !== undefined && typeof plan.rxThresholdDbm === 'number',
+  );
+  return (
+    <>
+      <FieldRow minFieldWidth={140}>
+        <ThresholdField />
+        <PlanField
+          isOptional
+          fieldPath="targetAvailabilityPct"
+          quantity="targetAvailabilityPct"
+          label="Target availability"
+          placeholder={String(PLAN_DEFAULTS.targetAvailabilityPct)}
+        />
+      </FieldRow>
+      {overridesRadio && (
+        <InlineMessage
+          tone="neutral"
+          message="The fade margin uses this threshold instead of the radio’s."
+        />
+      )}
+      <PolarizationField />
+    </>
+  );
+}

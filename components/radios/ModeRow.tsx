@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/ui/Row';
+import { formatCapacity } from '@/lib/availability/formatAvailability';
+import type { RadioMode } from '@/lib/link/schema';
+import { describeModeLevels } from '@/lib/radios/describeRadio';
+
+export function ModeRow({
+  mode,
+  onPress,
+}: {
+  mode: RadioMode;
+  onPress?: () => void;
+}): ReactElement {
+  return (
+    <Row
+      label={`${mode.modulation} · ${formatCapacity(mode.capacityMbps)}`}
+      detail={describeModeLevels(mode)}
+      onPress={onPress}
+    />
+  );
+}
