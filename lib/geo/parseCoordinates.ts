@@ -13,6 +13,8 @@ import {
 import type { Axis, Coordinates } from './coordinates';
 import { extractUriCoordinates, findUri } from './mapUri';
 
+export const NOT_A_PAIR_MESSAGE = 'Not a pair of coordinates';
+
 const HEMISPHERES: Record<Hemisphere, { axis: Axis; sign: '+' | '-' }> = {
   N: { axis: 'lat', sign: '+' },
   S: { axis: 'lat', sign: '-' },
@@ -82,7 +84,7 @@ function getWrittenAxis({ hemisphere }: AngleNotation): Axis | null {
 function parsePair(text: string): ParseResult<Coordinates> {
   const [, label = '', pairText = ''] = SHARED_TEXT_PATTERN.exec(text) ?? [];
   const pairs = listAnglePairs(normalizeAngleText(pairText));
-  if (pairs.length === 0) return { ok: false, error: 'Not a pair of coordinates' };
+  if (pairs.length === 0) return { ok: false, error: NOT_A_PAIR_MESSAGE };
   if (pairs.length > 1) return { ok: false, error: 'Unclear pair: put ; between the two' };
 
   const [first, second] = pairs[0];
