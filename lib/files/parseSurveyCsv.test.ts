@@ -1,0 +1,190 @@
+import fc from 'fast-check';
+
+import { linkPlanSchema } from '@/lib/link/schema';
+import { createCandidatesCsv, getValue } from '@/test/fileFixtures';
+
+import { parseSurveyCsv } from './parseSurveyCsv';
+
+const HEADER = 'Lat A,Long A,Lat B,Long B';
+const ROW = '47.5,-3.25,47.6,-3.125';
+const PATH = { siteA: { lat: 47.5, lng: -3.25 }, siteB: { lat: 47.6, lng: -3.125 } };
+
+function parseLines(...lines: string[]) {
+  return getValue(parseSurveyCsv(lines.join('\n')));
+}
+
+function parseExtraColumns(headers: string, cells: string) {
+  return parseLines(`${HEADER},${headers}`, `${ROW},${cells}`);
+}
+
+describe('layouts', () => {
+  it.each([
+    ['a byte order mark and Windows line ends', `\uFEFF${HEADER}\r\n${ROW}\r\n`],
+    ['old Mac line ends', `${HEADER}\r${ROW}`],
+    ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
+    ['semicolons and decimal commas', 'Lat A;Long A;Lat B;Long B\n47,5;-3,25;47,6;-3,125'],
+    ['a title and empty rows', `Survey; north, 2\nDate,2025-03-01\n\n${HEADER}\n,,,\n${ROW}\n \n`],
+    ['trailing separators', `${HEADER}\n${ROW},`],
+    ['a space before quotes', `${HEADER}\n"47,5", "-3,25", "47,6", "-3,125"`],
+    ['another order and case', 'LONGB,latB,LATA,long_a\n-3.125,47.6,47.5,-3.25'],
+    ['numbered ends', 'Latitude S1,Latitude S2,Longitude S1,Longitude S2\n47.5,47.6,-3.25,-3.125'],
+    ['repeated headers', `Near,,Far,\nLat,Lon,Lat,Lon\n${ROW}`],
+    ['one named end', `Latitude,Longitude,Remote latitude,Remote longitude\n${ROW}`],
+    ['one cell for each position', 'From coordinates,To coordinates\n"47.5, -3.25",47.6N 3.125W'],
+    ['a hemisphere in the header', 'Lat A,Long A (°W),Lat B,Long B (°W)\n47.5,3.25,47.6,3.125'],
+    ['exponents', `${HEADER}\n4.75E+01,-3.25e+0,47.6,-3.125`],
+    [
+      'a column for each part of a coordinate',
+      'Lat A,Min,Sec,N/S,Long A,,,,Lat B,Long B,Dir\n47,30,0,N,3,15,0,W,47.6,3.125,W',
+    ],
+  ])('reads the same link with %s', (_, text) => {
+    expect(parseLines(text)).toMatchObject({ links: [PATH], sites: [], rejectedRows: [] });
+  });
+
+  it('reads rows with one position as sites', () => {
+    expect(
+      parseLines('Name, Latitude, Longitude, Mast height', 'Mill, 47.5N, 3.25W, 45'),
+    ).toMatchObject({
+      links: [],
+      sites: [{ name: 'Mill', lat: 47.5, lng: -3.25, antennaHeightM: 45 }],
+    });
+  });
+
+  it('applies a column without a site to both ends, and a lone name to the link', () => {
+    expect(parseExtraColumns('Dish size (m),Name', '1.2,Trunk').links).toMatchObject([
+      { name: 'Trunk', siteA: { antennaDiameterM: 1.2 }, siteB: { antennaDiameterM: 1.2 } },
+    ]);
+  });
+
+  it('prefers the antenna height to the tower height', () => {
+    const { links } = parseExtraColumns('Tower height A,Antenna height A', '60,42');
+    expect(links[0].siteA.antennaHeightM).toBe(42);
+  });
+
+  it.each([
+    'Height A (AMSL)',
+    'Elevation A (°)',
+    'Altitude A',
+    'Tx power (W)',
+    'Rx power (dBm)',
+    'Cable loss A',
+  ])('does not guess the meaning of "%s"', (header) => {
+    expect(parseExtraColumns(header, '2')).toEqual(parseLines(HEADER, ROW));
+  });
+});
+
+// The international foot is 0.3048 m.
+describe('values', () => {
+  it.each([
+    ['Height A (ft)', '100', { siteA: { antennaHeightM: 30.48 } }],
+    ['Height A in feet', '100', { siteA: { antennaHeightM: 30.48 } }],
+    ['Height A (m)', '100 ft', { siteA: { antennaHeightM: 30.48 } }],
+    ['Height A', '0', { siteA: { antennaHeightM: 0 } }],
+    ['Diameter B (in)', '24', { siteB: { antennaDiameterM: 0.6096 } }],
+    ['Elevation B', '-12', { siteB: { groundElevM: -12, elevSource: 'manual' } }],
+    ['FREQUENCY (MHZ)', '18195', { freqGHz: 18.195 }],
+    ['Frequency (MHz)', '18 195', { freqGHz: 18.195 }],
+    ['Frequency (MHz)', '"18,195"', { freqGHz: 18.195 }],
+    ['Frequency', '18195', { freqGHz: 18.195 }],
+    ['Frequency', '18.195', { freqGHz: 18.195 }],
+    ['Efficiency (%)', '0.65', { siteA: { efficiencyPct: 65 } }],
+    ['Pol', 'V', { polarization: 'vertical' }],
+  ])('reads "%s" = %s', (header, cell, expected) => {
+    expect(parseExtraColumns(header, cell).links).toMatchObject([expected]);
+  });
+
+  it('takes units from a row below the header', () => {
+    const { links } = parseLines(`${HEADER},Height A`, 'deg,deg,deg,deg,(ft)', `${ROW},100`);
+    expect(links[0].siteA.antennaHeightM).toBe(30.48);
+  });
+
+  it('reads a point as a thousands separator in a file with decimal commas', () => {
+    expect(parseLines('Lat;Long;Elevation', '47,5;10,25;1.234').sites[0].groundElevM).toBe(1234);
+  });
+
+  it('uses the first of several frequencies, with a note', () => {
+    expect(parseExtraColumns('frequencies_mhz', '7425.0 7586.0').links).toMatchObject([
+      { freqGHz: 7.425, provenance: { notes: ['Of several frequencies, the first is used.'] } },
+    ]);
+  });
+
+  it('records the fields that took a default', () => {
+    const [link] = parseExtraColumns('Height,Frequency', '12,n/a').links;
+    expect(link.provenance.defaultedFields).toContain('freqGHz');
+    expect(link.provenance.defaultedFields).not.toContain('antennaHeightM');
+  });
+
+  it('shortens a name to 60 characters, with a note', () => {
+    expect(parseExtraColumns('Site A', 'x'.repeat(61)).links).toMatchObject([
+      {
+        siteA: { name: 'x'.repeat(60) },
+        provenance: { notes: ['A name is shortened to 60 characters.'] },
+      },
+    ]);
+  });
+});
+
+describe('rejected rows', () => {
+  it.each([
+    ['97.5,-3.25,47.6,-3.125,30', 'Latitude A is “97.5”. Must be −90 to 90.'],
+    ['47.5,-3.25,47.6,,30', 'Longitude B is missing.'],
+    ['47.5,-3.25,47.5,-3.25,30', 'The sites must be at least 10 m apart.'],
+    [`${ROW},350`, 'Antenna height A is “350”. Must be 0 to 300 m.'],
+    [`${ROW},#REF!`, 'Antenna height A is “#REF!”. Enter a number in m.'],
+    [`${ROW},30,5`, expect.stringContaining('more cells than the header')],
+  ])('rejects %j with its number and reason, and keeps the other rows', (row, reason) => {
+    expect(parseLines('Title', '', `${HEADER},Height A`, row, `${ROW},30`)).toMatchObject({
+      links: [PATH],
+      rejectedRows: [{ rowNumber: 4, reason }],
+    });
+  });
+});
+
+describe('refused files', () => {
+  it.each([
+    ['', 'The file is empty.'],
+    [HEADER, 'The file has no rows below its header.'],
+    [ROW, 'No column found for Latitude, Longitude.'],
+    [`Lat A,Long A,Lat B,Other\n${ROW}`, 'No column found for Longitude B.'],
+    [`${HEADER}\n"${ROW}\n${ROW}`, expect.stringContaining('Row 2 has a quotation mark')],
+  ])('refuses %j with the cause', (text, error) => {
+    expect(parseSurveyCsv(text)).toEqual({ ok: false, error });
+  });
+
+  it('reads 10,000 rows and refuses one more', () => {
+    expect(parseLines(createCandidatesCsv(10_000)).links).toHaveLength(10_000);
+    expect(parseSurveyCsv(createCandidatesCsv(10_001))).toEqual({
+      ok: false,
+      error: expect.stringContaining('10,000 rows'),
+    });
+  });
+});
+
+describe('properties', () => {
+  it('never throws', () => {
+    const fragments = fc.constantFrom(HEADER, ROW, 'Name', '(ft)', ...',;\t"\n\r -1.°N\0');
+    fc.assert(
+      fc.property(fc.string({ unit: fragments, size: 'medium' }), (text) => {
+        expect(() => parseSurveyCsv(text)).not.toThrow();
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+
+  it('turns every row into a valid link or a rejected row', () => {
+    const cells = fc.string({ unit: fc.constantFrom(...'0189.- /e', 'ft', 'MHz'), maxLength: 3 });
+    const rows = fc.array(fc.tuple(cells, cells, cells, cells), { minLength: 1 });
+    fc.assert(
+      fc.property(rows, (values) => {
+        const { links, rejectedRows } = parseLines(
+          `${HEADER},Height (ft),Frequency,Gain A,Elevation B`,
+          ...values.map((row) => `${ROW},${row.join()}`),
+        );
+        expect(links.filter((link) => linkPlanSchema.safeParse(link).success)).toHaveLength(
+          values.length - rejectedRows.length,
+        );
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});

@@ -1,0 +1,37 @@
+import countBy from 'lodash/countBy';
+import uniq from 'lodash/uniq';
+
+import { getNumberFormat } from '@/lib/input/numberFormats';
+import type { DisplaySettings } from '@/lib/settings/settings';
+
+import { formatCount } from '../formatCount';
+import { FIELDS } from './fields';
+import { DEFAULT_VALUES } from './rowReader';
+import type { DefaultedField, SurveyLink } from './survey';
+
+function describeScope(count: number, links: readonly SurveyLink[]): string {
+  return count === links.length ? '' : ` (${formatCount(count, 'link')})`;
+}
+
+/** The defaults that `links` use. A label names the number of links unless that is all of them. */
+export function listDefaults(
+  links: readonly SurveyLink[],
+  settings: DisplaySettings,
+): { label: string; value: string }[] {
+  const counts = countBy(links.flatMap((link) => uniq(link.provenance.defaultedFields)));
+  return (Object.keys(counts) as DefaultedField[]).map((fieldId) => {
+    const { format, unit } = getNumberFormat(fieldId, settings);
+    return {
+      label: FIELDS[fieldId].label + describeScope(counts[fieldId], links),
+      value: `${format(DEFAULT_VALUES[fieldId])} ${unit}`,
+    };
+  });
+}
+
+/** Each note of `links`, once. */
+export function listNotes(links: readonly SurveyLink[]): string[] {
+  const counts = countBy(links.flatMap((link) => uniq(link.provenance.notes)));
+  return Object.entries(counts).map(([note, count]) =>
+    note.replace(/\.$/, `${describeScope(count, links)}.`),
+  );
+}

@@ -1,0 +1,121 @@
+import isEmpty from 'lodash/isEmpty';
+import isUndefined from 'lodash/isUndefined';
+import omitBy from 'lodash/omitBy';
+
+import type { Coordinates } from '@/lib/geo/coordinates';
+import { parsePosition } from '@/lib/geo/parseCoordinates';
+import { type LinkPlan, linkPlanSchema, radioSchema, type Site } from '@/lib/link/schema';
+import { hasMinimumLength, type SiteId, SITES_TOO_CLOSE_MESSAGE } from '@/lib/link/sites';
+
+import { getAssignmentLabel } from './fields';
+import { type Cell, parseCoordinateCell, parseJsonCell, parsePolarization } from './parseCell';
+import { RowReader } from './rowReader';
+import type { Survey, SurveyLink } from './survey';
+
+/** A row of a sheet or a placemark, with the meaning of each of its values. */
+export interface SurveyRecord {
+  kind: 'link' | 'site';
+  rowNumber: number;
+  cells: Cell[];
+  /** Rejects the record, whatever its cells hold. */
+  error?: string;
+  note?: string;
+}
+
+function readPosition(reader: RowReader, siteId: SiteId | null): Coordinates | null {
+  const pair = reader.readField('position', siteId, (cell) => parsePosition(cell.text));
+  if (pair) return pair;
+  const lat = reader.readField('lat', siteId, (cell) => parseCoordinateCell(cell, 'lat'));
+  const lng = reader.readField('lng', siteId, (cell) => parseCoordinateCell(cell, 'lng'));
+  if (lat !== undefined && lng !== undefined) return { lat, lng };
+  const fieldId = lat === undefined ? 'lat' : 'lng';
+  reader.errors.push(`${getAssignmentLabel({ fieldId, siteId })} is missing.`);
+  return null;
+}
+
+function readSite(reader: RowReader, siteId: SiteId | null): Site | null {
+  const position = readPosition(reader, siteId);
+  if (!position) return null;
+  const groundElevM = reader.readNumber('groundElevM', siteId);
+  return {
+    name: reader.readName('siteName', siteId),
+    ...position,
+    ...(groundElevM === undefined
+      ? { groundElevM: null, elevSource: 'auto' }
+      : { groundElevM, elevSource: 'manual', manualElevationPosition: position }),
+    antennaHeightM: reader.readNumberOrDefault('antennaHeightM', siteId),
+    antennaDiameterM: reader.readNumberOrDefault('antennaDiameterM', siteId),
+    efficiencyPct: reader.readNumberOrDefault('efficiencyPct', siteId),
+  };
+}
+
+function readLinkEnd(reader: RowReader, siteId: SiteId, freqGHz: number): Site | null {
+  const site = readSite(reader, siteId);
+  const gainDbi = reader.readNumber('gainDbi', siteId);
+  if (!site || gainDbi === undefined) return site;
+  return { ...site, datasheetGain: { gainDbi, antennaDiameterM: site.antennaDiameterM, freqGHz } };
+}
+
+function readOptionalFields(reader: RowReader): Partial<LinkPlan> {
+  const manualClimate = omitBy(
+    {
+      rainRateMmH: reader.readNumber('rainRateMmH'),
+      refractivityGradient: reader.readNumber('refractivityGradient'),
+      terrainRoughnessM: reader.readNumber('terrainRoughnessM'),
+    },
+    isUndefined,
+  );
+  const fields: Partial<LinkPlan> = {
+    polarization: reader.readField('polarization', null, (cell) => parsePolarization(cell.text)),
+    rxThresholdDbm: reader.readNumber('rxThresholdDbm'),
+    targetAvailabilityPct: reader.readNumber('targetAvailabilityPct'),
+    clearanceMarginM: reader.readNumber('clearanceMarginM'),
+    clutterHeightM: reader.readNumber('clutterHeightM'),
+    manualClimate: isEmpty(manualClimate) ? undefined : manualClimate,
+    radio: reader.readField('radio', null, (cell) => parseJsonCell(cell.text, radioSchema)),
+    obstacles: reader.readField('obstacles', null, (cell) =>
+      parseJsonCell(cell.text, linkPlanSchema.shape.obstacles),
+    ),
+  };
+  return omitBy(fields, isUndefined);
+}
+
+function readLink(reader: RowReader): SurveyLink | null {
+  const freqGHz = reader.readNumberOrDefault('freqGHz');
+  const siteA = readLinkEnd(reader, 'A', freqGHz);
+  const siteB = readLinkEnd(reader, 'B', freqGHz);
+  if (!siteA || !siteB) return null;
+  if (!hasMinimumLength({ siteA, siteB })) reader.errors.push(`${SITES_TOO_CLOSE_MESSAGE}.`);
+  return {
+    name: reader.readName('linkName'),
+    siteA,
+    siteB,
+    freqGHz,
+    txPowerDbm: reader.readNumberOrDefault('txPowerDbm'),
+    extraLossDb: reader.readNumberOrDefault('extraLossDb'),
+    ...readOptionalFields(reader),
+    provenance: reader.provenance,
+  };
+}
+
+/** Turns each record into a link, a site, or a rejected row with its first error. */
+export function readRecords(records: SurveyRecord[]): Survey {
+  const survey: Survey = { links: [], sites: [], rejectedRows: [] };
+  for (const { kind, rowNumber, cells, error, note } of records) {
+    const reader = new RowReader(rowNumber, cells);
+    if (note) reader.provenance.notes.push(note);
+    const link = kind === 'link' ? readLink(reader) : null;
+    const site = kind === 'site' ? readSite(reader, null) : null;
+
+    const reason = error ?? reader.errors[0];
+    if (reason) {
+      const name = reader.readName('linkName') || reader.readName('siteName', 'A');
+      survey.rejectedRows.push({ rowNumber, name, reason });
+    } else if (link) {
+      survey.links.push(link);
+    } else if (site) {
+      survey.sites.push({ ...site, provenance: reader.provenance });
+    }
+  }
+  return survey;
+}

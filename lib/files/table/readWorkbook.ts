@@ -1,0 +1,48 @@
+import { strFromU8, type Unzipped, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+
+import type { ParseResult } from '@/lib/input/parseResult';
+
+import { DAMAGED_FILE_MESSAGE } from '../archive';
+import { LIMIT_MESSAGES, MAX_ROW_COUNT } from '../limits';
+import { createRow, createTable, type Table, type TableRow } from './table';
+
+const DIMENSION_PATTERN = /<dimension ref="(?:\w+:)?([A-Z]+)(\d+)"/;
+const DIMENSION_SEARCH_LENGTH = 2048;
+
+/** The reader fills a sheet's whole rectangle, so a stray cell at XFD1048576 exhausts memory. */
+function hasOversizedDimension(entry: Uint8Array): boolean {
+  const head = strFromU8(entry.subarray(0, DIMENSION_SEARCH_LENGTH), true);
+  const [, columnLetters = '', rowCount] = DIMENSION_PATTERN.exec(head) ?? [];
+  return columnLetters.length > 2 && Number(rowCount) > MAX_ROW_COUNT;
+}
+
+/** Excel turns "10:46:35" into a time. As ISO text it is rejected and not read as a number. */
+function formatCell(value: unknown): string {
+  return value instanceof Date ? value.toISOString() : String(value ?? '');
+}
+
+async function readSheets(entries: Unzipped): Promise<{ name: string; rows: TableRow[] }[]> {
+  // The reader inflates large entries in a Worker, which Hermes lacks, so it gets them stored.
+  const sheets = await readXlsxFile(zipSync(entries, { level: 0 }));
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data.flatMap((values, index) => createRow(index + 1, values.map(formatCell)) ?? []),
+  }));
+}
+
+/** Reads the unpacked entries of an XLSX file into one table for each sheet that has data. */
+export async function readWorkbook(entries: Unzipped): Promise<ParseResult<Table[]>> {
+  if (Object.values(entries).some(hasOversizedDimension)) {
+    return { ok: false, error: LIMIT_MESSAGES.rowCount };
+  }
+  const sheets = await readSheets(entries).catch(() => []);
+  if (sheets.length === 0) return { ok: false, error: DAMAGED_FILE_MESSAGE };
+
+  const results = sheets.map(({ name, rows }) => createTable(name, rows));
+  const tables = results.flatMap((result) => (result.ok ? [result.value] : []));
+  const errors = results.flatMap((result) => (result.ok ? [] : [result.error]));
+  const limitError = errors.find((error) => Object.values(LIMIT_MESSAGES).includes(error));
+  if (limitError || tables.length === 0) return { ok: false, error: limitError ?? errors[0] };
+  return { ok: true, value: tables };
+}

@@ -1,0 +1,64 @@
+import { strToU8, zipSync } from 'fflate';
+import mapValues from 'lodash/mapValues';
+import times from 'lodash/times';
+
+import type { PickedFile } from '@/lib/device/files';
+import type { ParseResult } from '@/lib/input/parseResult';
+
+export function getValue<T>(result: ParseResult<T>): T {
+  if (!result.ok) throw new Error(`Expected a value, got the error "${result.error}"`);
+  return result.value;
+}
+
+export function createPickedFile(name: string, content: string | Uint8Array): PickedFile {
+  const bytes = typeof content === 'string' ? strToU8(content) : content;
+  return { name, sizeBytes: bytes.length, readBytes: async () => bytes };
+}
+
+export function createZip(entries: Record<string, string>): Uint8Array {
+  return zipSync(mapValues(entries, (text) => strToU8(text)));
+}
+
+function createSheetXml(rows: (string | number)[][]): string {
+  const rowsXml = rows.map((values, rowIndex) => {
+    const cellsXml = values.map((value, columnIndex) => {
+      const address = `${String.fromCharCode(65 + columnIndex)}${rowIndex + 1}`;
+      return typeof value === 'number'
+        ? `<c r="${address}"><v>${value}</v></c>`
+        : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
+    });
+    return `<row r="${rowIndex + 1}">${cellsXml.join('')}</row>`;
+  });
+  return `<worksheet><sheetData>${rowsXml.join('')}</sheetData></worksheet>`;
+}
+
+/** A minimal XLSX file (ECMA-376) with up to 26 columns in each sheet. */
+export function createWorkbook(sheets: Record<string, (string | number)[][]>): Uint8Array {
+  const namespace = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const names = Object.keys(sheets);
+  const sheetsXml = names.map((name) => `<sheet name="${name}" r:id="${name}"/>`);
+  const relationshipsXml = names.map(
+    (name) => `<Relationship Id="${name}" Type="${namespace}/worksheet" Target="${name}.xml"/>`,
+  );
+  return createZip({
+    'xl/workbook.xml': `<workbook xmlns:r="${namespace}"><sheets>${sheetsXml.join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${relationshipsXml.join('')}</Relationships>`,
+    ...Object.fromEntries(names.map((name) => [`xl/${name}.xml`, createSheetXml(sheets[name])])),
+  });
+}
+
+export function createKml(body: string): string {
+  return `<?xml version="1.0"?><kml xmlns="http://www.opengis.net/kml/2.2"><Document>${body}</Document></kml>`;
+}
+
+/** Distinct links from one hub to a grid of candidates inside the bundled sample terrain. */
+export function createCandidatesCsv(rowCount: number): string {
+  const rows = times(rowCount, (index) => {
+    const lat = 36.3 + (index % 10) * 0.008 + Math.floor(index / 100) * 0.00005;
+    const lng = -84.22 + (Math.floor(index / 10) % 10) * 0.01;
+    return `Ridge,36.26667,-84.16667,45,Candidate ${index + 1},${lat.toFixed(5)},${lng.toFixed(5)},30,18`;
+  });
+  const header =
+    'Site A,Lat A,Long A,Height A (m),Site B,Lat B,Long B,Height B (m),Frequency (GHz)';
+  return [header, ...rows].join('\n');
+}
