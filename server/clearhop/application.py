@@ -19,8 +19,8 @@ from clearhop.status.commands import cloud_commands
 from clearhop.task_queue import init_task_queue
 from clearhop.terrain.extension import init_terrain
 
-# The largest valid link, with every character escaped, is about 300 kB.
-MAX_BODY_SIZE_BYTES = 512 * 1024
+# The largest valid link, with every character escaped, is about 550 kB.
+MAX_BODY_SIZE_BYTES = 640 * 1024
 
 
 def create_app(environment: Mapping[str, str] = os.environ) -> Flask:

@@ -5,6 +5,7 @@ import orjson
 from flask import Request
 from marshmallow import Schema
 from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from clearhop.errors import ValidationFailedError
 
@@ -15,8 +16,12 @@ class OrjsonParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
         if not req.is_json:
             raise ValidationFailedError({"Content-Type": ["Must be application/json."]})
+        body = req.get_data()
+        # Werkzeug refuses an excessive Content-Length, but truncates a chunked body.
+        if req.content_length is None and len(body) == req.max_content_length:
+            raise RequestEntityTooLarge
         try:
-            return orjson.loads(req.get_data())
+            return orjson.loads(body)
         except orjson.JSONDecodeError as error:
             raise ValidationFailedError({"body": [f"Invalid JSON: {error}."]}) from error
 

@@ -1,9 +1,10 @@
 from flask import Response
-from flask_jwt_extended import current_user, jwt_required
+from flask_jwt_extended import current_user
 
 from clearhop.auth import rate_limits
 from clearhop.auth.accounts import Session, create_session, delete_user
 from clearhop.auth.codes import create_code_request
+from clearhop.auth.decorators import token_required
 from clearhop.auth.schemas import CodeRequestSchema, CodeVerificationSchema, SessionSchema
 from clearhop.auth.tasks import send_sign_in_code
 from clearhop.auth.tokens import BEARER_SECURITY, get_current_token_id, revoke_token
@@ -42,7 +43,7 @@ def verify_code(email: str, code: str) -> Session:
 
 
 @blueprint.post("/auth/sign-out")
-@jwt_required()
+@token_required
 @blueprint.doc(security=BEARER_SECURITY)
 @blueprint.response(204)
 @blueprint.alt_response(401, "UNAUTHORIZED")
@@ -52,7 +53,7 @@ def sign_out() -> None:
 
 
 @blueprint.delete("/account")
-@jwt_required()
+@token_required
 @blueprint.doc(security=BEARER_SECURITY)
 @blueprint.response(204)
 @blueprint.alt_response(401, "UNAUTHORIZED")

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from flask import Flask, Response
 from flask_jwt_extended import JWTManager, create_access_token, get_jti, get_jwt
+from jwt import Key
 from sqlalchemy import ColumnElement, delete, select
 
 from clearhop.auth.errors import UnauthorizedError
@@ -68,6 +69,10 @@ def reject_token(*_details: object) -> Response:
 
 def init_tokens(app: Flask) -> None:
     manager = JWTManager(app)
+    # PyJWT deprecates a plain string as the key.
+    key = Key.load(app.config["JWT_SECRET_KEY"], app.config["JWT_ALGORITHM"])
+    manager.encode_key_loader(lambda _identity: key)
+    manager.decode_key_loader(lambda _header, _claims: key)
     manager.user_lookup_loader(load_user)
     # The defaults use another JSON shape, and status 422 for a malformed token.
     manager.unauthorized_loader(reject_token)

@@ -2,8 +2,9 @@ from datetime import datetime
 from typing import Any
 
 from flask import Response, jsonify
-from flask_jwt_extended import current_user, jwt_required
+from flask_jwt_extended import current_user
 
+from clearhop.auth.decorators import token_required
 from clearhop.auth.tokens import BEARER_SECURITY, get_current_token_id
 from clearhop.blueprint import JsonBlueprint
 from clearhop.errors import ValidationFailedError
@@ -27,7 +28,7 @@ content_schema = LinkContentSchema()
 
 
 @blueprint.get("/links")
-@jwt_required()
+@token_required
 @cloud_required
 @blueprint.doc(security=BEARER_SECURITY)
 @blueprint.arguments(PullQuerySchema, location="query", as_kwargs=True)
@@ -44,7 +45,7 @@ def get_links(since: datetime | None = None) -> Response:
 
 
 @blueprint.put("/links/<link_id>")
-@jwt_required()
+@token_required
 @cloud_required
 @blueprint.doc(security=BEARER_SECURITY)
 @blueprint.arguments(LinkPathSchema, location="path", as_kwargs=True)
@@ -65,7 +66,7 @@ def put_link(
 
 
 @blueprint.delete("/links/<link_id>")
-@jwt_required()
+@token_required
 @cloud_required
 @blueprint.doc(security=BEARER_SECURITY)
 @blueprint.arguments(LinkPathSchema, location="path", as_kwargs=True)

@@ -49,7 +49,7 @@ def unsubscribe_socket(_reason: str) -> None:
 
 
 def init_sockets(app: Flask) -> None:
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode="threading",
         message_queue=app.config["REDIS_URL"],
