@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
+import { createFakeServices } from '@/test/fakes/services';
+import { advanceTime, renderApp } from '@/test/renderApp';
+
+// The 10 km link expects −41.14 dBm: −40.60 dBm in free space, less 0.54 dB of gases.
+async function openAvailability(services = createFakeServices()) {
+  const { user } = await renderApp({ services });
+  await fillFields(TEN_KILOMETER_SITES);
+  await waitForTerrain();
+  await user.press(screen.getByRole('button', { name: /^Availability/ }));
+  return user;
+}
+
+async function enterThreshold(text: string) {
+  await fillFields({ 'Receiver threshold': text });
+  await advanceTime(200);
+}
+
+test('without sites it leads back to the Calculator', async () => {
+  const { user, getPathname } = await renderApp({ initialUrl: '/availability' });
+
+  await user.press(screen.getByRole('button', { name: 'Open the Calculator' }));
+
+  expect(getPathname()).toBe('/');
+});
+
+test('asks for a threshold, then shows the margin and the availability against the target', async () => {
+  await openAvailability();
+  expect(screen.getByLabelText('Annual availability: —')).toBeVisible();
+
+  await enterThreshold('-65');
+
+  expect(screen.getByLabelText('Fade margin: 23.9 dB')).toBeVisible();
+  // By ITU-R P.530-17, rain exceeds 24.1 dB for 0.01 % of the year on this path.
+  expect(screen.getByLabelText(/^Annual availability: 99\.98\d%$/)).toBeVisible();
+  expect(screen.getByText('Below 99.99%')).toBeVisible();
+});
+
+test('applying a way meets the target, and Undo restores the link', async () => {
+  const user = await openAvailability();
+  await enterThreshold('-65');
+
+  await user.press(screen.getByRole('button', { name: 'Apply: 0.9 m antennas at both ends' }));
+  await advanceTime(200);
+  expect(screen.getByText('Meets 99.99%')).toBeVisible();
+  expect(screen.queryByText('Ways to reach 99.99%')).toBeNull();
+
+  await user.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(screen.getByLabelText('Fade margin: 23.9 dB')).toBeVisible();
+});
+
+test('choosing twice the diameter in the comparison adds 12 dB of margin', async () => {
+  const user = await openAvailability();
+  await enterThreshold('-65');
+
+  await user.press(screen.getByRole('radio', { name: /^1\.2 m antennas, Gain 44\.5 dBi/ }));
+
+  expect(screen.getByLabelText('Fade margin: 35.9 dB')).toBeVisible();
+});
+
+test('a margin beyond the range of the rain method gives a bound', async () => {
+  await openAvailability();
+
+  await enterThreshold('-100');
+
+  expect(screen.getByLabelText('Annual availability: at least 99.998%')).toBeVisible();
+  expect(screen.getByLabelText('Rain: ≤5.3 min/yr')).toBeVisible();
+});
+
+test('a negative margin has no availability', async () => {
+  await openAvailability();
+
+  await enterThreshold('-30');
+
+  expect(screen.getByText('The link fails even in clear air')).toBeVisible();
+  expect(screen.getByLabelText('Annual availability: —')).toBeVisible();
+});
+
+test('a blocked path has no availability', async () => {
+  const services = createFakeServices();
+  services.api.server.terrain.computeElevationM = ({ lng }) =>
+    lng > 0.04 && lng < 0.05 ? 200 : 100;
+
+  await openAvailability(services);
+
+  expect(screen.getByText('The path is blocked')).toBeVisible();
+  expect(screen.getByLabelText('Annual availability: —')).toBeVisible();
+});
+
+test('without the climate service, a figure appears only once the climate is typed', async () => {
+  const services = createFakeServices();
+  services.api.addFault({ method: 'getClimate', problem: { kind: 'unreachable' } });
+  const user = await openAvailability(services);
+  await enterThreshold('-62.18');
+  expect(screen.getByLabelText('Annual availability: —')).toBeVisible();
+
+  await user.press(screen.getByRole('button', { name: 'Enter the climate' }));
+  await fillFields({
+    'Rain rate R0.01': '105,5145',
+    'Refractivity dN1': '-300',
+    'Terrain roughness': '100',
+  });
+  await user.press(screen.getByRole('button', { name: 'Done' }));
+
+  // ITU-R Working Party 3M example: 21.04 dB is exceeded for 0.1 % of the year.
+  expect(screen.getByLabelText('Rain: 526 min/yr')).toBeVisible();
+});

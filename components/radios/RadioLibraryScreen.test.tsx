@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import { loadRadioStore } from '@/lib/radios/radioStore';
+import { TEST_RADIO } from '@/test/availabilityFixtures';
+import { fillFields } from '@/test/calculator';
+import { createFakeServices } from '@/test/fakes/services';
+import { advanceTime, renderApp } from '@/test/renderApp';
+
+async function openLibrary(services = createFakeServices()) {
+  await (await loadRadioStore(services.storage)).saveRadio(TEST_RADIO);
+  const app = await renderApp({ initialUrl: '/radios', services });
+  async function pressButtons(...names: (string | RegExp)[]) {
+    for (const name of names) await app.user.press(screen.getByRole('button', { name }));
+    await advanceTime(0);
+  }
+  return { ...app, pressButtons };
+}
+
+test('a pasted radio is chosen for a link that has none, and survives a restart', async () => {
+  const { pressButtons, restartApp, getPathname } = await openLibrary();
+  await pressButtons('New radio');
+  await fillFields({ 'Radio name': 'Pasted' });
+  await pressButtons('Paste a table');
+  await fillFields({ 'Table of modes': 'QPSK 80,5 -85\n16 QAM 160 -78\n64 QAM 250 -72' });
+
+  await pressButtons('Use these modes', 'Save radio');
+  expect(getPathname()).toBe('/radios');
+  await restartApp('/radios');
+
+  expect(screen.getByRole('radio', { name: 'Pasted', checked: true })).toHaveTextContent(
+    /3 modes, up to 250 Mbit\/s/,
+  );
+});
+
+test('editing a radio leaves the copy in the link unchanged', async () => {
+  const { user, pressButtons, restartApp } = await openLibrary();
+  await user.press(screen.getByRole('radio', { name: 'Test radio' }));
+  await restartApp('/radios');
+
+  await pressButtons('Edit Test radio', /^256 QAM/);
+  await fillFields({ Capacity: '400' });
+  await pressButtons('Done', 'Save radio');
+
+  expect(screen.getByRole('radio', { name: 'Test radio', checked: false })).toHaveTextContent(
+    /up to 400 Mbit\/s/,
+  );
+  expect(screen.getByText('2 modes, up to 350 Mbit/s')).toBeVisible();
+});
+
+test('an empty radio is refused with a message at each field', async () => {
+  const { pressButtons } = await openLibrary();
+
+  await pressButtons('New radio', 'Save radio');
+
+  expect(screen.getByText('Enter a name')).toBeVisible();
+  expect(screen.getByText('Add at least one mode')).toBeVisible();
+});
+
+test('a typed mode is accepted once it has a threshold', async () => {
+  const { pressButtons } = await openLibrary();
+  await pressButtons('New radio', 'Add a mode');
+  await fillFields({ Modulation: 'QPSK', Capacity: '80' });
+  await pressButtons('Done');
+  expect(screen.getByText('Enter a value')).toBeOnTheScreen();
+
+  await fillFields({ Threshold: '-85' });
+  await pressButtons('Done');
+
+  expect(screen.getByRole('button', { name: 'QPSK · 80 Mbit/s, Threshold −85 dBm' })).toBeVisible();
+});
+
+test('a failed save is reported and keeps the input', async () => {
+  const { services, pressButtons } = await openLibrary();
+  await pressButtons('Edit Test radio');
+  await fillFields({ 'Radio name': 'Renamed' });
+  services.storage.failures.write = true;
+
+  await pressButtons('Save radio');
+
+  expect(screen.getByText(/^Couldn’t save to this device/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Radio name')).toHaveDisplayValue('Renamed');
+});
+
+test('leaving the editor with changes needs a confirmation', async () => {
+  const { pressButtons, getPathname } = await openLibrary();
+  await pressButtons('New radio');
+  await fillFields({ 'Radio name': 'Unsaved' });
+
+  await pressButtons('Back', 'Keep editing');
+  expect(screen.getByLabelText('Radio name')).toHaveDisplayValue('Unsaved');
+
+  await pressButtons('Back', 'Discard');
+  expect(getPathname()).toBe('/radios');
+});
+
+test('deleting the last radio shows the empty library', async () => {
+  const { pressButtons } = await openLibrary();
+
+  await pressButtons('Edit Test radio', 'Delete radio', 'Delete');
+
+  expect(screen.getByText('No saved radios yet')).toBeVisible();
+});
+
+test('an unreadable record is reported above the readable radios', async () => {
+  const services = createFakeServices();
+  services.storage.items.set('radio/damaged', '{');
+
+  await openLibrary(services);
+
+  expect(screen.getByText('Some radios couldn’t be read')).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Test radio' })).toBeVisible();
+});
