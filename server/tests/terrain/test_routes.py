@@ -1,4 +1,4 @@
-"""The routes on the bundled sample tile, with the application's own terrain service."""
+"""The routes on the bundled sample tile."""
 
 import numpy as np
 import pytest
@@ -9,6 +9,12 @@ from tests.terrain.harness import get_elevations
 SITE_A = {"lat": 36.26667, "lng": -84.16667}
 SITE_B = {"lat": 36.37167, "lng": -84.1275}
 SAMPLE_LINK = {"aLat": 36.26667, "aLng": -84.16667, "bLat": 36.37167, "bLng": -84.1275}
+
+
+@pytest.fixture(autouse=True)
+def offline_terrain(create_terrain):
+    """Isolates the tests from tiles that a development server has downloaded."""
+    return create_terrain()
 
 
 def test_cross_mountain_has_its_published_height_of_1077_m(client):
@@ -51,14 +57,14 @@ def test_profile_with_gaps_conforms_to_its_schema(client):
     assert ProfileSchema().dump(ProfileSchema().load(body)) == body
 
 
-def test_uncovered_point_is_not_found(create_terrain):
-    response = create_terrain().request_elevation(0, 0)
+def test_uncovered_point_is_not_found(offline_terrain):
+    response = offline_terrain.request_elevation(0, 0)
 
     assert (response.status_code, response.json["code"]) == (404, "no_terrain_data")
 
 
-def test_uncovered_profile_has_only_nulls_and_no_source(create_terrain):
-    response = create_terrain().request_profile((0, 0), (0, 1), 3)
+def test_uncovered_profile_has_only_nulls_and_no_source(offline_terrain):
+    response = offline_terrain.request_profile((0, 0), (0, 1), 3)
 
     assert (get_elevations(response), response.json["sources"]) == ([None] * 3, [])
 
@@ -88,13 +94,13 @@ def test_invalid_parameter_is_refused_by_name(client, path, parameter, value):
     assert (response.status_code, list(response.json["errors"])) == (422, [parameter])
 
 
-def test_path_over_300_km_is_refused_with_its_length(create_terrain):
+def test_path_over_300_km_is_refused_with_its_length(offline_terrain):
     # One degree is 111.195 km.
-    response = create_terrain().request_profile((0, 0), (0, 2.7))
+    response = offline_terrain.request_profile((0, 0), (0, 2.7))
 
     assert response.status_code == 422
     assert "bLat, bLng is 300.227 km long" in response.json["message"]
 
 
-def test_path_just_under_300_km_is_accepted(create_terrain):
-    assert create_terrain().request_profile((0, 0), (0, 2.697)).status_code == 200
+def test_path_just_under_300_km_is_accepted(offline_terrain):
+    assert offline_terrain.request_profile((0, 0), (0, 2.697)).status_code == 200
