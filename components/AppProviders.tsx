@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { DraftProvider } from '@/context/draft';
 import { DraftTerrainLoader } from '@/context/DraftTerrainLoader';
 import { LinksProvider } from '@/context/links';
+import { LinkTerrainProvider } from '@/context/linkTerrain';
 import { RadiosProvider } from '@/context/radios';
 import { SessionProvider } from '@/context/session';
 import { SettingsProvider } from '@/context/settings';
@@ -21,10 +22,12 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
             <SyncProvider>
               <RadiosProvider>
                 <TerrainQueriesProvider>
-                  <DraftProvider>
-                    <DraftTerrainLoader />
-                    <SheetsProvider>{children}</SheetsProvider>
-                  </DraftProvider>
+                  <LinkTerrainProvider>
+                    <DraftProvider>
+                      <DraftTerrainLoader />
+                      <SheetsProvider>{children}</SheetsProvider>
+                    </DraftProvider>
+                  </LinkTerrainProvider>
                 </TerrainQueriesProvider>
               </RadiosProvider>
             </SyncProvider>

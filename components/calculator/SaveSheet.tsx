@@ -1,13 +1,100 @@
-import type { ReactElement } from 'react';
+import { useForm, useSelector } from '@tanstack/react-form';
+import { type ReactElement, useState } from 'react';
 
-import { Sheet } from '@/components/ui/Sheet';
-import type { LinkPlan } from '@/lib/link/schema';
+import { LinkNameField } from '@/components/links/LinkNameField';
+import { NameInUseNotice } from '@/components/links/NameInUseNotice';
+import { useSaveDraft } from '@/components/links/useSaveDraft';
+import { WriteErrorMessage } from '@/components/links/WriteErrorMessage';
+import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { useDraft } from '@/context/draft';
+import { useLinkStore } from '@/context/links';
+import { type LinkPlan, nameSchema } from '@/lib/link/schema';
+import { createDefaultName } from '@/lib/links/defaultName';
+import { findLinkByName } from '@/lib/links/saveDraft';
+import type { WriteError } from '@/lib/storage/writeResult';
 
 interface SaveSheetProps {
   plan: LinkPlan;
   onClose: () => void;
 }
 
-export function SaveSheet({ onClose }: SaveSheetProps): ReactElement {
-  return <Sheet title="Save link" onClose={onClose} />;
+function suggestName(draftName: string, plan: LinkPlan): string {
+  const hasSiteName = [plan.siteA, plan.siteB].some((site) => site.name.trim() !== '');
+  return draftName.trim() || (hasSiteName ? createDefaultName(plan) : '');
+}
+
+interface SaveChoicesProps {
+  isOpenLink: boolean;
+  onOverwrite: () => void;
+  onCreate: () => void;
+}
+
+/** The first button never replaces a link that the user did not open. */
+function SaveChoices({ isOpenLink, onOverwrite, onCreate }: SaveChoicesProps): ReactElement {
+  return isOpenLink ? (
+    <>
+      <Button label="Overwrite" onPress={onOverwrite} />
+      <Button variant="secondary" label="Save as new" onPress={onCreate} />
+    </>
+  ) : (
+    <>
+      <Button label="Save as new" onPress={onCreate} />
+      <Button variant="danger" label="Overwrite" onPress={onOverwrite} />
+    </>
+  );
+}
+
+export function SaveSheet({ plan, onClose }: SaveSheetProps): ReactElement {
+  const saveDraft = useSaveDraft();
+  const draftName = useDraft((draft) => draft.name);
+  const openLinkId = useDraft((draft) => draft.baseline?.id ?? null);
+  // A snapshot: a save in progress would otherwise find the link that it has just created.
+  const [links] = useState(useLinkStore().getLinks);
+  const [writeError, setWriteError] = useState<WriteError | null>(null);
+
+  const form = useForm({
+    defaultValues: { name: suggestName(draftName, plan) },
+    onSubmitMeta: { targetId: null as string | null },
+    onSubmit: async ({ value, meta }) => {
+      const result = await saveDraft(value.name, meta.targetId);
+      if (result.ok) onClose();
+      else setWriteError(result.error);
+    },
+  });
+  const { values, isDefaultValue, isSubmitting } = useSelector(form.store, (state) => state);
+  const existingLink = findLinkByName(links, values.name, openLinkId);
+  const isOpenLink = existingLink?.id === openLinkId;
+
+  function submitForm(targetId: string | null): void {
+    if (!form.state.isSubmitting) void form.handleSubmit({ targetId });
+  }
+
+  return (
+    <FormSheet title="Save link" hasUnsavedInput={!isDefaultValue} onClose={onClose}>
+      <form.Field name="name" validators={{ onChange: nameSchema }}>
+        {(field) => (
+          <LinkNameField
+            value={field.state.value}
+            error={field.state.meta.errors[0]?.message}
+            autoFocus={field.state.value === ''}
+            onChangeText={field.handleChange}
+            onSubmitEditing={existingLink ? undefined : () => submitForm(null)}
+          />
+        )}
+      </form.Field>
+      {existingLink && <NameInUseNotice link={existingLink} isOpenLink={isOpenLink} />}
+      {writeError && <WriteErrorMessage error={writeError} />}
+      {existingLink ? (
+        <SaveChoices
+          isOpenLink={isOpenLink}
+          onOverwrite={() => submitForm(existingLink.id)}
+          onCreate={() => submitForm(null)}
+        />
+      ) : (
+        <Button label="Save link" isLoading={isSubmitting} onPress={() => submitForm(null)} />
+      )}
+      <Button variant="quiet" label="Cancel" onPress={onClose} />
+    </FormSheet>
+  );
 }

@@ -1,0 +1,55 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useShowMenu } from '@/components/ui/useShowMenu';
+import { EMPTY_DRAFT } from '@/lib/draft/draft';
+import type { SortOrder } from '@/lib/links/linkList';
+
+import { useOpenInCalculator } from './useOpenInCalculator';
+
+const SORT_OPTIONS: { value: SortOrder; label: string; detail: string }[] = [
+  { value: 'lastEdit', label: 'Last edited', detail: 'Newest first' },
+  { value: 'name', label: 'Name', detail: 'A to Z' },
+  { value: 'distance', label: 'Distance', detail: 'Shortest first' },
+  { value: 'clearanceStatus', label: 'Verdict', detail: 'Clear first, then shortest first' },
+];
+
+interface LinksHeaderActionsProps {
+  canSort: boolean;
+  sortOrder: SortOrder;
+  onChangeSortOrder: (sortOrder: SortOrder) => void;
+}
+
+export function LinksHeaderActions({
+  canSort,
+  sortOrder,
+  onChangeSortOrder,
+}: LinksHeaderActionsProps): ReactElement {
+  const showMenu = useShowMenu();
+  const openInCalculator = useOpenInCalculator();
+
+  function showSortMenu(): void {
+    const items = SORT_OPTIONS.map(({ value, ...texts }) => ({
+      ...texts,
+      isSelected: value === sortOrder,
+      onPress: () => onChangeSortOrder(value),
+    }));
+    showMenu({ title: 'Sort by', items });
+  }
+
+  return (
+    <>
+      {canSort && (
+        <IconButton icon={ArrowUpDown} accessibilityLabel="Sort" onPress={showSortMenu} />
+      )}
+      <IconButton
+        variant="primary"
+        icon={Plus}
+        accessibilityLabel="New link"
+        onPress={() => openInCalculator(EMPTY_DRAFT)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { TabScreen } from '@/components/ui/Screen';
+import { useLinks } from '@/context/links';
+import type { Link } from '@/lib/link/schema';
+import {
+  type ClearanceFilter,
+  createListItems,
+  filterItems,
+  searchItems,
+  sortItems,
+  type SortOrder,
+} from '@/lib/links/linkList';
+
+import { ClearanceFilterBar } from './ClearanceFilterBar';
+import { LinkList } from './LinkList';
+import { LinksHeaderActions } from './LinksHeaderActions';
+import { NoLinks } from './NoLinks';
+import { NoMatches } from './NoMatches';
+import { SearchField } from './SearchField';
+import { TerrainDownloadStatus } from './TerrainDownloadStatus';
+import { UnreadableLinksNotice } from './UnreadableLinksNotice';
+import { useThumbnails } from './useThumbnails';
+
+const LIST_HEADER = (
+  <>
+    <UnreadableLinksNotice />
+    <TerrainDownloadStatus />
+  </>
+);
+
+interface SearchableLinksProps {
+  links: readonly Link[];
+  sortOrder: SortOrder;
+}
+
+function SearchableLinks({ links, sortOrder }: SearchableLinksProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<ClearanceFilter>('all');
+  const thumbnails = useThumbnails();
+  const sortedItems = useMemo(
+    () => sortItems(createListItems(links, thumbnails), sortOrder),
+    [links, sortOrder, thumbnails],
+  );
+  const foundItems = searchItems(sortedItems, searchText);
+
+  function showAllLinks(): void {
+    setSearchText('');
+    setFilter('all');
+  }
+
+  return (
+    <>
+      <SearchField linkCount={links.length} value={searchText} onChangeText={setSearchText} />
+      <ClearanceFilterBar items={foundItems} value={filter} onChange={setFilter} />
+      <LinkList
+        items={filterItems(foundItems, filter)}
+        viewKey={[sortOrder, filter, searchText].join()}
+        header={LIST_HEADER}
+        emptyState={<NoMatches foundItems={foundItems} onShowAll={showAllLinks} />}
+      />
+    </>
+  );
+}
+
+export function LinksScreen(): ReactElement {
+  const links = useLinks();
+  const [sortOrder, setSortOrder] = useState<SortOrder>('lastEdit');
+  return (
+    <TabScreen
+      title="Links"
+      actions={
+        <LinksHeaderActions
+          canSort={links.length > 1}
+          sortOrder={sortOrder}
+          onChangeSortOrder={setSortOrder}
+        />
+      }
+    >
+      {links.length === 0 ? <NoLinks /> : <SearchableLinks links={links} sortOrder={sortOrder} />}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+
+import { UnreadableLinksNotice } from './UnreadableLinksNotice';
+
+export function NoLinks(): ReactElement {
+  return (
+    <ScreenScrollView>
+      <UnreadableLinksNotice />
+      <EmptyState
+        title="No saved links yet — fill in two sites and tap Save."
+        action={{ label: 'Open the Calculator', onPress: () => router.navigate('/') }}
+      />
+    </ScreenScrollView>
+  );
+}

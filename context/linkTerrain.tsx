@@ -1,0 +1,50 @@
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useState,
+} from 'react';
+
+import type { DownloadProgress } from '@/lib/links/downloadQueue';
+import { createTerrainLoader, type TerrainLoader } from '@/lib/links/terrainLoader';
+
+import { useLinkStore } from './links';
+import { useStoreWhileFocused } from './screenFocus';
+import { useServices } from './services';
+import { useRequiredContext } from './useRequiredContext';
+
+const LinkTerrainContext = createContext<TerrainLoader | null>(null);
+
+/** Loads the terrain of the saved links in the background, so that they open offline. */
+export function LinkTerrainProvider({ children }: PropsWithChildren): ReactElement {
+  const { api, profileFiles, network, appState } = useServices();
+  const queryClient = useQueryClient();
+  const linkStore = useLinkStore();
+  const [loader] = useState(() =>
+    createTerrainLoader({ api, queryClient, linkStore, profileFiles }),
+  );
+
+  useEffect(() => {
+    function retryWhenAvailable(isAvailable: boolean): void {
+      if (isAvailable) loader.retryFailedDownloads();
+    }
+    const cleanups = [
+      loader.start(),
+      network.subscribe(retryWhenAvailable),
+      appState.subscribe(retryWhenAvailable),
+    ];
+    return () => cleanups.forEach((cleanUp) => cleanUp());
+  }, [appState, loader, network]);
+
+  return <LinkTerrainContext value={loader}>{children}</LinkTerrainContext>;
+}
+
+export function useTerrainLoader(): TerrainLoader {
+  return useRequiredContext(LinkTerrainContext, 'LinkTerrainProvider');
+}
+
+export function useDownloadProgress(): DownloadProgress {
+  return useStoreWhileFocused(useTerrainLoader().progress, (progress) => progress);
+}

@@ -1,0 +1,71 @@
+import difference from 'lodash/difference';
+
+import type { Path } from '@/lib/link/sites';
+import type { FileStorage } from '@/lib/storage/fileStorage';
+import type { LinkStore } from '@/lib/storage/linkStore';
+import { createSerialQueue } from '@/lib/storage/serialQueue';
+import type { Profile } from '@/lib/terrain/profile';
+import { getProfileFileName, readProfile, writeProfile } from '@/lib/terrain/profileFiles';
+
+/** The profile files of the saved links. Operations run one at a time. */
+export interface ProfileRepository {
+  loadProfile: (path: Path) => Promise<Profile | null>;
+  /** Keeps an existing file unless `profile` has fewer gaps. Rejects when the write fails. */
+  storeProfile: (path: Path, profile: Profile) => Promise<void>;
+  /** Whether a profile without gaps was loaded or stored since launch. */
+  hasCompleteProfile: (path: Path) => boolean;
+  removeUnusedFiles: () => Promise<void>;
+  /** Returns the unsubscribe function. */
+  subscribeToWrites: (listener: (fileName: string) => void) => () => void;
+}
+
+function countUnknownPoints(profile: Profile | null): number {
+  return profile?.points.filter((point) => point.elevationM === null).length ?? Infinity;
+}
+
+export function createProfileRepository(
+  files: FileStorage,
+  linkStore: LinkStore,
+): ProfileRepository {
+  const enqueue = createSerialQueue();
+  const completeFileNames = new Set<string>();
+  const writeListeners = new Set<(fileName: string) => void>();
+
+  async function loadProfile(path: Path): Promise<Profile | null> {
+    const profile = await readProfile(files, path);
+    if (countUnknownPoints(profile) === 0) completeFileNames.add(getProfileFileName(path));
+    return profile;
+  }
+
+  async function storeProfile(path: Path, profile: Profile): Promise<void> {
+    const fileName = getProfileFileName(path);
+    if (completeFileNames.has(fileName)) return;
+    const unknownPointCount = countUnknownPoints(profile);
+    if (unknownPointCount >= countUnknownPoints(await loadProfile(path))) return;
+
+    await writeProfile(files, path, profile);
+    if (unknownPointCount === 0) completeFileNames.add(fileName);
+    writeListeners.forEach((listener) => listener(fileName));
+  }
+
+  async function removeUnusedFiles(): Promise<void> {
+    // The file of an unreadable record cannot be told from an unused one.
+    if (linkStore.getState().unreadableCount > 0) return;
+    const fileNames = await files.listFileNames();
+    const unusedFileNames = difference(fileNames, linkStore.getLinks().map(getProfileFileName));
+    unusedFileNames.forEach((fileName) => completeFileNames.delete(fileName));
+    for (const fileName of unusedFileNames) await files.removeFile(fileName);
+  }
+
+  return {
+    loadProfile: (path) => enqueue(() => loadProfile(path)),
+    storeProfile: (path, profile) => enqueue(() => storeProfile(path, profile)),
+    hasCompleteProfile: (path) => completeFileNames.has(getProfileFileName(path)),
+    // A file that cannot be removed only takes space, and the next call tries again.
+    removeUnusedFiles: () => enqueue(removeUnusedFiles).catch(() => undefined),
+    subscribeToWrites: (listener) => {
+      writeListeners.add(listener);
+      return () => writeListeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,146 @@
+import type { QueryCacheNotifyEvent } from '@tanstack/query-core';
+import isEqual from 'lodash/isEqual';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Link } from '@/lib/link/schema';
+import type { FileStorage } from '@/lib/storage/fileStorage';
+import type { LinkStore } from '@/lib/storage/linkStore';
+import { createSerialQueue } from '@/lib/storage/serialQueue';
+import { createProfileQuery } from '@/lib/terrain/queries';
+
+import { createDownloadQueue, type DownloadProgress, type JobOutcome } from './downloadQueue';
+import { type LinkChange, subscribeToLinkChanges } from './linkChanges';
+import {
+  applyLocalTerrain,
+  downloadTerrain,
+  isSamePath,
+  needsDownload,
+  needsNewTerrain,
+  storeCachedProfile,
+  type TerrainContext,
+} from './linkTerrain';
+import { createProfileRepository, type ProfileRepository } from './profileRepository';
+import { abortBackgroundRequests, getFailureOutcome, type TerrainClients } from './terrainRequests';
+import { createTimeSlicer } from './timeSlicer';
+
+interface TerrainLoaderOptions extends TerrainClients {
+  linkStore: LinkStore;
+  profileFiles: FileStorage;
+}
+
+/** Gives every stored link its profile file, automatic elevations and climate. */
+export interface TerrainLoader {
+  profiles: ProfileRepository;
+  progress: StoreApi<DownloadProgress>;
+  /** Checks every link and follows the store. Returns the function that stops the loader. */
+  start: () => () => void;
+  /** Writes the profile that is in memory for `link`, ahead of the queue. Rejects on failure. */
+  storeCachedProfile: (link: Link) => Promise<void>;
+  cancelDownloads: () => void;
+  /** Repeats failed downloads, but not canceled ones. */
+  retryFailedDownloads: () => void;
+  resumeAllDownloads: () => void;
+  /** Resolves when every link is complete or its download has stopped. */
+  waitUntilIdle: () => Promise<void>;
+}
+
+async function runDownloadJob(context: TerrainContext, id: string): Promise<JobOutcome> {
+  const link = context.linkStore.getLink(id);
+  if (link === null) return { kind: 'done' };
+  const outcome = await downloadTerrain(context, link).then<JobOutcome, JobOutcome>(
+    () => ({ kind: 'done' }),
+    getFailureOutcome,
+  );
+
+  const currentLink = context.linkStore.getLink(id);
+  if (currentLink && !needsNewTerrain(link, currentLink)) return outcome;
+  // The link was deleted or edited during the download.
+  await context.profiles.removeUnusedFiles();
+  return { kind: currentLink ? 'aborted' : 'done' };
+}
+
+function isPathReleased({ previous, current }: LinkChange): boolean {
+  return previous !== null && (current === null || !isSamePath(previous, current));
+}
+
+export function createTerrainLoader({
+  profileFiles,
+  ...options
+}: TerrainLoaderOptions): TerrainLoader {
+  const { api, queryClient, linkStore } = options;
+  const profiles = createProfileRepository(profileFiles, linkStore);
+  const context: TerrainContext = { ...options, profiles, downloadedFileNames: new Set() };
+  const queue = createDownloadQueue((id) => runDownloadJob(context, id));
+  const enqueueCheck = createSerialQueue();
+  const yieldWhenDue = createTimeSlicer();
+  let isStarted = false;
+
+  async function checkLink(id: string): Promise<void> {
+    await yieldWhenDue();
+    const link = isStarted ? linkStore.getLink(id) : null;
+    if (link === null) return;
+    // After a failed write, the job tries again and reports the failure.
+    const needsJob = await applyLocalTerrain(context, link).then(
+      () => needsDownload(context, link),
+      () => true,
+    );
+    if (needsJob && isStarted) queue.addJob(id);
+    else queue.removeJob(id);
+  }
+
+  function scheduleCheck({ id }: Link): void {
+    void enqueueCheck(() => checkLink(id));
+  }
+
+  function followLinkChanges(changes: LinkChange[]): void {
+    if (changes.some(isPathReleased)) void profiles.removeUnusedFiles();
+    for (const { previous, current } of changes) {
+      if (current && (!previous || needsNewTerrain(previous, current))) scheduleCheck(current);
+      if (previous && !current) queue.removeJob(previous.id);
+    }
+  }
+
+  /** Stores a profile that the Calculator has fetched for a link whose job is still waiting. */
+  function followQueryCache(event: QueryCacheNotifyEvent): void {
+    const isSuccess = event.type === 'updated' && event.action.type === 'success';
+    if (!isSuccess || event.query.getObserversCount() === 0) return;
+    linkStore
+      .getLinks()
+      .filter((link) => queue.hasWaitingJob(link.id))
+      .filter((link) => isEqual(createProfileQuery(api, link).queryKey, event.query.queryKey))
+      .forEach(scheduleCheck);
+  }
+
+  function cancelDownloads(): void {
+    queue.cancelJobs();
+    abortBackgroundRequests(context);
+  }
+
+  function start(): () => void {
+    isStarted = true;
+    void profiles.removeUnusedFiles();
+    linkStore.getLinks().forEach(scheduleCheck);
+    const unsubscribeLinks = subscribeToLinkChanges(linkStore, followLinkChanges);
+    const unsubscribeQueries = queryClient.getQueryCache().subscribe(followQueryCache);
+    return () => {
+      isStarted = false;
+      unsubscribeLinks();
+      unsubscribeQueries();
+      cancelDownloads();
+    };
+  }
+
+  return {
+    profiles,
+    progress: queue.progress,
+    start,
+    storeCachedProfile: (link) => storeCachedProfile(context, link),
+    cancelDownloads,
+    retryFailedDownloads: () => queue.resumeJobs(['writeFailed', 'offline', 'unavailable']),
+    resumeAllDownloads: () => queue.resumeJobs(),
+    waitUntilIdle: async () => {
+      await enqueueCheck(yieldWhenDue);
+      await queue.waitUntilIdle();
+    },
+  };
+}

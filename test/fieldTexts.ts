@@ -1,0 +1,20 @@
+/** A value other than the default for every field of the Calculator, as the field displays it. */
+export const FIELD_TEXTS = {
+  'Site A name': 'Hill',
+  'Site A latitude': '36.26667',
+  'Site A longitude': '−84.16667',
+  'Site A ground elevation': '461.5',
+  'Site A antenna height': '35',
+  'Site A antenna diameter': '1.2',
+  'Site A efficiency': '60',
+  'Site B name': 'Tower',
+  'Site B latitude': '36.37167',
+  'Site B longitude': '−84.12751',
+  'Site B ground elevation': '410',
+  'Site B antenna height': '0',
+  'Site B antenna diameter': '0.3',
+  'Site B efficiency': '50',
+  Frequency: '23',
+  'Transmit power': '−5',
+  'Extra losses': '1.5',
+};

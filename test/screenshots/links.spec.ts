@@ -1,0 +1,120 @@
+import { API_URL } from '@/dev/addresses';
+import { getField, openSampleLink } from '@/test/browser/calculator';
+import { capture } from '@/test/browser/capture';
+import { expect, test } from '@/test/browser/fixtures';
+import {
+  createSampleVariant,
+  getButton,
+  getLinkRow,
+  saveDraftAs,
+  seedLinks,
+  seedStorage,
+  swipeLeft,
+} from '@/test/browser/linkSteps';
+import { createLinkEntries, type LinkSeed } from '@/test/linkRecords';
+
+const HOUR_MS = 3_600_000;
+const LONG_NAME = 'Cumberland Mountain relay north – Jacksboro exchange rooftop';
+const SYNCED = { ownerId: 'owner', isSynced: true };
+
+const LINKS: LinkSeed[] = [
+  { ...createSampleVariant('Ridge – Water tower'), ownerId: 'owner' },
+  {
+    ...createSampleVariant('Hill–Tower', { lat: 36.19833, lng: -84.23056 }),
+    ...SYNCED,
+    ageMs: 0.2 * HOUR_MS,
+  },
+  { ...createSampleVariant('Quarry backhaul'), clutterHeightM: 18, ...SYNCED, ageMs: 24 * HOUR_MS },
+  { ...createSampleVariant('Depot, option 2', { lat: 36.3, lng: -84.35 }), ageMs: 120 * HOUR_MS },
+  { ...createSampleVariant(LONG_NAME, { lat: 36.29, lng: -84.11 }), ageMs: 500 * HOUR_MS },
+  {
+    ...createSampleVariant('Lake crossing', { lat: 39, lng: -83 }),
+    ownerId: 'owner',
+    ageMs: 9000 * HOUR_MS,
+  },
+];
+
+test('list, swipe, menus and search', async ({ page }) => {
+  await seedLinks(page, LINKS);
+  await page.goto('/links');
+  await expect(page.getByRole('radio', { name: 'Not checked, 1' })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await capture(page, 'links-list');
+
+  await swipeLeft(page, getLinkRow(page, 'Quarry backhaul'));
+  await capture(page, 'links-swipe');
+
+  await getButton(page, `Actions for ${LONG_NAME}`).click();
+  await capture(page, 'links-row-menu');
+  await page.getByRole('menuitem', { name: 'Delete' }).click();
+  await capture(page, 'links-delete');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Actions for Hill–Tower').click();
+  await page.getByRole('menuitem', { name: 'Rename' }).click();
+  await getField(page, 'Name').fill('lake crossing');
+  await capture(page, 'links-rename');
+  await getButton(page, 'Cancel').click();
+
+  await page.getByRole('radio', { name: /^Clear/ }).click();
+  await getButton(page, 'Sort').click();
+  await capture(page, 'links-sort');
+  await getButton(page, 'Cancel').click();
+
+  await getField(page, 'Search links').fill('harbour');
+  await capture(page, 'links-no-match');
+});
+
+test('no links', async ({ page }) => {
+  await page.goto('/links');
+  await expect(page.getByText(/^No saved links yet/)).toBeVisible();
+  await capture(page, 'links-empty');
+});
+
+test('terrain loading, canceled and offline', async ({ page }) => {
+  await seedLinks(page, LINKS);
+  await page.route(`${API_URL}/profile?*bLat=36.{3,29}&*`, () => {});
+  await page.goto('/links');
+  await expect(page.getByText(/4\sof\s6/)).toBeVisible();
+  await capture(page, 'links-loading');
+
+  await getButton(page, 'Cancel loading terrain').click();
+  await expect(page.getByText(/^Terrain loading stopped/)).toBeVisible();
+  await capture(page, 'links-canceled');
+
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await getButton(page, 'Resume').click();
+  await expect(page.getByText(/^Terrain is still to load/)).toBeVisible();
+  await capture(page, 'links-offline');
+});
+
+test('unreadable record', async ({ page }) => {
+  await seedStorage(page, [...createLinkEntries(LINKS.slice(0, 2)), ['link/truncated', '{"vers']]);
+  await page.goto('/links');
+  await expect(getLinkRow(page, 'Ridge – Water tower')).toContainText('Clear');
+  await capture(page, 'links-unreadable');
+});
+
+test('save sheet', async ({ page }) => {
+  await seedLinks(page, LINKS.slice(1, 3));
+  await openSampleLink(page);
+  await getButton(page, 'Save').click();
+  await capture(page, 'save-new');
+  await getField(page, 'Name').fill(`${LONG_NAME} 2`);
+  await capture(page, 'save-name-too-long');
+  await getField(page, 'Name').fill('Quarry backhaul');
+  await capture(page, 'save-name-in-use');
+  await getButton(page, 'Cancel').click();
+
+  await saveDraftAs(page, LONG_NAME);
+  await capture(page, 'save-done');
+  await expect(page.getByText(/^Saved “/)).toBeHidden();
+  await getButton(page, 'Save').click();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Simulated storage write failure');
+    };
+  });
+  await getButton(page, 'Overwrite').click();
+  await capture(page, 'save-failed');
+});
