@@ -5,6 +5,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@?react-native',
+  '@exodus/bytes',
   '@gluestack-ui',
   '@shopify/flash-list',
   'magvar',

@@ -20,6 +20,8 @@ export interface FileService {
 }
 
 const A4_SIZE_PT = { width: 595, height: 842 };
+/** For iOS. Android takes its margins from the document's `@page` rule. */
+const PAGE_MARGINS_PT = { top: 34, bottom: 34, left: 40, right: 40 };
 
 export const deviceFiles: FileService = {
   pickFile: async () => {
@@ -36,7 +38,7 @@ export const deviceFiles: FileService = {
     await shareAsync(file.uri, { mimeType });
   },
   sharePdf: async ({ fileName, html }) => {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_PT });
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE_PT, margins: PAGE_MARGINS_PT });
     const file = new File(Paths.cache, fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
