@@ -24,12 +24,12 @@ import { ReadoutFigures } from './ReadoutFigures';
 
 /** The sentence has a reserved height, so that the sliders below it stay still under a finger. */
 const LAYOUTS = {
-  regular: { chartHeight: 220, sentenceClass: 'min-h-10' },
-  narrow: { chartHeight: 180, sentenceClass: 'min-h-[60px]' },
+  regular: { chartHeight: 226, sentenceClass: 'min-h-10' },
+  narrow: { chartHeight: 186, sentenceClass: 'min-h-[60px]' },
 };
 
 /** The height of `ChartContent` in both layouts. */
-const CONTENT_HEIGHT_PT = 352;
+const CONTENT_HEIGHT_PT = 360;
 
 /** About two points of the chart's width, as a share of the path. */
 const TOUCH_TOLERANCE_FRACTION = 0.007;

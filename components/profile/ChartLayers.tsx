@@ -50,7 +50,9 @@ function TerrainLayer({ chart }: LayerProps): ReactElement {
           <Stop offset="1" stopColor={colors.terrain} stopOpacity={0.1} />
         </LinearGradient>
       </Defs>
-      <Path d={chart.terrainAreaPath} fill={`url(#${gradientId})`} />
+      {chart.terrainAreaPath !== '' && (
+        <Path d={chart.terrainAreaPath} fill={`url(#${gradientId})`} />
+      )}
       <Path d={chart.clutterAreaPath} fill={colors.success} fillOpacity={0.3} />
       <Path d={chart.worstCaseLinePath} stroke={colors.muted} strokeDasharray="3 3" />
       <Path d={chart.terrainLinePath} stroke={colors.terrain} strokeWidth={1.5} />

@@ -1,21 +1,10 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
 import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
 
-import { CLEARANCE_TONES } from './clearanceTones';
-
-const ICONS = {
-  clear: CircleCheck,
-  marginal: TriangleAlert,
-  blocked: CircleX,
-  unknown: CircleDashed,
-};
+import { CLEARANCE_ICONS, CLEARANCE_TONES } from './clearanceTones';
 
 interface ClearanceBadgeProps {
   status: ClearanceStatus;
@@ -27,7 +16,7 @@ export function ClearanceBadge({ status, wording = 'long' }: ClearanceBadgeProps
   return (
     <Badge
       tone={CLEARANCE_TONES[status]}
-      icon={ICONS[status]}
+      icon={CLEARANCE_ICONS[status]}
       label={CLEARANCE_LABELS[status][wording]}
     />
   );

@@ -13,7 +13,7 @@ import { ChartAxes } from './ChartAxes';
 import { ChartLayers } from './ChartLayers';
 import { ClearanceMarker } from './ClearanceMarker';
 
-const PADDING = { left: 48, right: 20, top: 24, bottom: 24 };
+const PADDING = { left: 48, right: 20, top: 30, bottom: 24 };
 
 /** A mostly vertical drag scrolls the screen instead. */
 const PAN_THRESHOLD_PT = 8;
@@ -46,6 +46,7 @@ export function InteractiveChart({
   }
   const gesture = Gesture.Pan()
     .activeOffsetX([-PAN_THRESHOLD_PT, PAN_THRESHOLD_PT])
+    .withTestId('chartCursor')
     .runOnJS(true)
     .onBegin(selectDistance)
     .onUpdate(selectDistance);

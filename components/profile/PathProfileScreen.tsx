@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { Stack } from 'expo-router';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack, StackScreen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useLinkAnalysis } from '@/context/analysis';
 import { useDraft, useDraftPath } from '@/context/draft';
-import type { Path } from '@/lib/link/sites';
+import { getDraftTitle } from '@/lib/draft/draft';
 
 import { AllowancesCard } from './AllowancesCard';
 import { ChartCard } from './ChartCard';
@@ -15,15 +16,15 @@ import { HeightsCard } from './HeightsCard';
 import { ObstaclesCard } from './ObstaclesCard';
 import { TerrainSourceNote } from './TerrainSourceNote';
 
-function PathCards({ path }: { path: Path }): ReactElement {
+/** `children` go between the cards, and do not re-render with them while a slider moves. */
+function AnalysisCards({ children }: PropsWithChildren): ReactElement {
   const { pathAnalysis } = useLinkAnalysis();
   return (
     <>
       <ChartCard pathAnalysis={pathAnalysis} />
       {pathAnalysis?.hasGaps && <GapNotice />}
       <HeightsCard pathAnalysis={pathAnalysis} />
-      <ObstaclesCard path={path} />
-      <AllowancesCard />
+      {children}
       {pathAnalysis?.criticalPoint && (
         <CriticalPointCard criticalPoint={pathAnalysis.criticalPoint} />
       )}
@@ -33,13 +34,18 @@ function PathCards({ path }: { path: Path }): ReactElement {
 }
 
 export function PathProfileScreen(): ReactElement {
-  const name = useDraft((draft) => draft.name.trim());
+  const linkTitle = useDraft(getDraftTitle);
   const path = useDraftPath();
   return (
-    <StackScreen title="Path profile" subtitle={name || 'New link'}>
+    <StackScreen title="Path profile" subtitle={linkTitle}>
+      {/* From iOS 26, a drag to the right on the chart or a slider would also go back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ScreenScrollView>
         {path ? (
-          <PathCards path={path} />
+          <AnalysisCards>
+            <ObstaclesCard path={path} />
+            <AllowancesCard />
+          </AnalysisCards>
         ) : (
           <EmptyState
             title="No path yet"

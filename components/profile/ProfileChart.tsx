@@ -1,6 +1,5 @@
 import clamp from 'lodash/clamp';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useSettings } from '@/context/settings';
@@ -46,7 +45,8 @@ function ClearanceLabel({ chart, marker, clearanceM }: ClearanceLabelProps): Rea
   );
   const rayTopY = start.y + slope * (x - start.x) - Math.abs(slope) * LABEL_INSET_PT;
   const y = Math.max(Math.min(rayTopY, marker.surfaceY ?? rayTopY), chart.plot.top) - 9;
-  const text = `${formatHeight(Math.abs(clearanceM), settings, 1)} ${clearanceM < 0 ? 'too high' : 'clearance'}`;
+  const height = formatHeight(Math.abs(clearanceM), settings, 1);
+  const text = clearanceM < 0 ? `Blocked by ${height}` : `${height} clearance`;
   return (
     <ChartText
       x={x}

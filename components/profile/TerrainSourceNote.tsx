@@ -13,7 +13,7 @@ export function TerrainSourceNote({ sources }: { sources: TerrainSource[] }): Re
       <InlineMessage
         tone="neutral"
         icon={Mountain}
-        message={`Terrain: ${describeTerrainSources(sources)}. Clearance by ITU-R P.530.`}
+        message={`Terrain: ${describeTerrainSources(sources)}`}
       />
     </View>
   );

@@ -1,3 +1,8 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
 import { type Tone, TONES } from '@/components/ui/theme';
 import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
 import type { ColorToken } from '@/lib/theme/palettes';
@@ -7,6 +12,13 @@ export const CLEARANCE_TONES: Record<ClearanceStatus, Tone> = {
   marginal: 'warning',
   blocked: 'danger',
   unknown: 'neutral',
+};
+
+export const CLEARANCE_ICONS = {
+  clear: CircleCheck,
+  marginal: TriangleAlert,
+  blocked: CircleX,
+  unknown: CircleDashed,
 };
 
 export function getClearanceColor(status: ClearanceStatus): ColorToken {

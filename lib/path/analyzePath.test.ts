@@ -198,7 +198,7 @@ describe('an obstacle', () => {
     expect(analyzeScenario({ obstacles }).criticalPoint?.elevationM).toBe(40);
   });
 
-  test('stays in place when the sites are swapped', () => {
+  test('keeps its position when the sites are swapped', () => {
     const plan = createPlan({ obstacles: [createObstacle(3, 40)] });
     const swappedPlan = { ...plan, siteA: plan.siteB, siteB: plan.siteA };
 

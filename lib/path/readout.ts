@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 
 import { isMeasurable, measureClearance } from './assessClearance';
 import type { PathGeometry, PointClearance, SurfacePoint } from './pathAnalysis';
@@ -16,7 +17,10 @@ function findInteriorPoint(
   const lastIndex = points.length - 1;
   const startIndex = clamp(findPointIndex(points, distKm - toleranceKm), 1, lastIndex - 1);
   const endIndex = Math.min(findPointIndex(points, distKm + toleranceKm), lastIndex);
-  const candidates = points.slice(startIndex, endIndex);
+  // Among points of equal elevation, maxBy returns the first: the nearest.
+  const candidates = sortBy(points.slice(startIndex, endIndex), (point) =>
+    Math.abs(point.distKm - distKm),
+  );
   return maxBy(candidates, (point) => point.elevationM) ?? points[startIndex];
 }
 

@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createRidgeServices, renderPathProfile } from '@/test/renderPathProfile';
+
+/** At this width the 10 km of the plot run from x = 48 to x = 348. */
+const CHART_LAYOUT = { nativeEvent: { layout: { width: 368, height: 220 } } };
+
+async function touchChart(x: number) {
+  fireEvent(await screen.findByRole('img', { name: /^Path profile/ }), 'layout', CHART_LAYOUT);
+  await act(async () => fireGestureHandler(getByGestureTestId('chartCursor'), [{ x }]));
+}
+
+// Near 2 km, by ITU-R P.530, the bulge is 0.9 m and the first Fresnel radius 5.1 m.
+test('a touch reads out distance, ground, clearance and the share of the Fresnel zone', async () => {
+  await renderPathProfile({}, createRidgeServices(40));
+
+  await touchChart(108);
+
+  expect(screen.getByLabelText('From A: 2.01 km')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ground: 0 m')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Clearance: 29.1 m')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Fresnel: 562%')).toBeOnTheScreen();
+});
+
+test('the cursor returns to the critical point on request', async () => {
+  const { user } = await renderPathProfile({}, createRidgeServices(40));
+  await touchChart(108);
+
+  await user.press(screen.getByRole('button', { name: 'To critical point' }));
+
+  expect(screen.getByLabelText('Ground: 40 m')).toBeOnTheScreen();
+});

@@ -1,0 +1,52 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { expect, test } from '@/test/browser/fixtures';
+import { addTrees, getVisibleText, openSampleProfile } from '@/test/browser/pathProfile';
+
+/** Drags horizontally between two shares of the element's width. */
+async function dragAcross(
+  page: Page,
+  element: Locator,
+  startFraction: number,
+  endFraction: number,
+) {
+  await element.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = (await element.boundingBox())!;
+  await page.mouse.move(x + width * startFraction, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * endFraction, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+}
+
+test('a suggested height rescues a path that trees block', async ({ page }) => {
+  await openSampleProfile(page);
+  await addTrees(page, '3.45', '30');
+  await expect(getVisibleText(page, /^Trees at 3.45 km block the line of sight/)).toBeVisible();
+
+  await page.getByRole('button', { name: /^Raise A/ }).click();
+
+  await expect(getVisibleText(page, 'Clear')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(getVisibleText(page, 'Path clear')).toBeVisible();
+});
+
+test('dragging a slider to the ground ends the clearance', async ({ page }) => {
+  await openSampleProfile(page);
+  await expect(getVisibleText(page, 'Clear')).toBeVisible();
+
+  await dragAcross(page, page.getByRole('slider', { name: 'Adjust antenna A' }), 0.3, 0);
+
+  await expect(page.getByLabel('Antenna A height')).toHaveValue('0');
+  await expect(getVisibleText(page, /^(Marginal|Blocked)$/)).toBeVisible();
+});
+
+test('dragging across the chart moves the readout to the last point before site B', async ({
+  page,
+}) => {
+  await openSampleProfile(page);
+  await expect(getVisibleText(page, 'Clear')).toBeVisible();
+
+  await dragAcross(page, page.getByRole('img', { name: /^Path profile/ }), 0.3, 0.99);
+
+  await expect(page.getByLabel(/^From A: 12\.1\d km$/)).toBeVisible();
+});

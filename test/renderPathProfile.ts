@@ -1,0 +1,29 @@
+import { computeDistanceKm } from '@/lib/geo/geodesy';
+import { encodeRecord } from '@/lib/storage/record';
+import { waitForTerrain } from '@/test/calculator';
+import { createFakeServices, type FakeServices } from '@/test/fakes/services';
+import { createPlan, type PathScenario } from '@/test/pathFixtures';
+import { renderApp } from '@/test/renderApp';
+
+/** The middle of the default scenario's path, which has a sample within 15 m. */
+const RIDGE_POSITION = { lat: 45.044966, lng: 0 };
+
+/** Services whose terrain is at sea level except for one ridge. Null makes the ridge a gap. */
+export function createRidgeServices(ridgeElevationM: number | null): FakeServices {
+  const services = createFakeServices();
+  services.api.server.terrain.computeElevationM = (position) =>
+    computeDistanceKm(position, RIDGE_POSITION) < 0.02 ? ridgeElevationM : 0;
+  return services;
+}
+
+/** Opens the Path profile screen with `scenario` as the draft, and waits for its terrain. */
+export async function renderPathProfile(
+  scenario: PathScenario = {},
+  services = createRidgeServices(0),
+) {
+  const draft = { name: 'Hill–Tower', plan: createPlan(scenario), baseline: null };
+  await services.storage.writeItem('draft', encodeRecord(draft));
+  const app = await renderApp({ initialUrl: '/profile', services });
+  await waitForTerrain();
+  return app;
+}

@@ -1,0 +1,78 @@
+import { API_URL } from '@/dev/addresses';
+import { capture } from '@/test/browser/capture';
+import { test } from '@/test/browser/fixtures';
+import { addTrees, getVisibleText, openSampleProfile } from '@/test/browser/pathProfile';
+
+const MOVED_SITE = { 'Site B longitude': '-84.13' };
+const MOVED_PROFILE_URL = `${API_URL}/profile*bLng=-84.13*`;
+const WHOLE_SCREEN = { height: 1350 };
+
+test('clear, then marginal behind trees', async ({ page }) => {
+  await openSampleProfile(page);
+  await getVisibleText(page, 'Clear').waitFor();
+  await capture(page, 'profile-clear');
+  await addTrees(page, '3.43', '18');
+  await capture(page, 'profile-marginal', WHOLE_SCREEN);
+  await page.getByRole('button', { name: /^Trees, 18 m/ }).click();
+  await page.getByLabel('Distance from site A').fill('15');
+  await capture(page, 'profile-obstacle-sheet');
+});
+
+test('blocked, with a tree allowance', async ({ page }) => {
+  await openSampleProfile(page, { 'Site B longitude': '-84.4' });
+  await page.getByLabel('Tree allowance').fill('20');
+  await getVisibleText(page, 'Blocked').waitFor();
+  await capture(page, 'profile-blocked', WHOLE_SCREEN);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await capture(page, 'profile-card-blocked', WHOLE_SCREEN);
+});
+
+test('lower heights, an obstacle off the path and an invalid height', async ({ page }) => {
+  await openSampleProfile(page, {
+    'Site A ground elevation': '462',
+    'Site B ground elevation': '415',
+  });
+  await addTrees(page, '6', '18');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByLabel('Site B longitude').fill('-84.129');
+  await page.getByRole('button', { name: 'Profile', exact: true }).click();
+  await getVisibleText(page, 'Clear').waitFor();
+  await capture(page, 'profile-lower', WHOLE_SCREEN);
+  await page.getByLabel('Antenna A height').fill('400');
+  await capture(page, 'profile-invalid');
+});
+
+test('gaps', async ({ page }) => {
+  await openSampleProfile(page, { 'Site B latitude': '36.5', 'Site B ground elevation': '600' });
+  await getVisibleText(page, 'The terrain data has gaps').waitFor();
+  await capture(page, 'profile-gaps');
+});
+
+test('loading', async ({ page }) => {
+  await page.route(MOVED_PROFILE_URL, () => {});
+  await openSampleProfile(page, MOVED_SITE);
+  await capture(page, 'profile-loading');
+});
+
+test('downloading, then unavailable', async ({ page }) => {
+  await page.route(MOVED_PROFILE_URL, (route) =>
+    route.fulfill({ status: 202, json: { retryAfterS: 1 } }),
+  );
+  await openSampleProfile(page, MOVED_SITE);
+  await getVisibleText(page, 'Downloading terrain…').waitFor();
+  await capture(page, 'profile-downloading');
+  await page.route(MOVED_PROFILE_URL, (route) => route.abort());
+  await getVisibleText(page, 'Terrain unavailable').waitFor();
+  await capture(page, 'profile-unavailable');
+});
+
+test('too long', async ({ page }) => {
+  await openSampleProfile(page, { 'Site B longitude': '84.1275' });
+  await capture(page, 'profile-too-long');
+});
+
+test('no sites', async ({ page }) => {
+  await page.goto('/profile');
+  await getVisibleText(page, 'No path yet').waitFor();
+  await capture(page, 'profile-empty');
+});
