@@ -13,18 +13,13 @@ function describeScope(count: number, links: readonly SurveyLink[]): string {
   return count === links.length ? '' : ` (${formatCount(count, 'link')})`;
 }
 
-/** The defaults that `links` use. A label names the number of links unless that is all of them. */
-export function listDefaults(
-  links: readonly SurveyLink[],
-  settings: DisplaySettings,
-): { label: string; value: string }[] {
+/** The defaults that `links` use, such as "frequency 18 GHz" or "antenna height 30 m (2 links)". */
+export function listDefaults(links: readonly SurveyLink[], settings: DisplaySettings): string[] {
   const counts = countBy(links.flatMap((link) => uniq(link.provenance.defaultedFields)));
   return (Object.keys(counts) as DefaultedField[]).map((fieldId) => {
     const { format, unit } = getNumberFormat(fieldId, settings);
-    return {
-      label: FIELDS[fieldId].label + describeScope(counts[fieldId], links),
-      value: `${format(DEFAULT_VALUES[fieldId])} ${unit}`,
-    };
+    const value = `${format(DEFAULT_VALUES[fieldId])}\u00A0${unit}`;
+    return `${FIELDS[fieldId].label.toLowerCase()} ${value}${describeScope(counts[fieldId], links)}`;
   });
 }
 

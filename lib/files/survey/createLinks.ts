@@ -1,11 +1,11 @@
 import omit from 'lodash/omit';
+import partition from 'lodash/partition';
 
-import type { LinkContent } from '@/lib/link/content';
 import { RADIO_DEFAULTS } from '@/lib/link/defaults';
-import { createUniqueNames } from '@/lib/link/names';
+import { hasMinimumLength, SITES_TOO_CLOSE_MESSAGE } from '@/lib/link/sites';
 import { createDefaultName } from '@/lib/links/defaultName';
 
-import type { DefaultedField, SurveyLink, SurveySite } from './survey';
+import type { DefaultedField, Survey, SurveyLink, SurveySite } from './survey';
 
 const RADIO_FIELDS = Object.keys(RADIO_DEFAULTS) as DefaultedField[];
 
@@ -14,30 +14,33 @@ export function getLinkName(link: SurveyLink): string {
 }
 
 /** One link from `hub` to each of `remotes`, with the default radio. */
-export function connectSites(hub: SurveySite, remotes: readonly SurveySite[]): SurveyLink[] {
+export function connectSites(
+  hub: SurveySite,
+  remotes: readonly SurveySite[],
+): Omit<Survey, 'sites'> {
   const siteA = omit(hub, 'provenance');
-  return remotes.map(({ provenance, ...siteB }) => ({
-    name: '',
-    siteA,
-    siteB,
-    ...RADIO_DEFAULTS,
-    provenance: {
+  const [distantSites, nearSites] = partition(remotes, (siteB) =>
+    hasMinimumLength({ siteA, siteB }),
+  );
+  return {
+    links: distantSites.map(({ provenance, ...siteB }) => ({
+      name: '',
+      siteA,
+      siteB,
+      ...RADIO_DEFAULTS,
+      provenance: {
+        rowNumber: provenance.rowNumber,
+        defaultedFields: hub.provenance.defaultedFields.concat(
+          provenance.defaultedFields,
+          RADIO_FIELDS,
+        ),
+        notes: hub.provenance.notes.concat(provenance.notes),
+      },
+    })),
+    rejectedRows: nearSites.map(({ name, provenance }) => ({
       rowNumber: provenance.rowNumber,
-      defaultedFields: [
-        ...hub.provenance.defaultedFields,
-        ...provenance.defaultedFields,
-        ...RADIO_FIELDS,
-      ],
-      notes: [...hub.provenance.notes, ...provenance.notes],
-    },
-  }));
-}
-
-/** What is stored for `links`, under names that differ from `takenNames` and from each other. */
-export function createLinkContents(
-  links: readonly SurveyLink[],
-  takenNames: readonly string[],
-): LinkContent[] {
-  const names = createUniqueNames(links.map(getLinkName), takenNames);
-  return links.map((link, index) => ({ ...omit(link, 'provenance'), name: names[index] }));
+      name,
+      reason: `${SITES_TOO_CLOSE_MESSAGE}.`,
+    })),
+  };
 }

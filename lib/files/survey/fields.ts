@@ -166,3 +166,14 @@ export function isCoordinateField(fieldId: FieldId): boolean {
 export function getAssignmentLabel({ fieldId, siteId }: Omit<Assignment, 'unit'>): string {
   return siteId ? `${FIELDS[fieldId].label} ${siteId}` : FIELDS[fieldId].label;
 }
+
+export const UNUSED_COLUMN_LABEL = 'Not used';
+
+/** The label, with the unit where that is not the stored one: "Antenna height A (ft)". */
+export function describeAssignment(assignment: Assignment | null): string {
+  if (!assignment) return UNUSED_COLUMN_LABEL;
+  const { unit } = assignment;
+  return (
+    getAssignmentLabel(assignment) + (unit && unit.scale !== 1 ? ` (${unit.spellings[0]})` : '')
+  );
+}

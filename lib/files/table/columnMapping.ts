@@ -3,9 +3,12 @@ import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 import {
   type Assignment,
   type FieldId,
+  FIELDS,
   getAssignmentLabel,
   isCoordinateField,
 } from '../survey/fields';
+import { HEIGHT_UNITS } from '../survey/units';
+import { getColumnLabel, type Table } from './table';
 
 /** The meaning of each column of a table. Null for a column that is not used. */
 export type ColumnMapping = (Assignment | null)[];
@@ -44,4 +47,14 @@ export function assignColumn(
     if (index === columnIndex) return assignment;
     return column && assignment && isConflicting(column, assignment) ? null : column;
   });
+}
+
+/** Names the lengths whose unit neither a header nor the user has stated. Null if there are none. */
+export function describeAssumedUnits(table: Table, mapping: ColumnMapping): string | null {
+  const labels = mapping.flatMap((column, index) => {
+    const isAssumed =
+      column?.unit === null && FIELDS[column.fieldId].units?.[0] === HEIGHT_UNITS[0];
+    return isAssumed ? [`“${getColumnLabel(table, index)}”`] : [];
+  });
+  return labels.length > 0 ? `The header gives no unit for ${labels.join(', ')}.` : null;
 }

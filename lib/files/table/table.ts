@@ -4,6 +4,7 @@ import times from 'lodash/times';
 
 import { parseCoordinate, parsePosition } from '@/lib/geo/parseCoordinates';
 import type { ParseResult } from '@/lib/input/parseResult';
+import { truncateName } from '@/lib/link/names';
 
 import { LIMIT_MESSAGES, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../limits';
 import { FIELDS } from '../survey/fields';
@@ -37,6 +38,10 @@ export interface Table {
 export const SAMPLE_ROW_COUNT = 30;
 
 const ALL_UNITS = Object.values(FIELDS).flatMap((field) => field.units ?? []);
+
+export function getColumnLabel(table: Table, columnIndex: number): string {
+  return truncateName(table.columns[columnIndex].header) || `Column ${columnIndex + 1}`;
+}
 
 /** Null for a row without values. */
 export function createRow(rowNumber: number, texts: string[]): TableRow | null {

@@ -1,0 +1,90 @@
+import xor from 'lodash/xor';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
+import { useSettings } from '@/context/settings';
+import { formatCount } from '@/lib/files/formatCount';
+import type { SurveySite } from '@/lib/files/survey/survey';
+import { formatPosition } from '@/lib/format/coordinates';
+import { formatDistance } from '@/lib/format/figures';
+import { computeDistanceKm } from '@/lib/geo/geodesy';
+import { formatCompactHeight } from '@/lib/path/describeClearance';
+
+import { CardList } from './CardList';
+import { CheckRow } from './CheckRow';
+import { ListHeading } from './ListHeading';
+import { useListSearch } from './useListSearch';
+
+/** A pair is a hub with one remote. */
+export interface SiteSelection {
+  hub: SurveySite | null;
+  remotes: readonly SurveySite[];
+}
+
+export const EMPTY_SITE_SELECTION: SiteSelection = { hub: null, remotes: [] };
+
+interface SitePickerProps {
+  sites: readonly SurveySite[];
+  selection: SiteSelection;
+  onChange: (selection: SiteSelection) => void;
+}
+
+function getSiteName(site: SurveySite): string {
+  return site.name || 'Unnamed site';
+}
+
+function toggleSite({ hub, remotes }: SiteSelection, site: SurveySite): SiteSelection {
+  if (site === hub) return EMPTY_SITE_SELECTION;
+  return hub ? { hub, remotes: xor(remotes, [site]) } : { hub: site, remotes: [] };
+}
+
+export function SitePicker({ sites, selection, onChange }: SitePickerProps): ReactElement {
+  const settings = useSettings();
+  const { matches, searchField, isSearching } = useListSearch('Search sites', sites, getSiteName);
+  const { hub, remotes } = selection;
+  const bulkAction =
+    remotes.length > 0
+      ? { label: 'Clear', onPress: () => onChange(EMPTY_SITE_SELECTION) }
+      : {
+          label: 'Link to all',
+          onPress: () => onChange({ hub, remotes: matches.filter((site) => site !== hub) }),
+        };
+
+  function describeSite(site: SurveySite): string[] {
+    const height = `Antenna ${formatCompactHeight(site.antennaHeightM, settings)}`;
+    const distance =
+      hub && site !== hub
+        ? ` · ${formatDistance(computeDistanceKm(hub, site), settings)} from A`
+        : '';
+    return [formatPosition(site, settings), height + distance];
+  }
+
+  return (
+    <>
+      {searchField}
+      <CardList
+        items={matches}
+        renderItem={(site) => (
+          <CheckRow
+            label={getSiteName(site)}
+            details={describeSite(site)}
+            isChecked={site === hub || remotes.includes(site)}
+            siteId={site === hub ? 'A' : 'B'}
+            onToggle={() => onChange(toggleSite(selection, site))}
+          />
+        )}
+      >
+        {!isSearching && (
+          <Notice
+            tone="info"
+            icon={Waypoints}
+            title={hub ? 'Now pick the far ends' : 'Pick site A first'}
+            message="Pick two sites for one link, or a hub and then several remotes."
+          />
+        )}
+        <ListHeading title={formatCount(matches.length, 'site')} action={hub && bulkAction} />
+      </CardList>
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import ListX from 'lucide-react-native/icons/list-x';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { type ReactElement, useState } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { formatCount } from '@/lib/files/formatCount';
+import type { Survey } from '@/lib/files/survey/survey';
+
+import { ImportFooter } from './ImportFooter';
+import { LinkPicker } from './LinkPicker';
+import { SitePicker } from './SitePicker';
+import { type RowNoun, SkippedRows, SkippedRowsNotice } from './SkippedRows';
+import { useSurveySelection } from './useSurveySelection';
+
+const TAB_LABELS = { sites: 'Sites', links: 'Links', skipped: 'Skipped', columns: 'Columns' };
+
+type Tab = keyof typeof TAB_LABELS;
+
+interface SurveyPreviewProps {
+  survey: Survey;
+  rowNoun: RowNoun;
+  /** Present for a sheet. */
+  columns?: { editor: ReactElement; isComplete: boolean; unitWarning: string | null };
+}
+
+function getFirstTab({ links, sites }: Survey): Tab {
+  return links.length === 0 && sites.length > 0 ? 'sites' : 'links';
+}
+
+export function SurveyPreview({ survey, rowNoun, columns }: SurveyPreviewProps): ReactElement {
+  const selection = useSurveySelection(survey);
+  const { newLinks, rejectedRows, duplicates } = selection;
+  const isReadable = columns?.isComplete ?? true;
+  const [tab, setTab] = useState<Tab>(isReadable ? getFirstTab(survey) : 'columns');
+
+  const isTabVisible: Record<Tab, boolean> = {
+    sites: survey.sites.length > 0,
+    links: isReadable,
+    skipped: rejectedRows.length + duplicates.length > 0,
+    columns: columns !== undefined,
+  };
+  const tabs = (Object.keys(TAB_LABELS) as Tab[]).filter((value) => isTabVisible[value]);
+  const skippedRows = { rejectedRows, duplicates, rowNoun };
+  const needsSites =
+    newLinks.length === 0 && isTabVisible.sites && selection.siteSelection.remotes.length === 0;
+
+  const notices = (
+    <>
+      <SkippedRowsNotice {...skippedRows} onShowAll={() => setTab('skipped')} />
+      {columns?.unitWarning ? (
+        <Notice
+          tone="warning"
+          icon={Ruler}
+          title="Metres assumed"
+          message={columns.unitWarning}
+          action={{ label: 'Change units', onPress: () => setTab('columns') }}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <>
+      {tabs.length > 1 && (
+        <SegmentedControl
+          accessibilityLabel="Part of the preview"
+          options={tabs.map((value) => ({ value, label: TAB_LABELS[value] }))}
+          value={tab}
+          onChange={setTab}
+          className="mx-4 mb-3 border border-border"
+        />
+      )}
+      {tab === 'sites' && (
+        <SitePicker
+          sites={survey.sites}
+          selection={selection.siteSelection}
+          onChange={selection.setSiteSelection}
+        />
+      )}
+      {tab === 'skipped' && <SkippedRows {...skippedRows} />}
+      {tab === 'columns' && columns?.editor}
+      {tab !== 'links' && (
+        <ImportFooter
+          label={
+            newLinks.length > 0 ? `Review ${formatCount(newLinks.length, 'link')}` : 'Continue'
+          }
+          isDisabled={!isReadable || (needsSites && tab === 'sites')}
+          onPress={() => setTab(needsSites ? 'sites' : 'links')}
+        />
+      )}
+      {tab === 'links' && newLinks.length > 0 && (
+        <LinkPicker
+          links={newLinks}
+          capacity={selection.capacity}
+          selection={selection.linkSelection}
+          onChange={selection.setLinkSelection}
+        >
+          {notices}
+        </LinkPicker>
+      )}
+      {tab === 'links' && newLinks.length === 0 && (
+        <ScreenScrollView>
+          {notices}
+          <EmptyState
+            icon={ListX}
+            title="No new links to import"
+            action={
+              isTabVisible.sites
+                ? { label: 'Pick sites', onPress: () => setTab('sites') }
+                : { label: 'Back to Links', onPress: () => router.dismissTo('/links') }
+            }
+          />
+        </ScreenScrollView>
+      )}
+    </>
+  );
+}

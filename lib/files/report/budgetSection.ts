@@ -1,0 +1,42 @@
+import { formatFigure } from '@/lib/format/figures';
+import { getApplicableDatasheetGain } from '@/lib/link/antennaGain';
+import { SITE_IDS, type SiteId } from '@/lib/link/sites';
+
+import { renderBoldRow, renderRow, renderSection, renderTable, renderWarning } from './elements';
+import type { Markup } from './markup';
+import type { Report } from './report';
+
+export function getExpectedLevelLabel({ analysis }: Report): string {
+  return `Expected on site${analysis.budget.isTerrainChecked ? '' : ', terrain not checked'}`;
+}
+
+function renderGainRow({ link, analysis }: Report, siteId: SiteId): Markup {
+  const isEstimate = getApplicableDatasheetGain(link[`site${siteId}`], link.freqGHz) === null;
+  return renderRow(
+    `Antenna gain ${siteId}, ${isEstimate ? 'estimated' : 'from datasheet'}`,
+    formatFigure(analysis.results[`site${siteId}`].gainDbi, 'dBi'),
+  );
+}
+
+export function renderBudgetSection(report: Report): Markup {
+  const {
+    link,
+    analysis: { results, budget },
+  } = report;
+  const eirpTexts = [budget.eirpADbm, budget.eirpBDbm].map((eirp) => formatFigure(eirp, 'dBm'));
+  return renderSection('Link budget', [
+    renderTable('values', [
+      renderRow('Transmit power', formatFigure(link.txPowerDbm, 'dBm')),
+      SITE_IDS.map((siteId) => renderGainRow(report, siteId)),
+      renderRow('Free-space path loss', formatFigure(results.fsplDb, 'dB')),
+      renderRow('Extra losses', formatFigure(link.extraLossDb, 'dB')),
+      renderBoldRow('Received power in free space', formatFigure(results.rxDbm, 'dBm')),
+      renderRow('Gases', formatFigure(budget.gasLossDb, 'dB')),
+      renderRow('Obstruction', formatFigure(budget.diffractionLossDb, 'dB')),
+      renderBoldRow(getExpectedLevelLabel(report), formatFigure(budget.expectedRxDbm, 'dBm')),
+      renderRow('EIRP at A / B', eirpTexts.join(' / ')),
+    ]),
+    results.isNearField &&
+      renderWarning('The antennas are too close together for the free-space figure to apply.'),
+  ]);
+}

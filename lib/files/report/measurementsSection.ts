@@ -1,0 +1,55 @@
+import { format } from 'date-fns/format';
+import sumBy from 'lodash/sumBy';
+
+import { formatFigure } from '@/lib/format/figures';
+import type { Measurement } from '@/lib/link/schema';
+import { SITE_IDS, type SiteId } from '@/lib/link/sites';
+
+import { formatCount } from '../formatCount';
+import {
+  renderHeaderRow,
+  renderNote,
+  renderRow,
+  renderSection,
+  renderSiteBadge,
+  renderTable,
+} from './elements';
+import { html, type Markup } from './markup';
+import type { Report } from './report';
+
+/** Per site. It keeps the report within two pages. */
+const MAX_LISTED_COUNT = 5;
+
+function renderMeasurement(measurement: Measurement, siteId: SiteId): Markup {
+  const { measuredAt, rxDbm, expectedRxDbm, note } = measurement;
+  const differenceDb = expectedRxDbm === null ? null : rxDbm - expectedRxDbm;
+  return renderRow(
+    renderSiteBadge(siteId),
+    format(measuredAt, 'd MMM yyyy, HH:mm'),
+    formatFigure(rxDbm, 'dBm', 1),
+    formatFigure(expectedRxDbm, 'dBm', 1),
+    html`<strong>${formatFigure(differenceDb, 'dB', 1)}</strong>`,
+    note,
+  );
+}
+
+export function renderMeasurementsSection({ link }: Report): Markup | null {
+  const getMeasurements = (siteId: SiteId): Measurement[] =>
+    link[`site${siteId}`].measurements ?? [];
+  const rows = SITE_IDS.flatMap((siteId) =>
+    getMeasurements(siteId)
+      .slice(0, MAX_LISTED_COUNT)
+      .map((measurement) => renderMeasurement(measurement, siteId)),
+  );
+  if (rows.length === 0) return null;
+  const omittedCount = sumBy(SITE_IDS, (siteId) => getMeasurements(siteId).length) - rows.length;
+  return renderSection('Recorded readings', [
+    renderTable('readings', [
+      renderHeaderRow('End', 'Time', 'Measured', 'Expected', 'Difference', 'Note'),
+      rows,
+    ]),
+    renderNote(
+      `“Expected” is the level that the plan gave at the time of the reading.${omittedCount > 0 ? ` Not shown: ${formatCount(omittedCount, 'earlier reading')}.` : ''}`,
+    ),
+  ]);
+}

@@ -1,0 +1,87 @@
+import { POLARIZATION_LABELS } from '@/lib/availability/describeAvailability';
+import { formatCoordinate } from '@/lib/format/coordinates';
+import {
+  formatAngle,
+  formatAzimuth,
+  formatFigure,
+  formatHeight,
+  formatTilt,
+} from '@/lib/format/figures';
+import { UNKNOWN_TEXT } from '@/lib/format/numbers';
+import { computeMagneticAzimuthDeg } from '@/lib/geo/magneticAzimuth';
+import { PLAN_DEFAULTS } from '@/lib/link/defaults';
+import type { SiteResults } from '@/lib/link/results';
+import type { Site } from '@/lib/link/schema';
+import { SITE_IDS } from '@/lib/link/sites';
+import { computeBeamwidthDeg } from '@/lib/propagation/antenna';
+
+import {
+  renderBoldRow,
+  renderHeaderRow,
+  renderRow,
+  renderSection,
+  renderSiteBadge,
+  renderTable,
+} from './elements';
+import type { Markup } from './markup';
+import type { Report } from './report';
+
+const ELEVATION_SOURCE_LABELS = { auto: 'Terrain data', manual: 'Entered' };
+
+type SiteFormatter = (site: Site, results: SiteResults) => string;
+
+function formatBothSites({ link, analysis }: Report, formatSite: SiteFormatter): string[] {
+  return SITE_IDS.map((id) => formatSite(link[`site${id}`], analysis.results[`site${id}`]));
+}
+
+function renderSiteTable(title: string, rows: Markup[]): Markup {
+  const headerRow = renderHeaderRow('', ...SITE_IDS.map(renderSiteBadge));
+  return renderSection(title, renderTable('ends', [headerRow, rows]));
+}
+
+export function renderSitesSection(report: Report): Markup {
+  const { settings } = report;
+  const rows: [string, SiteFormatter][] = [
+    ['Latitude', (site) => formatCoordinate(site.lat, 'lat', settings)],
+    ['Longitude', (site) => formatCoordinate(site.lng, 'lng', settings)],
+    ['Ground elevation', (site) => formatHeight(site.groundElevM, settings)],
+    [
+      'Ground source',
+      (site) =>
+        site.groundElevM === null ? UNKNOWN_TEXT : ELEVATION_SOURCE_LABELS[site.elevSource],
+    ],
+    ['Antenna height', (site) => formatHeight(site.antennaHeightM, settings)],
+    ['Antenna centre', (_, results) => formatHeight(results.antennaElevationM, settings)],
+  ];
+  return renderSiteTable(
+    'Sites',
+    rows.map(([label, formatSite]) => renderRow(label, ...formatBothSites(report, formatSite))),
+  );
+}
+
+export function renderAimingSection(report: Report): Markup {
+  const { link, time } = report;
+  const formatBoth = (formatSite: SiteFormatter): string[] => formatBothSites(report, formatSite);
+  const formatMagneticAzimuth: SiteFormatter = (site, { azimuthDeg }) =>
+    formatAzimuth(
+      azimuthDeg === null ? null : computeMagneticAzimuthDeg(azimuthDeg, site, time),
+      1,
+    );
+  const formatBeamwidth: SiteFormatter = (site) =>
+    formatAngle(computeBeamwidthDeg(site.antennaDiameterM, link.freqGHz));
+  const polarization = POLARIZATION_LABELS[link.polarization ?? PLAN_DEFAULTS.polarization];
+  return renderSiteTable('Aiming', [
+    renderBoldRow(
+      'Azimuth, true',
+      ...formatBoth((_, results) => formatAzimuth(results.azimuthDeg)),
+    ),
+    renderRow('Azimuth, magnetic', ...formatBoth(formatMagneticAzimuth)),
+    renderBoldRow('Tilt', ...formatBoth((_, results) => formatTilt(results.tiltDeg))),
+    renderRow('Polarisation', polarization, polarization),
+    renderRow(
+      'Antenna diameter',
+      ...formatBoth((site) => formatFigure(site.antennaDiameterM, 'm')),
+    ),
+    renderRow('Beamwidth', ...formatBoth(formatBeamwidth)),
+  ]);
+}
