@@ -4,6 +4,7 @@ import { Stack } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
+import { SyncToasts } from '@/components/account/SyncToasts';
 import { AppFrame } from '@/components/AppFrame';
 import { AppProviders } from '@/components/AppProviders';
 import { useInterFonts } from '@/components/ui/useInterFonts';
@@ -23,6 +24,7 @@ export default function RootLayout(): ReactNode {
       {areFontsReady && (
         <AppFrame>
           <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+          <SyncToasts />
         </AppFrame>
       )}
     </AppProviders>

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { type ReactElement, useEffect } from 'react';
 
-import { setAutomaticElevation } from '@/lib/link/editPlan';
+import { anchorManualElevation, setAutomaticElevation } from '@/lib/link/editPlan';
 import { needsAutomaticElevation } from '@/lib/link/groundElevation';
 import { getPath, type SiteId } from '@/lib/link/sites';
 
@@ -18,7 +18,7 @@ import { useIsSettled } from './useIsSettled';
 const DEBOUNCE_MS = 800;
 
 /** `profileElevationM`, the profile's end at this site, serves when there is no network. */
-function useAutomaticElevation(siteId: SiteId, profileElevationM: number | null = null): void {
+function useGroundElevation(siteId: SiteId, profileElevationM: number | null = null): void {
   const { updatePlan } = useDraftActions();
   const position = useSitePosition(siteId);
   const isMissing = useDraft(({ plan }) => needsAutomaticElevation(plan[`site${siteId}`]));
@@ -30,6 +30,10 @@ function useAutomaticElevation(siteId: SiteId, profileElevationM: number | null 
     if (!isMissing || position === null || elevationM === null) return;
     updatePlan((plan) => setAutomaticElevation(plan, siteId, position, elevationM));
   }, [elevationM, isMissing, position, siteId, updatePlan]);
+
+  useEffect(() => {
+    if (isSettled) updatePlan((plan) => anchorManualElevation(plan, siteId));
+  }, [isSettled, siteId, updatePlan]);
 }
 
 function useAutomaticClimate(isPathSettled: boolean): void {
@@ -47,8 +51,8 @@ function useAutomaticClimate(isPathSettled: boolean): void {
 function TerrainRequests(): null {
   const isPathSettled = useIsSettled(useDraftPath(), DEBOUNCE_MS);
   const { data: profile } = useProfileRequest({ enabled: isPathSettled });
-  useAutomaticElevation('A', profile?.points.at(0)?.elevationM);
-  useAutomaticElevation('B', profile?.points.at(-1)?.elevationM);
+  useGroundElevation('A', profile?.points.at(0)?.elevationM);
+  useGroundElevation('B', profile?.points.at(-1)?.elevationM);
   useAutomaticClimate(isPathSettled);
   return null;
 }

@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { useDraftExportMenuItems } from '@/components/files/useExportMenuItems';
 import { IconButton } from '@/components/ui/IconButton';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { useDraftActions } from '@/context/draft';
@@ -15,6 +16,7 @@ export function LinkMenuButton(): ReactElement {
   const { getDraft, updatePlan } = useDraftActions();
   const openDraft = useOpenDraft();
   const showMenu = useShowMenu();
+  const exportItems = useDraftExportMenuItems();
 
   function showLinkMenu(): void {
     showMenu({
@@ -22,6 +24,7 @@ export function LinkMenuButton(): ReactElement {
       items: [
         { label: 'New link', icon: Plus, onPress: () => void openDraft(EMPTY_DRAFT) },
         { label: 'Swap sites', icon: ArrowLeftRight, onPress: () => updatePlan(swapSites) },
+        ...exportItems,
       ],
     });
   }

@@ -3,18 +3,20 @@ import type { ReactElement } from 'react';
 
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useSettings } from '@/context/settings';
-import { describeClearance } from '@/lib/path/describeClearance';
+import { describeClearance, describeTerrainSources } from '@/lib/path/describeClearance';
 import type { PathAnalysis } from '@/lib/path/pathAnalysis';
 import { listPathWarnings } from '@/lib/path/pathWarnings';
 
-/** Why a path is not clear, and what the verdict may have missed. */
+/** The data behind a clear verdict or the cause of any other, and what the verdict may have missed. */
 export function PathRemarks({ pathAnalysis }: { pathAnalysis: PathAnalysis }): ReactElement {
   const settings = useSettings();
+  const remark =
+    pathAnalysis.clearanceStatus === 'clear'
+      ? `Terrain: ${describeTerrainSources(pathAnalysis.sources)}`
+      : describeClearance(pathAnalysis, settings);
   return (
     <>
-      {pathAnalysis.clearanceStatus !== 'clear' && (
-        <InlineMessage tone="neutral" message={describeClearance(pathAnalysis, settings)} />
-      )}
+      <InlineMessage tone="neutral" message={remark} />
       {listPathWarnings(pathAnalysis, settings).map((warning, index) => (
         <InlineMessage key={index} tone="warning" icon={TriangleAlert} message={warning} />
       ))}

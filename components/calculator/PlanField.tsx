@@ -13,6 +13,8 @@ interface PlanFieldProps extends Omit<NumberFieldProps, 'format' | 'entry' | 'on
   fieldPath: FieldPath;
   quantity: Quantity;
   isOptional?: boolean;
+  /** Shown instead of the entry at `fieldPath`. */
+  entry?: NumberFieldProps['entry'];
   /** Replaces the default, which writes the entry to `fieldPath`. */
   onChange?: NumberFieldProps['onChange'];
 }

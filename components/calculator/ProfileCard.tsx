@@ -7,6 +7,7 @@ import { ClearanceBadge } from '@/components/profile/ClearanceBadge';
 import { ProfileChart } from '@/components/profile/ProfileChart';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { InlineMessage } from '@/components/ui/InlineMessage';
 import { KeyFigures } from '@/components/ui/KeyFigures';
 import { LinkIllustration } from '@/components/ui/LinkIllustration';
 import { Text } from '@/components/ui/Text';
@@ -77,15 +78,15 @@ export function ProfileCard(): ReactElement {
   const settings = useSettings();
   const analysis = useLinkAnalysis();
   const { results, pathAnalysis } = analysis;
+  const hasPath = results.distanceKm !== null;
   return (
     <Card variant="flush">
-      {results.distanceKm === null ? (
-        <EmptyPathPreview />
-      ) : (
-        <PathPreview pathAnalysis={pathAnalysis} />
-      )}
+      {!hasPath ? <EmptyPathPreview /> : <PathPreview pathAnalysis={pathAnalysis} />}
       <View className="gap-2 px-4 pb-3.5 pt-3">
         <KeyFigures figures={listKeyFigures(analysis, settings)} />
+        {!hasPath && (
+          <InlineMessage tone="neutral" message="Type or paste coordinates in any format." />
+        )}
         {pathAnalysis && <PathRemarks pathAnalysis={pathAnalysis} />}
         <LevelCaveats />
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CardHeader } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
@@ -9,6 +9,9 @@ import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
 const ROW_CLASS =
   'min-h-[38px] flex-row flex-wrap content-center items-center justify-end gap-x-1 py-1.5';
+
+/** The longest word of a label. With less room, the figures move to a line of their own. */
+const MIN_LABEL_WIDTH_PT = 62;
 
 function SiteColumns({
   renderCell,
@@ -41,15 +44,16 @@ interface RowLabelProps {
 
 /** Hidden from screen readers, because each figure announces its own label. */
 function RowLabel({ label, isEmphasized = false }: RowLabelProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Text
-      aria-hidden
-      weight={isEmphasized ? 'semibold' : 'regular'}
-      color={isEmphasized ? 'foreground' : 'muted'}
-      className="shrink grow basis-[72px]"
-    >
-      {label}
-    </Text>
+    <View aria-hidden className="shrink grow" style={{ flexBasis: MIN_LABEL_WIDTH_PT * fontScale }}>
+      <Text
+        weight={isEmphasized ? 'semibold' : 'regular'}
+        color={isEmphasized ? 'foreground' : 'muted'}
+      >
+        {label}
+      </Text>
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { SiteMoreFields } from '@/components/availability/SiteMoreFields';
 import { Card } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { InlineMessage } from '@/components/ui/InlineMessage';
@@ -48,6 +49,7 @@ export function SiteCard({ siteId }: { siteId: SiteId }): ReactElement {
           accessibilityLabel={`Site ${siteId} antenna efficiency`}
         />
       </FieldRow>
+      <SiteMoreFields siteId={siteId} />
     </Card>
   );
 }

@@ -2,6 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { bindUnitsToNumbers } from '@/lib/format/figures';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { type Tone, TONES } from './theme';
@@ -29,7 +31,7 @@ export function InlineMessage({ tone, message, icon }: InlineMessageProps): Reac
         color={color}
         className="shrink"
       >
-        {message}
+        {bindUnitsToNumbers(message)}
       </Text>
     </View>
   );

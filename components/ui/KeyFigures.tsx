@@ -13,9 +13,9 @@ interface KeyFiguresProps {
 export function KeyFigures({ figures }: KeyFiguresProps): ReactElement {
   const isNarrow = useIsNarrowScreen();
   return (
-    <View className="flex-row flex-wrap justify-between gap-2">
+    <View className="flex-row flex-wrap justify-between gap-x-1.5 gap-y-2">
       {figures.map(({ label, text }) => (
-        <View key={label} className="min-w-[24%]">
+        <View key={label} className="min-w-[22%]">
           <Text variant={isNarrow ? 'unit' : 'label'} weight="regular" color="muted">
             {label}
           </Text>

@@ -14,7 +14,7 @@ export interface TextFieldProps extends TextInputProps {
   error?: string;
 }
 
-function getBorderClass(hasError: boolean, isFocused: boolean): string {
+export function getBorderClass(hasError: boolean, isFocused: boolean): string {
   if (hasError) return 'border-danger bg-surface';
   return isFocused ? 'border-primary bg-surface' : 'border-input bg-input';
 }

@@ -44,3 +44,8 @@ export function formatTilt(tiltDeg: number | null): string {
   if (magnitude === formatAngle(0)) return `${magnitude} LEVEL`;
   return `${magnitude} ${tiltDeg > 0 ? 'UP' : 'DOWN'}`;
 }
+
+/** Puts a no-break space before each unit in a sentence, so that "5.9 m" stays on one line. */
+export function bindUnitsToNumbers(sentence: string): string {
+  return sentence.replace(/(\d) (?=(m|ft|km|mi|dB[mi]?|GHz)\b)/g, '$1\u00A0');
+}

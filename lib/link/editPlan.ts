@@ -91,6 +91,13 @@ export function setManualElevation(plan: DraftPlan, siteId: SiteId, entry: Numbe
   });
 }
 
+/** Ties an elevation that was typed before the coordinates to the site's current position. */
+export function anchorManualElevation(plan: DraftPlan, siteId: SiteId): DraftPlan {
+  const { elevSource, manualElevationPosition, groundElevM } = plan[`site${siteId}`];
+  const isUnanchored = elevSource === 'manual' && !manualElevationPosition;
+  return isUnanchored ? setManualElevation(plan, siteId, groundElevM) : plan;
+}
+
 export function resetToAutomaticElevation(plan: DraftPlan, siteId: SiteId): DraftPlan {
   return updateSite(plan, siteId, {
     groundElevM: null,

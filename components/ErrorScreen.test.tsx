@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '@/test/fakes/services';
+import { renderApp } from '@/test/renderApp';
+
+async function renderCrashedApp() {
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const services = createFakeServices();
+  const subscribe = jest.spyOn(services.network, 'subscribe').mockImplementation(() => {
+    throw new Error('Simulated native module failure');
+  });
+  return { ...(await renderApp({ services })), repairFailure: () => subscribe.mockRestore() };
+}
+
+test('an unexpected error shows the error screen', async () => {
+  await renderCrashedApp();
+
+  expect(await screen.findByText('Something went wrong')).toBeVisible();
+});
+
+test('"Try again" restarts the app', async () => {
+  const { user, repairFailure } = await renderCrashedApp();
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  repairFailure();
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('Enter two sites to see the path')).toBeVisible();
+});

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+
+export function NotFoundScreen(): ReactElement {
+  return (
+    <Screen>
+      <EmptyState
+        icon={Unlink}
+        title="There is nothing at this address"
+        message="It may be incomplete, or meant for a newer version of Clearhop."
+        action={{ label: 'Open the Calculator', onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillFields } from '@/test/calculator';
+import { renderApp } from '@/test/renderApp';
+
+test('untouched empty fields show no error', async () => {
+  await renderApp();
+
+  expect(screen.getByLabelText('Site A latitude')).toHaveDisplayValue('');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test.each(['-', '10.'])('the half-typed text "%s" shows no error', async (text) => {
+  const { user } = await renderApp();
+
+  await user.type(screen.getByLabelText('Site A latitude'), text, { skipBlur: true });
+
+  expect(screen.getByLabelText('Site A latitude')).toHaveDisplayValue(text);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a required field that was emptied asks for a value', async () => {
+  await renderApp();
+
+  await fillFields({ Frequency: '' });
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a value');
+});
+
+test('a value out of range shows the range with its unit', async () => {
+  await renderApp();
+
+  await fillFields({ 'Transmit power': '41' });
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Must be −10 to 40 dBm');
+});
+
+test('Save marks the empty required fields instead of opening its sheet', async () => {
+  const { user } = await renderApp();
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(screen.getAllByText('Enter a value')).toHaveLength(4);
+  expect(screen.queryByText('Save link')).toBeNull();
+});

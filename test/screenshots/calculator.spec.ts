@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import { fillFields, openSampleLink } from '@/test/browser/calculator';
+import { capture } from '@/test/browser/capture';
+import { expect, test } from '@/test/browser/fixtures';
+
+const pressButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+test('empty form and invalid fields', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByText('Enter two sites to see the path')).toBeVisible();
+  await capture(page, 'calculator-empty');
+
+  await fillFields(page, {
+    'Site A latitude': '95',
+    'Site A longitude': '−106.700981',
+    'Site A ground elevation': '1,200',
+  });
+  await pressButton(page, 'Use my location for site A');
+  await expect(page.getByText('Location is off for Clearhop')).toBeVisible();
+  await capture(page, 'calculator-errors', { height: 1100 });
+});
+
+test('sample link, results and menu', async ({ page }) => {
+  await openSampleLink(page);
+  await capture(page, 'calculator');
+
+  await page
+    .getByRole('heading', { name: 'Aiming' })
+    .evaluate((heading) => heading.scrollIntoView());
+  await capture(page, 'calculator-results', { height: 1200 });
+
+  await pressButton(page, 'Link actions');
+  await capture(page, 'calculator-menu');
+});
+
+test('long names on a blocked path, and the discard question', async ({ page }) => {
+  const longName = 'Cross Mountain relay station, north lattice tower, top deck 2';
+  await openSampleLink(page);
+  await fillFields(page, {
+    'Site A antenna height': '0',
+    'Site B antenna height': '0',
+    'Site A name': longName,
+    'Link name': longName,
+  });
+  await page.getByRole('button', { name: 'Profile' }).scrollIntoViewIfNeeded();
+  await capture(page, 'calculator-blocked');
+
+  await pressButton(page, 'Link actions');
+  await page.getByRole('menuitem', { name: 'New link' }).click();
+  await expect(page.getByText('Discard unsaved changes?')).toBeVisible();
+  await capture(page, 'calculator-discard');
+});
+
+test('terrain downloading, then unavailable', async ({ page }) => {
+  const terrainUrl = /\/(elevation|profile)\?/;
+  await page.route(terrainUrl, (route) => route.fulfill({ status: 202, json: { retryAfterS: 1 } }));
+  await page.goto('/');
+  await pressButton(page, 'Open a sample link');
+  await expect(page.getByText('Downloading terrain…').first()).toBeVisible();
+  await capture(page, 'calculator-downloading');
+
+  await page.route(terrainUrl, (route) => route.abort());
+  await expect(page.getByText('Terrain unavailable')).toBeVisible();
+  await capture(page, 'calculator-offline');
+});
+
+test('rough GPS fix', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 36.26667, longitude: -84.16667, accuracy: 120 });
+  await page.goto('/');
+  await pressButton(page, 'Use my location for site A');
+  await expect(page.getByText('Rough position: ±120 m')).toBeVisible();
+  await capture(page, 'calculator-rough-fix', { height: 900 });
+});
+
+test('unknown address', async ({ page }) => {
+  await page.goto('/unknown');
+  await expect(page.getByText('There is nothing at this address')).toBeVisible();
+  await capture(page, 'not-found');
+});
