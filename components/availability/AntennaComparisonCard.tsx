@@ -21,6 +21,7 @@ import { useApplyChange } from './useApplyChange';
 interface FigureColumn {
   title: string;
   unit: string;
+  widthClass: string;
   /** One value, or one for each site. */
   getValues: (option: AntennaOption) => (number | null)[];
 }
@@ -29,11 +30,27 @@ const FIGURE_COLUMNS: FigureColumn[] = [
   {
     title: 'Gain',
     unit: 'dBi',
+    widthClass: 'flex-[4]',
     getValues: ({ analysis: { results } }) => [results.siteA.gainDbi, results.siteB.gainDbi],
   },
-  { title: 'Beam', unit: 'deg', getValues: ({ beamwidthDeg }) => [beamwidthDeg] },
-  { title: 'Level', unit: 'dBm', getValues: ({ analysis }) => [analysis.budget.expectedRxDbm] },
-  { title: 'Margin', unit: 'dB', getValues: ({ analysis }) => [analysis.budget.fadeMarginDb] },
+  {
+    title: 'Beam',
+    unit: 'deg',
+    widthClass: 'flex-[5]',
+    getValues: ({ beamwidthDeg }) => [beamwidthDeg],
+  },
+  {
+    title: 'Level',
+    unit: 'dBm',
+    widthClass: 'flex-[6]',
+    getValues: ({ analysis }) => [analysis.budget.expectedRxDbm],
+  },
+  {
+    title: 'Margin',
+    unit: 'dB',
+    widthClass: 'flex-[6]',
+    getValues: ({ analysis }) => [analysis.budget.fadeMarginDb],
+  },
 ];
 
 function formatCell(column: FigureColumn, option: AntennaOption): string {
@@ -53,7 +70,7 @@ interface TableRowProps {
 function TableRow({ diameter, renderFigure, availability }: TableRowProps): ReactElement {
   const isNarrow = useIsNarrowScreen();
   const figures = FIGURE_COLUMNS.map((column) => (
-    <View key={column.title} className="flex-1">
+    <View key={column.title} className={column.widthClass}>
       {renderFigure(column)}
     </View>
   ));

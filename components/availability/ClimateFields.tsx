@@ -8,6 +8,7 @@ import { PlanField } from '@/components/calculator/PlanField';
 import { Button } from '@/components/ui/Button';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { InlineMessage } from '@/components/ui/InlineMessage';
+import { Notice } from '@/components/ui/Notice';
 import { useDraft, useDraftActions } from '@/context/draft';
 import { useClimateRequest } from '@/context/draftTerrain';
 import { useSettings } from '@/context/settings';
@@ -50,7 +51,7 @@ function ClimateField({ climateKey }: { climateKey: ClimateKey }): ReactElement 
 
 function ClimateStatus(): ReactElement {
   const { updatePlan } = useDraftActions();
-  const { status } = useClimateRequest();
+  const { status, retry } = useClimateRequest();
   const isManual = useDraft(({ plan }) => plan.manualClimate !== undefined);
   const isMissing = useDraft(
     ({ plan }) => !plan.climate && CLIMATE_KEYS.some((key) => getClimateValue(plan, key) === null),
@@ -58,10 +59,12 @@ function ClimateStatus(): ReactElement {
 
   if (isMissing && status === 'unavailable') {
     return (
-      <InlineMessage
+      <Notice
         tone="warning"
         icon={CloudOff}
-        message="Climate unavailable — enter manually"
+        title="Climate unavailable — enter manually"
+        message="R0.01 is the rain rate exceeded for 0.01% of the year. The figures of a saved link nearby will do."
+        action={{ label: 'Try again', onPress: retry }}
       />
     );
   }

@@ -29,7 +29,7 @@ function Headline({ annual }: { annual: AnnualAvailability | null }): ReactEleme
   const target = annual?.target;
   return (
     <View>
-      <View className="min-h-7 flex-row flex-wrap-reverse items-center justify-between gap-1">
+      <View className="min-h-7 flex-row flex-wrap-reverse content-center items-center justify-between gap-1">
         <Text variant="label" color="muted">
           Over an average year
         </Text>

@@ -34,7 +34,10 @@ export interface ModeColumns {
 /** In order of precedence: "Code rate" is not a capacity, and "Rx power" is a threshold. */
 const HEADING_PATTERNS: [ColumnRole, RegExp][] = [
   ['threshold', /thresh|sensitiv|\brs[sl]|\brx|receiv/i],
-  ['other', /cod(e|ing)|\bfec\b|si?nr|c\/n|\bmse\b|gain|latency|efficiency|^(#|no\.?)$/i],
+  [
+    'other',
+    /cod(e|ing)|\bfec\b|si?nr|c\/n|\bmse\b|gain|symbol|consum|latency|efficien|^(#|no\.?)$/i,
+  ],
   ['capacity', /capacity|throughput|rate|speed/i],
   ['power', /power|\btx|\bpout|transmit/i],
   ['modulation', /modulation|\bmode\b|\bmcs\b|\bacm\b|profile/i],
@@ -61,7 +64,7 @@ function splitHeaderAtKeywords(header: string): string[] {
 
 /** One heading for each column. Headings that cannot be matched with the columns are dropped. */
 function alignHeadings(headings: string[], columns: string[][]): string[] {
-  if (headings.length >= columns.length) return headings;
+  if (headings.length >= columns.length && !headings.some(isNumericCell)) return headings;
   const numericColumns = columns.filter((cells) => cells.some(isNumericCell));
   const numericHeadings = splitHeaderAtKeywords(headings.join(' '));
   if (numericHeadings.length !== numericColumns.length) return [];

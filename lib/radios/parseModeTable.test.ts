@@ -29,6 +29,8 @@ test.each([
     'the single spaces of a PDF',
     'Modulation Data rate [Mbps] RSS for BER 1e-6 [dBm]\nQPSK 80,5 –85\n16 QAM 160 −78,5',
   ],
+  ['each cell on its own line', 'Mode\nCapacity\nThreshold\nQPSK\n80.5\n-85\n16 QAM\n160\n-78.5'],
+  ['a title and no header', 'Model 18 56 MHz\nQPSK 80.5 -85\n16 QAM 160 -78.5'],
   ['a space after the minus', 'QPSK 80.5 - 85\n16 QAM 160 - 78.5'],
   ['units in the cells', 'QPSK 80.5 Mbps -85 dBm\n16 QAM 0.16 Gbit/s -78.5dBm*'],
   ['another column order and no header', '-85\tQPSK\t80.5\n-78.5\t16 QAM\t160'],
@@ -86,7 +88,7 @@ test('leaves out the power of a mode whose cell is a dash', () => {
 });
 
 test('converts a capacity column headed Gbps', () => {
-  expect(parseRows('Mode\tThroughput (Gbps)\tThreshold\nQPSK\t2.5\t-70')).toEqual([
+  expect(parseRows('Mode\tThroughput at 2000 MHz (Gbps)\tThreshold\nQPSK\t2.5\t-70')).toEqual([
     ['QPSK', 2500, -70],
   ]);
 });

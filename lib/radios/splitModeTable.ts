@@ -24,8 +24,18 @@ export interface ModeTable {
 /** The comma is last because it is also a decimal separator. */
 const DELIMITERS = ['\t', ';', '|', ','];
 
-function countNumericCells(row: Row): number {
-  return row.filter(isNumericCell).length;
+function isValueRow(row: Row): boolean {
+  return row.filter(isNumericCell).length >= 2;
+}
+
+/** Some PDF readers copy each cell as a line of its own. A modulation then starts a row. */
+function groupAtModulations(cells: string[]): Row[] {
+  const rows: Row[] = [[]];
+  for (const cell of cells) {
+    if (isModulationCell(cell)) rows.push([]);
+    rows[rows.length - 1].push(cell);
+  }
+  return rows;
 }
 
 function splitRows(text: string): Row[] {
@@ -33,19 +43,21 @@ function splitRows(text: string): Row[] {
   for (const delimiter of DELIMITERS) {
     const { data } = Papa.parse<Row>(lines.join('\n'), { delimiter });
     const rows = data.map((row) => row.map(normalizePunctuation));
-    if (rows.some((row) => countNumericCells(row) >= 2)) return rows;
+    if (rows.some(isValueRow)) return rows;
   }
-  return lines.map((line) => splitAtSpaces(normalizePunctuation(line)));
+  const textLines = lines.map(normalizePunctuation).filter(Boolean);
+  const rows = textLines.map(splitAtSpaces);
+  return rows.some(isValueRow) ? rows : groupAtModulations(textLines);
 }
 
 /** Whether `row` heads a table that has one column for each mode. */
 function isModulationHeader(row: Row): boolean {
-  return row.filter(isModulationCell).length >= 2 && countNumericCells(row) === 0;
+  return row.filter(isModulationCell).length >= 2 && !row.some(isNumericCell);
 }
 
 /** Returns `rows` with one row for each mode. */
 function orientRows(rows: Row[]): Row[] {
-  const valueRows = rows.filter((row) => countNumericCells(row) >= 2);
+  const valueRows = rows.filter(isValueRow);
   const header = findLast(rows, isModulationHeader);
   if (!header || valueRows.some((row) => row.some(isModulationCell))) return rows;
 

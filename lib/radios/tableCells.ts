@@ -60,9 +60,9 @@ export function isBlankCell(cell: string): boolean {
   return /^(-*|n\/?a)$/i.test(cell);
 }
 
-/** The first unit named in `heading`, in lower case. */
+/** The first unit in `heading`, in lower case. A condition such as "at 56 MHz" is not its unit. */
 export function findUnit(heading: string): string | undefined {
-  return UNIT_PATTERN.exec(heading)?.[1].toLowerCase();
+  return UNIT_PATTERN.exec(heading.replace(/\d ?[mg]hz/gi, ''))?.[1].toLowerCase();
 }
 
 /** Splits a line copied from a PDF, in which a space separates both cells and the words in a cell. */

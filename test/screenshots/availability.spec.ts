@@ -14,11 +14,14 @@ async function setThreshold(page: Page, text: string) {
   await page.getByText('Over an average year').scrollIntoViewIfNeeded();
 }
 
-test('below the target, a bound, and no margin', async ({ page }) => {
+test('target met, target missed, a bound, and no margin', async ({ page }) => {
   await openSampleLink(page);
   await pressButton(page, /^Availability/);
-  await expect(page.getByText('Ways to reach 99.99%')).toBeVisible();
-  await capture(page, 'availability', { height: 1850 });
+  await expect(page.getByText('Capacity', { exact: true })).toBeVisible();
+  await capture(page, 'availability');
+
+  await setThreshold(page, '-70');
+  await capture(page, 'availability-below-target', { height: 1850 });
 
   await setThreshold(page, '-115');
   await capture(page, 'availability-bound');
