@@ -71,14 +71,12 @@ export const LinkRow = memo(function LinkRow({
           <ProfileThumbnail thumbnail={thumbnail} />
           <View className="flex-1">
             <View className="pr-8">
-              <Text weight="semibold" numberOfLines={3}>
-                {link.name}
-              </Text>
+              <Text weight="semibold">{link.name}</Text>
               <Text variant="label" color="muted">
                 {details.join(' · ')}
               </Text>
             </View>
-            <View className="flex-row items-center gap-1">
+            <View className="flex-row items-center gap-1 pt-0.5">
               <Icon icon={CLEARANCE_ICONS[clearanceStatus]} color={clearanceColor} size={14} />
               <Text variant="label" weight="medium" color={clearanceColor} className="flex-1">
                 {clearanceLabel}

@@ -1,13 +1,17 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { useLinksFileMenuItems } from '@/components/files/useLinksFileMenuItems';
 import { IconButton } from '@/components/ui/IconButton';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { EMPTY_DRAFT } from '@/lib/draft/draft';
 import type { SortOrder } from '@/lib/links/linkList';
 
 import { useOpenInCalculator } from './useOpenInCalculator';
+
+const FILE_MENU_TITLE = 'Import and export';
 
 const SORT_OPTIONS: { value: SortOrder; label: string; detail: string }[] = [
   { value: 'lastEdit', label: 'Last edited', detail: 'Newest first' },
@@ -28,6 +32,7 @@ export function LinksHeaderActions({
   onChangeSortOrder,
 }: LinksHeaderActionsProps): ReactElement {
   const showMenu = useShowMenu();
+  const fileItems = useLinksFileMenuItems();
   const openInCalculator = useOpenInCalculator();
 
   function showSortMenu(): void {
@@ -44,6 +49,11 @@ export function LinksHeaderActions({
       {canSort && (
         <IconButton icon={ArrowUpDown} accessibilityLabel="Sort" onPress={showSortMenu} />
       )}
+      <IconButton
+        icon={Ellipsis}
+        accessibilityLabel={FILE_MENU_TITLE}
+        onPress={() => showMenu({ title: FILE_MENU_TITLE, items: fileItems })}
+      />
       <IconButton
         variant="primary"
         icon={Plus}

@@ -1,7 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { TabScreen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
 import { useLinks } from '@/context/links';
+import { formatCount } from '@/lib/files/formatCount';
 import type { Link } from '@/lib/link/schema';
 import {
   type ClearanceFilter,
@@ -17,7 +19,6 @@ import { LinkList } from './LinkList';
 import { LinksHeaderActions } from './LinksHeaderActions';
 import { NoLinks } from './NoLinks';
 import { NoMatches } from './NoMatches';
-import { SearchField } from './SearchField';
 import { TerrainDownloadStatus } from './TerrainDownloadStatus';
 import { UnreadableLinksNotice } from './UnreadableLinksNotice';
 import { useThumbnails } from './useThumbnails';
@@ -51,7 +52,13 @@ function SearchableLinks({ links, sortOrder }: SearchableLinksProps): ReactEleme
 
   return (
     <>
-      <SearchField linkCount={links.length} value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        accessibilityLabel="Search links"
+        placeholder={`Search ${formatCount(links.length, 'link')}`}
+        value={searchText}
+        onChangeText={setSearchText}
+        className="mx-4"
+      />
       <ClearanceFilterBar items={foundItems} value={filter} onChange={setFilter} />
       <LinkList
         items={filterItems(foundItems, filter)}

@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
+import { useLinkExportMenuItems } from '@/components/files/useExportMenuItems';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { useShowToast } from '@/components/ui/useShowToast';
@@ -26,6 +27,7 @@ export function useLinkActions(link: Link): LinkActions {
   const { haptics } = useServices();
   const store = useLinkStore();
   const openInCalculator = useOpenInCalculator();
+  const exportItems = useLinkExportMenuItems(link);
   const confirm = useConfirm();
   const showMenu = useShowMenu();
   const showSheet = useShowSheet();
@@ -63,6 +65,7 @@ export function useLinkActions(link: Link): LinkActions {
       items: [
         { label: 'Rename', icon: Pencil, onPress: showRenameSheet },
         { label: 'Duplicate', icon: Copy, onPress: () => void duplicateLink() },
+        ...exportItems,
         { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => void deleteLink() },
       ],
     });

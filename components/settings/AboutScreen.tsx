@@ -9,7 +9,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { AboutEntry } from '@/lib/about/aboutEntry';
-import { OTHER_CREDITS, TERRAIN_CREDITS } from '@/lib/about/credits';
+import { MAP_CREDIT, OTHER_CREDITS, TERRAIN_CREDITS } from '@/lib/about/credits';
 import { METHODS } from '@/lib/about/methods';
 
 import { getAppVersion } from './appVersion';
@@ -54,7 +54,7 @@ export function AboutScreen(): ReactElement {
         </Card>
         <EntrySection title="Methods" entries={METHODS} />
         <EntrySection title="Terrain data" entries={TERRAIN_CREDITS} />
-        <EntrySection title="Other data" entries={OTHER_CREDITS} />
+        <EntrySection title="Other data" entries={[...OTHER_CREDITS, MAP_CREDIT]} />
       </ScreenScrollView>
     </StackScreen>
   );

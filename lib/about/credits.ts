@@ -18,5 +18,9 @@ export const OTHER_CREDITS: readonly AboutEntry[] = [
     title: 'Magnetic north',
     text: 'World Magnetic Model, by NOAA NCEI and the British Geological Survey.',
   },
-  { title: 'Map', text: 'Google Maps. The map names its own data providers.' },
 ];
+
+export const MAP_CREDIT: AboutEntry = {
+  title: 'Map',
+  text: 'Google Maps. The map names its own data providers.',
+};

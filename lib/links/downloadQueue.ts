@@ -25,7 +25,7 @@ export interface DownloadProgress {
 
 export interface DownloadQueue {
   progress: StoreApi<DownloadProgress>;
-  /** Does nothing while the job with `id` is running. */
+  /** Does nothing while the job with `id` is running. While others are offline, it joins them. */
   addJob: (id: string) => void;
   /** Does nothing while the job with `id` is running. */
   removeJob: (id: string) => void;
@@ -140,8 +140,9 @@ export function createDownloadQueue(runJob: (id: string) => Promise<JobOutcome>)
     progress,
     addJob: (id) => {
       if (jobIds.running.has(id) || jobIds.queued.has(id)) return;
+      const isOffline = jobIds.offline.size > 0;
       deleteWaitingJob(id);
-      jobIds.queued.add(id);
+      jobIds[isOffline ? 'offline' : 'queued'].add(id);
       startJobs();
     },
     removeJob: (id) => {

@@ -5,7 +5,6 @@ import type { Link, Site } from '@/lib/link/schema';
 import type { Path } from '@/lib/link/sites';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import { isTooLongForProfile, type Profile } from '@/lib/terrain/profile';
-import { getProfileFileName } from '@/lib/terrain/profileFiles';
 
 import type { ProfileRepository } from './profileRepository';
 import {
@@ -19,18 +18,12 @@ import {
 export interface TerrainContext extends TerrainClients {
   linkStore: LinkStore;
   profiles: ProfileRepository;
-  /** The profiles downloaded since launch. One with gaps is not requested a second time. */
-  downloadedFileNames: Set<string>;
 }
 
 type Values = Omit<FetchedValues, 'path'>;
 
 function lacksElevation({ siteA, siteB }: Link): boolean {
   return needsAutomaticElevation(siteA) || needsAutomaticElevation(siteB);
-}
-
-function lacksProfile({ profiles, downloadedFileNames }: TerrainContext, link: Link): boolean {
-  return !profiles.hasCompleteProfile(link) && !downloadedFileNames.has(getProfileFileName(link));
 }
 
 export function isSamePath(first: Path, second: Path): boolean {
@@ -53,7 +46,7 @@ export function needsNewTerrain(previous: Link, current: Link): boolean {
 /** Valid after `applyLocalTerrain`, which finds out whether the profile file is complete. */
 export function needsDownload(context: TerrainContext, link: Link): boolean {
   if (link.climate === undefined) return true;
-  return isTooLongForProfile(link) ? lacksElevation(link) : lacksProfile(context, link);
+  return isTooLongForProfile(link) ? lacksElevation(link) : !context.profiles.isUpToDate(link);
 }
 
 function getEndElevations(profile: Profile | null): Values {
@@ -80,18 +73,18 @@ export async function storeCachedProfile(context: TerrainContext, link: Link): P
 /** Completes `link` from memory and from its profile file. Rejects when a write fails. */
 export async function applyLocalTerrain(context: TerrainContext, link: Link): Promise<void> {
   await storeCachedProfile(context, link);
-  if (context.profiles.hasCompleteProfile(link) && !lacksElevation(link)) return;
+  if (context.profiles.isUpToDate(link) && !lacksElevation(link)) return;
   const profile = await context.profiles.loadProfile(link);
   if (profile && lacksElevation(link)) await storeValues(context, link, getEndElevations(profile));
 }
 
 async function downloadProfile(context: TerrainContext, link: Link): Promise<Values> {
+  const { profiles } = context;
   // Another link on the same path may have supplied the file while this one was queued.
-  if (!lacksProfile(context, link))
-    return getEndElevations(await context.profiles.loadProfile(link));
+  if (profiles.isUpToDate(link)) return getEndElevations(await profiles.loadProfile(link));
+
   const profile = await fetchProfile(context, link);
-  await context.profiles.storeProfile(link, profile);
-  context.downloadedFileNames.add(getProfileFileName(link));
+  await profiles.storeDownloadedProfile(link, profile);
   return getEndElevations(profile);
 }
 

@@ -12,8 +12,10 @@ export interface ProfileRepository {
   loadProfile: (path: Path) => Promise<Profile | null>;
   /** Keeps an existing file unless `profile` has fewer gaps. Rejects when the write fails. */
   storeProfile: (path: Path, profile: Profile) => Promise<void>;
-  /** Whether a profile without gaps was loaded or stored since launch. */
-  hasCompleteProfile: (path: Path) => boolean;
+  /** As `storeProfile`, but the file is then up to date until the next launch, even with gaps. */
+  storeDownloadedProfile: (path: Path, profile: Profile) => Promise<void>;
+  /** Whether a download would add nothing. False until the file has been loaded or stored. */
+  isUpToDate: (path: Path) => boolean;
   removeUnusedFiles: () => Promise<void>;
   /** Returns the unsubscribe function. */
   subscribeToWrites: (listener: (fileName: string) => void) => () => void;
@@ -29,6 +31,7 @@ export function createProfileRepository(
 ): ProfileRepository {
   const enqueue = createSerialQueue();
   const completeFileNames = new Set<string>();
+  const downloadedFileNames = new Set<string>();
   const writeListeners = new Set<(fileName: string) => void>();
 
   async function loadProfile(path: Path): Promise<Profile | null> {
@@ -53,14 +56,25 @@ export function createProfileRepository(
     if (linkStore.getState().unreadableCount > 0) return;
     const fileNames = await files.listFileNames();
     const unusedFileNames = difference(fileNames, linkStore.getLinks().map(getProfileFileName));
-    unusedFileNames.forEach((fileName) => completeFileNames.delete(fileName));
-    for (const fileName of unusedFileNames) await files.removeFile(fileName);
+    for (const fileName of unusedFileNames) {
+      completeFileNames.delete(fileName);
+      downloadedFileNames.delete(fileName);
+    }
+    await Promise.all(unusedFileNames.map((fileName) => files.removeFile(fileName)));
   }
 
   return {
     loadProfile: (path) => enqueue(() => loadProfile(path)),
     storeProfile: (path, profile) => enqueue(() => storeProfile(path, profile)),
-    hasCompleteProfile: (path) => completeFileNames.has(getProfileFileName(path)),
+    storeDownloadedProfile: (path, profile) =>
+      enqueue(async () => {
+        await storeProfile(path, profile);
+        downloadedFileNames.add(getProfileFileName(path));
+      }),
+    isUpToDate: (path) => {
+      const fileName = getProfileFileName(path);
+      return completeFileNames.has(fileName) || downloadedFileNames.has(fileName);
+    },
     // A file that cannot be removed only takes space, and the next call tries again.
     removeUnusedFiles: () => enqueue(removeUnusedFiles).catch(() => undefined),
     subscribeToWrites: (listener) => {

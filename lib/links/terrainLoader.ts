@@ -69,7 +69,7 @@ export function createTerrainLoader({
 }: TerrainLoaderOptions): TerrainLoader {
   const { api, queryClient, linkStore } = options;
   const profiles = createProfileRepository(profileFiles, linkStore);
-  const context: TerrainContext = { ...options, profiles, downloadedFileNames: new Set() };
+  const context: TerrainContext = { ...options, profiles };
   const queue = createDownloadQueue((id) => runDownloadJob(context, id));
   const enqueueCheck = createSerialQueue();
   const yieldWhenDue = createTimeSlicer();
@@ -95,9 +95,14 @@ export function createTerrainLoader({
   function followLinkChanges(changes: LinkChange[]): void {
     if (changes.some(isPathReleased)) void profiles.removeUnusedFiles();
     for (const { previous, current } of changes) {
-      if (current && (!previous || needsNewTerrain(previous, current))) scheduleCheck(current);
       if (previous && !current) queue.removeJob(previous.id);
     }
+    const linksToCheck = changes.flatMap(({ previous, current }) =>
+      current && (!previous || needsNewTerrain(previous, current)) ? [current] : [],
+    );
+    // A server that was unreachable comes back without a network event.
+    if (linksToCheck.length > 0) queue.resumeJobs(['offline']);
+    linksToCheck.forEach(scheduleCheck);
   }
 
   /** Stores a profile that the Calculator has fetched for a link whose job is still waiting. */
@@ -139,7 +144,8 @@ export function createTerrainLoader({
     retryFailedDownloads: () => queue.resumeJobs(['writeFailed', 'offline', 'unavailable']),
     resumeAllDownloads: () => queue.resumeJobs(),
     waitUntilIdle: async () => {
-      await enqueueCheck(yieldWhenDue);
+      // An empty task ends after the checks that are scheduled before it.
+      await enqueueCheck(() => Promise.resolve());
       await queue.waitUntilIdle();
     },
   };
