@@ -44,6 +44,9 @@ function createNativeProject(displayName, preset, testMatch) {
       '\\.css$': '<rootDir>/test/setup/stylesheet.js',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      // The source that Metro bundles. Babel cannot find the worklets in the CommonJS build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       ...preset.moduleNameMapper,
       ...PATH_ALIAS,
     },

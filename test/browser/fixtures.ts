@@ -31,6 +31,7 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   consoleProblems: async ({}, provide) => {
     const consoleProblems: string[] = [];
     await provide(consoleProblems);
