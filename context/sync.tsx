@@ -6,11 +6,13 @@ import {
   useEffect,
 } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Link } from '@/lib/link/schema';
+import { type LinkRecord, needsUpload } from '@/lib/storage/linkRecord';
 import { startAutoSync } from '@/lib/sync/autoSync';
 import { getLinkSyncStatus, type LinkSyncStatus } from '@/lib/sync/linkSyncStatus';
-import { loadSyncEngine, type SyncEngine } from '@/lib/sync/syncEngine';
+import { loadSyncEngine, type SyncEngine, type SyncState } from '@/lib/sync/syncEngine';
 
 import { useLinkStore } from './links';
 import { useServices } from './services';
@@ -42,6 +44,28 @@ export function SyncProvider({ children }: PropsWithChildren): ReactNode {
 
 export function useSyncEngine(): SyncEngine {
   return useRequiredContext(SyncContext, 'SyncProvider');
+}
+
+export function useSyncState(): SyncState {
+  return useStore(useSyncEngine());
+}
+
+export function useSyncNow(): () => Promise<void> {
+  const syncEngine = useSyncEngine();
+  const cloudSwitch = useCloudSwitch();
+  // Automatic sync starts as soon as the status turns to enabled.
+  return useCloudStatus() === 'enabled' ? syncEngine.syncLinks : cloudSwitch.refreshStatus;
+}
+
+/** The signed-in account's saves and deletes that await upload. */
+export function usePendingRecords(): LinkRecord[] {
+  const account = useAccount();
+  return useStore(
+    useLinkStore(),
+    useShallow(({ records }) =>
+      account ? records.filter((record) => needsUpload(record, account.userId)) : [],
+    ),
+  );
 }
 
 export function useLinkSyncStatus(link: Link): LinkSyncStatus {

@@ -43,11 +43,17 @@ export function getResponseProblem({ status, body, retryAfterMs }: ErrorResponse
   return code && status < 500 ? { kind: 'rejected', code } : { kind: 'serverError' };
 }
 
-export function hasErrorCode(problem: ApiProblem, code: ErrorCode): boolean {
-  return problem.kind === 'rejected' && problem.code === code;
+/** An `ApiProblem`, or a member of a union that extends it. */
+interface Problem {
+  kind: string;
+  code?: ErrorCode;
 }
 
-export function isConnectionProblem({ kind }: { kind: string }): boolean {
+export function hasErrorCode(problem: Problem, code: ErrorCode): boolean {
+  return problem.code === code;
+}
+
+export function isConnectionProblem({ kind }: Problem): boolean {
   return kind === 'unreachable' || kind === 'timeout';
 }
 

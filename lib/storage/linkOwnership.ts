@@ -1,8 +1,14 @@
+import type { Link } from '@/lib/link/schema';
+
 import { isLive, type LinkRecord, setRecordOwner } from './linkRecord';
 import { claimRecord, type LinkTransaction } from './linkTransaction';
 
 function getRecordsByOwner(transaction: LinkTransaction, ownerId: string | null): LinkRecord[] {
   return transaction.getRecords().filter(({ link }) => link.ownerId === ownerId);
+}
+
+export function countUnownedLinks(links: readonly Link[]): number {
+  return links.filter((link) => link.ownerId === null).length;
 }
 
 export async function claimUnownedLinks(transaction: LinkTransaction): Promise<void> {

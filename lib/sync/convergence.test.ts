@@ -8,6 +8,7 @@ import { getLinkVersion } from '@/lib/storage/linkRecord';
 import type { Fault } from '@/test/fakeApi';
 import { addMeasurement, createMeasurement } from '@/test/linkFixtures';
 import {
+  createClock,
   createCloud,
   createSignedInDevice,
   HOUR_MS,
@@ -69,7 +70,7 @@ function getMarkers(link: LinkContent) {
 }
 
 async function createSimulation(clockOffsetsMs: number[], tickMs: number) {
-  const cloud = createCloud(tickMs);
+  const cloud = createCloud(createClock(tickMs));
   const devices: TestDevice[] = [];
   for (const offsetMs of clockOffsetsMs) devices.push(await createSignedInDevice(cloud, offsetMs));
   const link = await devices[0].createLink();

@@ -29,15 +29,17 @@ function findMatchingRecord(
 function applyEntries(run: SyncRun, entries: readonly RemoteEntry[]): Promise<void> {
   return run.runTransaction(async (transaction) => {
     const recordsByRemoteId = groupBy(transaction.getRecords(), 'remoteId');
-    for (const entry of entries) {
+    const matches = entries.map((entry) => {
       const candidates = recordsByRemoteId[entry.remoteId] ?? [];
-      const record = findMatchingRecord(candidates, entry, run.session.userId);
-      if (record) {
-        const conflictCopy = await reconcileRecord(transaction, record, entry);
-        if (conflictCopy) run.conflictCopies.push(conflictCopy);
-      } else if (entry.link) {
-        await insertRecord(transaction, createSyncedRecord(entry.link));
-      }
+      return { entry, record: findMatchingRecord(candidates, entry, run.session.userId) };
+    });
+    // New links come first: one may be the conflict copy that reconciling would otherwise repeat.
+    for (const { entry, record } of matches) {
+      if (!record && entry.link) await insertRecord(transaction, createSyncedRecord(entry.link));
+    }
+    for (const { entry, record } of matches) {
+      const conflictCopy = record && (await reconcileRecord(transaction, record, entry));
+      if (conflictCopy) run.conflictCopies.push(conflictCopy);
     }
   });
 }

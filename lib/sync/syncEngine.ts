@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/lib/api/client';
+import { hasErrorCode } from '@/lib/api/problem';
 import type { Session } from '@/lib/api/types';
 import type { Link } from '@/lib/link/schema';
 import type { SessionStore } from '@/lib/session/sessionStore';
@@ -88,9 +89,7 @@ export async function loadSyncEngine(options: SyncEngineOptions): Promise<SyncEn
       if (sessionStore.getState().session !== session) return;
       setState({ problem });
       if (problem?.kind === 'unauthorized') await sessionStore.expireSession();
-      if (problem?.kind === 'rejected' && problem.code === 'cloud_disabled') {
-        cloudSwitch.setEnabled(false);
-      }
+      if (problem && hasErrorCode(problem, 'cloud_disabled')) cloudSwitch.setEnabled(false);
     } finally {
       setState({ isSyncing: false, conflictCopies: run.conflictCopies });
     }

@@ -1,0 +1,28 @@
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useShowToast } from '@/components/ui/useShowToast';
+import { useLinkStore } from '@/context/links';
+import { formatCount } from '@/lib/files/formatCount';
+import { countUnownedLinks } from '@/lib/storage/linkOwnership';
+import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
+
+/** Returns a function that asks whether to upload the unowned links, if there are any. */
+export function useOfferUpload(): () => Promise<void> {
+  const linkStore = useLinkStore();
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+
+  return async () => {
+    const unownedCount = countUnownedLinks(linkStore.getLinks());
+    if (unownedCount === 0) return;
+    const isConfirmed = await confirm({
+      title: `Upload ${formatCount(unownedCount, 'local link')}?`,
+      message:
+        'Local links are on this device only. If you keep one local, it is uploaded when you next change it.',
+      confirmLabel: 'Upload to my account',
+      cancelLabel: 'Keep local',
+    });
+    if (!isConfirmed) return;
+    const result = await linkStore.claimUnownedLinks();
+    if (!result.ok) showToast({ tone: 'danger', message: WRITE_ERROR_MESSAGES[result.error] });
+  };
+}

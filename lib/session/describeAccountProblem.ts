@@ -1,0 +1,48 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+import { hasErrorCode, isConnectionProblem } from '@/lib/api/problem';
+
+import type { AccountProblem } from './sessionStore';
+
+export interface ProblemText {
+  title: string;
+  /** What to do next. */
+  message: string;
+}
+
+export const CLOUD_DISABLED_TEXT: ProblemText = {
+  title: 'Cloud saving is currently unavailable.',
+  message: 'Links are still saved on this device.',
+};
+
+export const SESSION_EXPIRED_TEXT: ProblemText = {
+  title: 'You were signed out',
+  message: 'Your links are still on this device. Sign in again to continue.',
+};
+
+function formatRetryDelay(delayMs: number): string {
+  return formatDistanceStrict(delayMs, 0, { roundingMethod: 'ceil' });
+}
+
+export function describeAccountProblem(problem: AccountProblem): ProblemText {
+  if (isConnectionProblem(problem)) {
+    return { title: 'Can’t reach the server', message: 'Check your connection and try again.' };
+  }
+  if (problem.kind === 'tooManyAttempts') {
+    const delay = formatRetryDelay(problem.retryAfterMs);
+    return { title: 'Too many wrong codes', message: `Wait ${delay}, then send a new code.` };
+  }
+  if (problem.kind === 'rateLimited') {
+    const delay = formatRetryDelay(problem.retryAfterMs);
+    return { title: 'Too many requests', message: `Try again in ${delay}.` };
+  }
+  if (problem.kind === 'storageFailed') {
+    return {
+      title: 'Couldn’t save to this device',
+      message: 'Free up some storage and try again.',
+    };
+  }
+  if (problem.kind === 'unauthorized') return SESSION_EXPIRED_TEXT;
+  if (hasErrorCode(problem, 'cloud_disabled')) return CLOUD_DISABLED_TEXT;
+  return { title: 'The server had a problem', message: 'Try again in a few minutes.' };
+}

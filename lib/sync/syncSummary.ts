@@ -1,0 +1,44 @@
+import { isConnectionProblem } from '@/lib/api/problem';
+import { formatCount } from '@/lib/files/formatCount';
+import { formatRelativeTime } from '@/lib/format/relativeTime';
+import { describeAccountProblem, type ProblemText } from '@/lib/session/describeAccountProblem';
+import type { LinkRecord } from '@/lib/storage/linkRecord';
+
+import { REJECTION_MESSAGES } from './linkSyncStatus';
+import type { SyncProblem } from './syncRun';
+
+interface SyncProgress {
+  isSyncing: boolean;
+  lastSyncAt: string | undefined;
+  pendingCount: number;
+}
+
+/** For example "Synced 2 min ago · 1 pending". */
+export function formatSyncStatus(progress: SyncProgress, nowMs: number): string {
+  const { isSyncing, lastSyncAt, pendingCount } = progress;
+  const idleText = lastSyncAt
+    ? `Synced ${formatRelativeTime(lastSyncAt, nowMs)}`
+    : 'Not synced yet';
+  const stateText = isSyncing ? 'Syncing…' : idleText;
+  return pendingCount > 0 ? `${stateText} · ${pendingCount} pending` : stateText;
+}
+
+export function describeSyncProblem(problem: SyncProblem): ProblemText {
+  if (problem.kind === 'unsupportedLink') {
+    return { title: 'Some links can’t be opened', message: 'Update Clearhop to get them.' };
+  }
+  const text = describeAccountProblem(problem);
+  return isConnectionProblem(problem)
+    ? { ...text, message: 'Your links are safe on this device. They sync when you’re back online.' }
+    : text;
+}
+
+/** Null unless the server refused one of `records`. */
+export function describeRejections(records: readonly LinkRecord[]): ProblemText | null {
+  const rejections = records.flatMap(({ rejection }) => rejection ?? []);
+  if (rejections.length === 0) return null;
+  return {
+    title: `${formatCount(rejections.length, 'link')} couldn’t be uploaded`,
+    message: REJECTION_MESSAGES[rejections[0]],
+  };
+}
