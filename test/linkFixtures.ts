@@ -39,3 +39,33 @@ export function addMeasurement<T extends LinkContent>(
   const { measurements = [] } = link[`site${siteId}`];
   return changeSite(link, siteId, { measurements: [measurement, ...measurements] });
 }
+
+/** Has every optional field, and text with quotes, outer spaces and an emoji. */
+export function createCompleteLinkContent(): LinkContent {
+  const content = createLinkContent({
+    name: 'Đà Lạt "north" 📡',
+    clearanceMarginM: 5,
+    clutterHeightM: 12.5,
+    obstacles: [{ id: createUuid(), kind: 'trees', lat: 0, lng: 0.05, heightM: 22 }],
+    polarization: 'vertical',
+    rxThresholdDbm: -70.5,
+    targetAvailabilityPct: 99.995,
+    radio: {
+      name: 'Radio',
+      modes: [{ modulation: 'QPSK', capacityMbps: 40, rxThresholdDbm: -88, maxTxPowerDbm: 24 }],
+    },
+    climate: { rainRateMmH: 42.123456789, refractivityGradient: -300, terrainRoughnessM: 0 },
+    manualClimate: { rainRateMmH: 60 },
+  });
+  return changeSite(content, 'A', {
+    name: ' Hill ',
+    lat: 1 / 3,
+    groundElevM: -12.25,
+    elevSource: 'manual',
+    accuracyM: 6,
+    manualElevationPosition: { lat: 0, lng: 1e-7 },
+    datasheetGain: { gainDbi: 39.1, antennaDiameterM: 0.6, freqGHz: 18 },
+    landmark: { name: 'Church', lat: 0.01, lng: 0.05 },
+    measurements: [createMeasurement({ expectedRxDbm: null, note: ' Light rain\n' })],
+  });
+}

@@ -19,7 +19,7 @@ export function createFakeAccounts(getTimeMs: () => number) {
   let lastCode = 204_816;
 
   /** Signs in without a code, creating the account if needed. */
-  function createSession(email = 'engineer@example.com'): Session {
+  function createSession(email: string): Session {
     const userId = userIdsByEmail.get(email) ?? createUuid();
     const session = { userId, email, accessToken: `token-${createUuid()}` };
     userIdsByEmail.set(email, userId);

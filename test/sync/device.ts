@@ -16,10 +16,14 @@ export const HOUR_MS = 3_600_000;
 
 export type TestDevice = Awaited<ReturnType<typeof createDevice>>;
 
-/** A fake server with a clock that advances by `tickMs` on every read. */
-export function createCloud(tickMs = 1000) {
+/** A clock that advances by `tickMs` on every read. */
+export function createClock(tickMs: number) {
   let timeMs = Date.parse('2026-03-01T12:00:00.000Z');
-  const getTimeMs = () => (timeMs += tickMs);
+  return () => (timeMs += tickMs);
+}
+
+/** A fake server, with the clock that it shares with its devices. */
+export function createCloud(getTimeMs = createClock(1000)) {
   const server = createFakeServer({ getTimeMs });
 
   function getLinks(email = EMAIL) {

@@ -1,0 +1,92 @@
+import {
+  addMeasurement,
+  changeSite,
+  createLinkContent,
+  createMeasurement,
+} from '@/test/linkFixtures';
+
+import type { LinkContent } from './content';
+import { mergeVersions } from './mergeVersions';
+
+const BASE = createLinkContent();
+const CHURCH = { name: 'Church', lat: 0.01, lng: 0.05 };
+const SILO = { name: 'Silo', lat: 0.02, lng: 0.05 };
+
+function mergeWithLaterLocal(local: LinkContent, remote: LinkContent, ancestors = [BASE]) {
+  return mergeVersions({ local, remote, ancestors, laterSide: 'local' });
+}
+
+function createMeasurementAt(minute: number) {
+  return createMeasurement({ measuredAt: new Date(minute * 60_000).toISOString() });
+}
+
+test('measurements of one end merge newest first, without a conflict', () => {
+  const [older, newer] = [createMeasurementAt(1), createMeasurementAt(2)];
+
+  const merge = mergeWithLaterLocal(
+    addMeasurement(BASE, 'A', older),
+    addMeasurement(BASE, 'A', newer),
+  );
+
+  const value = changeSite(BASE, 'A', { measurements: [newer, older] });
+  expect(merge).toEqual({ value, hasConflict: false });
+});
+
+test('of more than 100 merged measurements, the oldest is dropped', () => {
+  const measurements = Array.from({ length: 101 }, (_, index) => createMeasurementAt(101 - index));
+  const local = changeSite(BASE, 'A', { measurements: measurements.slice(50) });
+  const remote = changeSite(BASE, 'A', { measurements: measurements.slice(0, 50) });
+
+  const { value } = mergeWithLaterLocal(local, remote);
+
+  expect(value.siteA.measurements).toEqual(measurements.slice(0, 100));
+});
+
+test('a measurement that one side removed stays removed', () => {
+  const ancestor = addMeasurement(BASE, 'A', createMeasurement());
+
+  const { value } = mergeWithLaterLocal({ ...ancestor, freqGHz: 23 }, BASE, [ancestor]);
+
+  expect(value).toEqual({ ...BASE, freqGHz: 23 });
+});
+
+test.each([
+  ['swapped the sites', BASE.siteB],
+  ['swapped the sites and moved one', { ...BASE.siteB, lng: -0.02 }],
+])('field data follows its site when the other side %s', (_, siteA) => {
+  const fieldData = { landmark: CHURCH, measurements: [createMeasurement()] };
+  const swapped = { ...BASE, siteA, siteB: BASE.siteA };
+
+  const merge = mergeWithLaterLocal(changeSite(BASE, 'A', fieldData), swapped);
+
+  expect(merge).toEqual({ value: changeSite(swapped, 'B', fieldData), hasConflict: false });
+});
+
+test('two landmarks for one end conflict, and the later wins', () => {
+  const local = changeSite(BASE, 'A', { landmark: CHURCH });
+
+  const merge = mergeWithLaterLocal(local, changeSite(BASE, 'A', { landmark: SILO }));
+
+  expect(merge).toEqual({ value: local, hasConflict: true });
+});
+
+test('fetched values are no change', () => {
+  const climate = { rainRateMmH: 42, refractivityGradient: -300, terrainRoughnessM: 100 };
+  const local = changeSite({ ...BASE, climate }, 'A', { groundElevM: 120 });
+
+  const merge = mergeWithLaterLocal(local, { ...BASE, freqGHz: 23 });
+
+  expect(merge).toMatchObject({ value: { freqGHz: 23 }, hasConflict: false });
+});
+
+test('undoing an edit that may have been uploaded counts as a change', () => {
+  const upload = { ...BASE, freqGHz: 11 };
+
+  const merge = mergeWithLaterLocal(BASE, { ...upload, txPowerDbm: 10 }, [BASE, upload]);
+
+  expect(merge).toEqual({ value: BASE, hasConflict: true });
+});
+
+test('different plans without a common ancestor conflict', () => {
+  expect(mergeWithLaterLocal(BASE, { ...BASE, freqGHz: 23 }, []).hasConflict).toBe(true);
+});
