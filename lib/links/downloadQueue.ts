@@ -29,7 +29,7 @@ export interface DownloadQueue {
   addJob: (id: string) => void;
   /** Does nothing while the job with `id` is running. */
   removeJob: (id: string) => void;
-  hasWaitingJob: (id: string) => boolean;
+  isJobRunning: (id: string) => boolean;
   /** Suspends the present jobs. Jobs added later still run. */
   cancelJobs: () => void;
   resumeJobs: (reasons?: readonly StopReason[]) => void;
@@ -148,7 +148,7 @@ export function createDownloadQueue(runJob: (id: string) => Promise<JobOutcome>)
     removeJob: (id) => {
       if (deleteWaitingJob(id)) publishProgress();
     },
-    hasWaitingJob: (id) => WAITING_STATUSES.some((status) => jobIds[status].has(id)),
+    isJobRunning: (id) => jobIds.running.has(id),
     cancelJobs: () => {
       cancellationCount += 1;
       moveJobs('queued', 'canceled');

@@ -264,6 +264,14 @@ describe('a profile with gaps', () => {
     expect(linkStore.getLinks()[0].siteB.groundElevM).toBe(100);
   });
 
+  test('is replaced as soon as the Calculator fetches a complete one', async () => {
+    const { api, queryClient, profileFiles } = await storeProfileWithGaps();
+    api.server.terrain.computeElevationM = () => 100;
+    new QueryObserver(queryClient, createProfileQuery(api, CONTENT)).subscribe(() => {});
+    await advanceTime();
+    expect(hasGaps((await readProfile(profileFiles, CONTENT))!)).toBe(false);
+  });
+
   test('is not replaced by one with more gaps', async () => {
     const app = await storeProfileWithGaps();
     app.api.server.terrain.computeElevationM = () => null;

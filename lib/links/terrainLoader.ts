@@ -4,12 +4,13 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Link } from '@/lib/link/schema';
 import type { FileStorage } from '@/lib/storage/fileStorage';
+import type { LinkChange } from '@/lib/storage/linkDiff';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import { createSerialQueue } from '@/lib/storage/serialQueue';
 import { createProfileQuery } from '@/lib/terrain/queries';
 
 import { createDownloadQueue, type DownloadProgress, type JobOutcome } from './downloadQueue';
-import { type LinkChange, subscribeToLinkChanges } from './linkChanges';
+import { subscribeToLinkChanges } from './linkChanges';
 import {
   applyLocalTerrain,
   downloadTerrain,
@@ -105,13 +106,13 @@ export function createTerrainLoader({
     linksToCheck.forEach(scheduleCheck);
   }
 
-  /** Stores a profile that the Calculator has fetched for a link whose job is still waiting. */
+  /** Stores a profile that the Calculator has fetched for a saved link. */
   function followQueryCache(event: QueryCacheNotifyEvent): void {
     const isSuccess = event.type === 'updated' && event.action.type === 'success';
     if (!isSuccess || event.query.getObserversCount() === 0) return;
     linkStore
       .getLinks()
-      .filter((link) => queue.hasWaitingJob(link.id))
+      .filter((link) => !queue.isJobRunning(link.id))
       .filter((link) => isEqual(createProfileQuery(api, link).queryKey, event.query.queryKey))
       .forEach(scheduleCheck);
   }

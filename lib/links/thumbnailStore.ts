@@ -6,11 +6,12 @@ import { buildThumbnail, type Thumbnail } from '@/lib/chart/thumbnail';
 import { getLinkContent } from '@/lib/link/content';
 import type { Link } from '@/lib/link/schema';
 import { analyzePath } from '@/lib/path/analyzePath';
+import type { LinkChange } from '@/lib/storage/linkDiff';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import { createSerialQueue } from '@/lib/storage/serialQueue';
 import { getProfileFileName } from '@/lib/terrain/profileFiles';
 
-import { type LinkChange, subscribeToLinkChanges } from './linkChanges';
+import { subscribeToLinkChanges } from './linkChanges';
 import type { ProfileRepository } from './profileRepository';
 import { createTimeSlicer } from './timeSlicer';
 
