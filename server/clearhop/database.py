@@ -1,13 +1,13 @@
 """The SQLAlchemy extension, the declarative base and the migrations."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from pathlib import Path
 from typing import Any, ClassVar
 
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Dialect, MetaData, Text, TypeDecorator, make_url
 from sqlalchemy.orm import DeclarativeBase
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -22,6 +22,20 @@ ENGINE_OPTIONS = {
 }
 
 
+class UtcDateTime(TypeDecorator[datetime]):
+    """Loads times in UTC.
+
+    psycopg uses the database's time zone, in which Python's comparison and addition go wrong
+    during the hour that daylight saving time repeats.
+    """
+
+    impl = DateTime(timezone=True)
+    cache_ok = True
+
+    def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return None if value is None else value.astimezone(UTC)
+
+
 class Base(DeclarativeBase):
     metadata = MetaData(
         naming_convention={
@@ -32,7 +46,7 @@ class Base(DeclarativeBase):
             "pk": "pk_%(table_name)s",
         }
     )
-    type_annotation_map: ClassVar[dict[type, Any]] = {datetime: DateTime(timezone=True), str: Text}
+    type_annotation_map: ClassVar[dict[type, Any]] = {datetime: UtcDateTime, str: Text}
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})

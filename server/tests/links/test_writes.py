@@ -70,6 +70,13 @@ def test_later_write_based_on_another_version_loses(user_client, stored_link):
     assert response.json == stored_link
 
 
+def test_base_version_matches_in_the_hour_that_daylight_saving_repeats(user_client):
+    link = put_link(user_client, create_link(updatedAt="2025-10-26T01:30:00.000Z")).json
+    edited_link = edit_link(link, "2025-10-27T00:00:00.000Z")
+
+    assert put_link(user_client, edited_link, baseUpdatedAt=link["updatedAt"]).json == edited_link
+
+
 def test_base_version_does_not_block_creation(user_client):
     link = create_link()
 

@@ -24,6 +24,8 @@ def create_temporary_database() -> Iterator[str]:
     name = f"clearhop_test_{secrets.token_hex(6)}"
     execute_admin_statement(f"CREATE DATABASE {name}")
     try:
+        # Exposes code that assumes a database in UTC.
+        execute_admin_statement(f"ALTER DATABASE {name} SET timezone = 'Europe/London'")
         yield make_url(BASE_DATABASE_URL).set(database=name).render_as_string(hide_password=False)
     finally:
         execute_admin_statement(f"DROP DATABASE {name} WITH (FORCE)")
