@@ -1,16 +1,39 @@
-"""gunicorn reads this file when it starts in this directory."""
+"""gunicorn reads this file when it starts in this directory.
+
+It must not import `clearhop`: workers would inherit the modules, and a reload would keep old code.
+"""
 
 import os
 
-from clearhop.config import load_config
+from flask import Flask
+from gunicorn.arbiter import Arbiter
+from gunicorn.workers.base import Worker
 
 HTTP_THREAD_COUNT = 32
+MAX_SOCKET_COUNT = int(os.environ.get("MAX_SOCKET_COUNT") or 250)
 
 wsgi_app = "clearhop:create_app()"
 worker_class = "gthread"
 # Each open WebSocket occupies a thread. Threads start on demand.
-threads = load_config(os.environ)["MAX_SOCKET_COUNT"] + HTTP_THREAD_COUNT
+threads = MAX_SOCKET_COUNT + HTTP_THREAD_COUNT
 worker_connections = threads + 1000
+# Outlasts the usual 60 s of a proxy, which could otherwise reuse a connection as it closes.
+keepalive = 75
 # A WebSocket never finishes, so it would delay each shutdown by the default of 30 s.
 graceful_timeout = 5
 control_socket_disable = True
+
+
+def on_starting(arbiter: Arbiter) -> None:
+    if arbiter.num_workers > 1 and not os.environ.get("REDIS_URL"):
+        raise RuntimeError(
+            f"workers={arbiter.num_workers} requires REDIS_URL, "
+            "through which processes share rate limits and socket notifications."
+        )
+
+
+def worker_int(worker: Worker) -> None:
+    """Close WebSockets on Ctrl-C and on reload: their threads would keep the process alive."""
+    app = getattr(worker, "wsgi", None)
+    if isinstance(app, Flask):
+        app.extensions["socket_connections"].close_connections()

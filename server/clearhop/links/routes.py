@@ -50,7 +50,7 @@ def get_links(since: datetime | None = None) -> Response:
 @blueprint.doc(security=BEARER_SECURITY)
 @blueprint.arguments(LinkPathSchema, location="path", as_kwargs=True)
 @blueprint.arguments(WriteQuerySchema, location="query", as_kwargs=True)
-@blueprint.arguments(LinkInputSchema)
+@blueprint.arguments(LinkInputSchema())
 @blueprint.response(200, "LinkEntry")
 @blueprint.alt_response(401, "UNAUTHORIZED")
 @blueprint.alt_response(403, "FORBIDDEN")

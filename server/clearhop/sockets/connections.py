@@ -65,6 +65,10 @@ class ConnectionMiddleware:
         with self._lock:
             return list(self._connections)
 
+    def close_connections(self) -> None:
+        for connection in self.get_connections():
+            connection.close()
+
     def _try_add(self, connection: Connection) -> bool:
         with self._lock:
             has_capacity = len(self._connections) < self._max_count

@@ -65,4 +65,5 @@ def init_sockets(app: Flask) -> None:
 
     middleware = ConnectionMiddleware(app.wsgi_app, app.config["MAX_SOCKET_COUNT"])
     app.wsgi_app = middleware  # type: ignore[method-assign]
+    app.extensions["socket_connections"] = middleware
     socketio.start_background_task(run_watchdog, app, middleware.get_connections)
