@@ -10,8 +10,8 @@ import { Notice } from '@/components/ui/Notice';
 import { useAccount, useCloudStatus, useHasSessionExpired } from '@/context/session';
 import { CLOUD_DISABLED_TEXT, SESSION_EXPIRED_TEXT } from '@/lib/session/describeAccountProblem';
 
-import { AccountSummary } from './AccountSummary';
 import { AccountMenuButton } from './AccountMenuButton';
+import { AccountSummary } from './AccountSummary';
 import { SignedInCard } from './SignedInCard';
 import { useSignOut } from './useSignOut';
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillFields } from '@/test/calculator';
 import { createFakeServices } from '@/test/fakes/services';
@@ -8,7 +8,7 @@ import { advanceTime, renderApp } from '@/test/renderApp';
 import { EMAIL } from '@/test/sync/device';
 
 async function openSignIn(services = createFakeServices()) {
-  const { user, getPathname } = await renderApp({ initialUrl: '/settings', services });
+  const { getPathname } = await renderApp({ initialUrl: '/settings', services });
   await pressControl('button', 'Sign in');
 
   async function submitEmail(email = EMAIL) {
@@ -17,7 +17,7 @@ async function openSignIn(services = createFakeServices()) {
   }
 
   async function enterCode(code = services.api.server.accounts.getCode(EMAIL)) {
-    await user.paste(await screen.findByLabelText('Sign-in code'), code);
+    fireEvent.changeText(await screen.findByLabelText('Sign-in code'), code);
     await advanceTime(10);
   }
 
@@ -100,6 +100,7 @@ test('after 10 minutes the code has expired, and a new one works', async () => {
   const { submitEmail, enterCode } = await openSignIn();
   await submitEmail();
   jest.setSystemTime(Date.now() + 10 * 60_000);
+  await advanceTime(1000);
 
   await enterCode();
   expect(screen.getByRole('alert')).toHaveTextContent('That code has expired. Send a new one.');

@@ -2,10 +2,10 @@ import type { LinkNotifier } from '@/lib/api/linkNotifier';
 import type { AppStateMonitor } from '@/lib/device/appState';
 import type { NetworkMonitor } from '@/lib/device/network';
 import type { Unsubscribe } from '@/lib/device/subscription';
+import type { CloudSwitch } from '@/lib/session/cloudSwitch';
 import type { SessionStore } from '@/lib/session/sessionStore';
 import type { LinkStore } from '@/lib/storage/linkStore';
 
-import type { CloudSwitch } from '@/lib/session/cloudSwitch';
 import type { SyncEngine, SyncState } from './syncEngine';
 
 interface AutoSyncOptions {
@@ -44,8 +44,11 @@ export function startAutoSync(options: AutoSyncOptions): Unsubscribe {
     requestSync();
   }
 
-  function resumeSyncAfterConfig(): void {
-    void cloudSwitch.refreshStatus().then(resumeSync);
+  async function resumeSyncAfterConfig(): Promise<void> {
+    const previousStatus = cloudSwitch.getState();
+    await cloudSwitch.refreshStatus();
+    // A changed status has already resumed sync through its subscription.
+    if (cloudSwitch.getState() === previousStatus) resumeSync();
   }
 
   function scheduleRateLimitRetry({ problem }: SyncState, previous: SyncState): void {
@@ -62,15 +65,15 @@ export function startAutoSync(options: AutoSyncOptions): Unsubscribe {
       if (state.editCount !== previous.editCount) requestSync();
     }),
     options.network.subscribe((isOnline) => {
-      if (isOnline) resumeSyncAfterConfig();
+      if (isOnline) void resumeSyncAfterConfig();
     }),
     options.appState.subscribe((isNowForeground) => {
       isForeground = isNowForeground;
-      if (isForeground) resumeSyncAfterConfig();
+      if (isForeground) void resumeSyncAfterConfig();
       else resetSocket();
     }),
   ];
-  resumeSyncAfterConfig();
+  void resumeSyncAfterConfig();
 
   return () => {
     isStopped = true;

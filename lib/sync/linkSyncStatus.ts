@@ -23,7 +23,7 @@ interface SyncConditions {
 }
 
 export function getLinkSyncStatus(
-  { ownerId, syncState }: Link,
+  { ownerId, syncState }: Pick<Link, 'ownerId' | 'syncState'>,
   { rejection, userId, cloudStatus }: SyncConditions,
 ): LinkSyncStatus {
   if (ownerId === null || cloudStatus === 'disabled') return { badge: 'local', note: null };

@@ -4,6 +4,7 @@ import {
   createCloud,
   createSignedInDevice,
   createSyncedDevices,
+  EMAIL,
   summarizeLinks,
   syncDevices,
 } from '@/test/sync/device';
@@ -76,7 +77,7 @@ test('a link that fails validation is reported on every run and hides no other',
   const { cloud, phone, tablet } = await createSyncedDevices();
   const [link] = cloud.getLinks();
   const updatedAt = new Date(cloud.getTimeMs()).toISOString();
-  const { accessToken } = cloud.server.accounts.createSession();
+  const { accessToken } = cloud.server.accounts.createSession(EMAIL);
   const invalidLink = { ...getLinkVersion(link), freqGHz: 140, updatedAt };
   await cloud.server.routes.putLink(accessToken, invalidLink, link.updatedAt);
   await tablet.createLink({ name: 'Valid' });

@@ -5,13 +5,13 @@ import type { ApiClient } from '@/lib/api/client';
 import { hasErrorCode } from '@/lib/api/problem';
 import type { Session } from '@/lib/api/types';
 import type { Link } from '@/lib/link/schema';
+import type { CloudSwitch } from '@/lib/session/cloudSwitch';
 import type { SessionStore } from '@/lib/session/sessionStore';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import { loadPersistedStore } from '@/lib/storage/persistedStore';
 import { createSerialQueue } from '@/lib/storage/serialQueue';
 
-import type { CloudSwitch } from '@/lib/session/cloudSwitch';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { createSyncRun, SyncError, type SyncProblem, type SyncRun } from './syncRun';

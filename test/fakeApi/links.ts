@@ -6,6 +6,8 @@ import { createFailure, createRejection, createSuccess } from './results';
 const MAX_LIVE_LINK_COUNT = 500;
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
+export type FakeLinkTable = ReturnType<typeof createFakeLinkTable>;
+
 /** The links of one account. */
 export function createFakeLinkTable(getTimeMs: () => number) {
   const rows = new Map<string, { entry: LinkEntry; changedAtMs: number }>();

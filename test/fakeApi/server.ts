@@ -5,7 +5,7 @@ import type { ApiResult } from '@/lib/api/problem';
 import type { Session } from '@/lib/api/types';
 
 import { createFakeAccounts } from './accounts';
-import { createFakeLinkTable } from './links';
+import { createFakeLinkTable, type FakeLinkTable } from './links';
 import { createFailure, createRejection, createSuccess } from './results';
 import { createFakeTerrain } from './terrain';
 
@@ -16,7 +16,9 @@ export function createFakeServer({ getTimeMs = () => Date.now() } = {}) {
   const config = { cloudEnabledRemote: true };
   const accounts = createFakeAccounts(getTimeMs);
   const terrain = createFakeTerrain();
-  const getLinkTable = memoize((_userId: string) => createFakeLinkTable(getTimeMs));
+  const getLinkTable = memoize<(userId: string) => FakeLinkTable>(() =>
+    createFakeLinkTable(getTimeMs),
+  );
 
   function requireCloud<T>(handleRequest: () => ApiResult<T>) {
     return config.cloudEnabledRemote ? handleRequest() : createRejection('cloud_disabled');
