@@ -30,7 +30,7 @@ function SuggestionButton({ label, value, heights }: SuggestionOption): ReactEle
   return (
     <Pressable
       role="button"
-      aria-label={`${label}: ${value}`}
+      aria-label={`${label} ${value}`}
       disabled={!heights}
       onPress={() => heights && applyHeights(heights)}
       className={`min-h-14 flex-1 items-center justify-center rounded-control px-0.5 py-1.5 active:opacity-60 ${heights ? 'bg-primarySubtle' : 'bg-input'}`}
@@ -62,8 +62,8 @@ function HeightSuggestions({ pathAnalysis }: { pathAnalysis: PathAnalysis }): Re
       </Text>
       {options.length > 0 && (
         <View className="flex-row gap-2">
-          {options.map((option) => (
-            <SuggestionButton key={option.label} {...option} />
+          {options.map((option, index) => (
+            <SuggestionButton key={index} {...option} />
           ))}
         </View>
       )}

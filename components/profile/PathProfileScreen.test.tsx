@@ -21,7 +21,7 @@ describe('a path over a 40 m ridge', () => {
   test('becomes clear with a tap on a suggested height', async () => {
     const { user } = await renderPathProfile({}, createRidgeServices(40));
 
-    await user.press(await screen.findByRole('button', { name: 'Raise B: 71.9 m' }));
+    await user.press(await screen.findByRole('button', { name: 'Raise B to 71.9 m' }));
 
     expect(screen.getByText('Clear')).toBeOnTheScreen();
     expect(screen.getByLabelText('Antenna B height')).toHaveDisplayValue('71.9');
@@ -49,7 +49,7 @@ test('a 400 m ridge says that 300 m is not enough', async () => {
   await renderPathProfile({}, createRidgeServices(400));
 
   expect(await screen.findByText(/^300 m at both ends is not enough/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Both: Over 300 m' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Both Over 300 m' })).toBeDisabled();
 });
 
 test('a clear path with an automatic ground asks for typed ones before it offers lower heights', async () => {
@@ -62,10 +62,10 @@ test('a clear path with an automatic ground asks for typed ones before it offers
 test('a clear path with typed grounds stays clear at the lowest heights', async () => {
   const { user } = await renderPathProfile({ siteA: TYPED_GROUND, siteB: TYPED_GROUND });
 
-  await user.press(await screen.findByRole('button', { name: 'Both: −19.0 m' }));
+  await user.press(await screen.findByRole('button', { name: 'Both by −19.0 m' }));
 
   expect(screen.getByText('Clear')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Both: At lowest' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Both At lowest' })).toBeDisabled();
 });
 
 test('a 20 m tree allowance blocks 2 km between 15 m masts', async () => {

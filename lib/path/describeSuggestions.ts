@@ -24,12 +24,14 @@ function formatSuggestion(
   heights: AntennaHeights,
   current: AntennaHeights,
   settings: DisplaySettings,
-): string {
+): [preposition: 'to' | 'by', value: string] {
   const format = (heightM: number): string => formatHeight(heightM, settings, 1);
-  if (target !== 'both') return format(heights[target]);
+  if (target !== 'both') return ['to', format(heights[target])];
   const change = format(heights.A - current.A);
-  if (change !== format(heights.B - current.B)) return `${format(heights.A)}, ${format(heights.B)}`;
-  return heights.A > current.A ? `+${change}` : change;
+  if (change !== format(heights.B - current.B)) {
+    return ['to', `${format(heights.A)}, ${format(heights.B)}`];
+  }
+  return ['by', heights.A > current.A ? `+${change}` : change];
 }
 
 export function listSuggestionOptions(
@@ -44,7 +46,8 @@ export function listSuggestionOptions(
     if (!heights) return { label, value: `Over ${formatMaxHeight(settings)}`, heights };
     if (heights.A === current.A && heights.B === current.B)
       return { label, value: 'At lowest', heights: null };
-    return { label, value: formatSuggestion(target, heights, current, settings), heights };
+    const [preposition, value] = formatSuggestion(target, heights, current, settings);
+    return { label: `${label} ${preposition}`, value, heights };
   });
 }
 

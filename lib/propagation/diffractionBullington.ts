@@ -15,7 +15,7 @@ export interface BullingtonInput {
 }
 
 /** The Recommendation's rounded speed of light, with which its validation examples are made. */
-export function computeWavelengthM(freqGHz: number): number {
+export function computeNominalWavelengthM(freqGHz: number): number {
   return 0.2998 / freqGHz;
 }
 
@@ -58,7 +58,7 @@ function computeDiffractionParameter(input: BullingtonInput): number {
   }
 
   const edgeHeight = slopeA > 0 ? Math.sqrt(slopeA * slopeB) : maxNormalizedHeight;
-  return edgeHeight * Math.sqrt((0.002 * distanceKm) / computeWavelengthM(input.freqGHz));
+  return edgeHeight * Math.sqrt((0.002 * distanceKm) / computeNominalWavelengthM(input.freqGHz));
 }
 
 /** Equation (57). Adding a point to the profile never lowers this loss. */

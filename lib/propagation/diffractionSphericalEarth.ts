@@ -2,7 +2,7 @@
 
 import type { Polarization } from '@/lib/link/schema';
 
-import { computeWavelengthM } from './diffractionBullington';
+import { computeNominalWavelengthM } from './diffractionBullington';
 
 interface SphericalEarthInput {
   distanceKm: number;
@@ -102,7 +102,7 @@ export function computeSphericalEarthLossDb(input: SphericalEarthInput): number 
       (heightBM - (500 * distBKm ** 2) / effectiveEarthRadiusKm) * distAKm) /
     distanceKm;
   const requiredClearanceM =
-    17.456 * Math.sqrt((distAKm * distBKm * computeWavelengthM(input.freqGHz)) / distanceKm);
+    17.456 * Math.sqrt((distAKm * distBKm * computeNominalWavelengthM(input.freqGHz)) / distanceKm);
   if (clearanceM > requiredClearanceM) return 0;
 
   const grazingLossDb = computeFirstTermLossDb({

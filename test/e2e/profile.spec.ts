@@ -50,3 +50,11 @@ test('dragging across the chart moves the readout to the last point before site 
 
   await expect(page.getByLabel(/^From A: 12\.1\d km$/)).toBeVisible();
 });
+
+test('the critical point opens on the Map', async ({ page }) => {
+  await openSampleProfile(page);
+
+  await page.getByRole('button', { name: 'Show critical point on the map' }).click();
+
+  await expect(page.getByRole('tab', { name: /Map/, selected: true })).toBeVisible();
+});
