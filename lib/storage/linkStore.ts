@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy';
-import memoizeOne from 'memoize-one';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LinkContent } from '@/lib/link/content';
@@ -7,6 +5,7 @@ import type { FetchedValues } from '@/lib/link/fetchedValues';
 import type { Link } from '@/lib/link/schema';
 
 import type { KeyValueStorage } from './keyValueStorage';
+import { applyLinkChanges, listLinkChanges } from './linkDiff';
 import {
   createLinks,
   deleteLink,
@@ -16,7 +15,7 @@ import {
   updateLink,
 } from './linkEdits';
 import { claimUnownedLinks } from './linkOwnership';
-import { isLive, type LinkRecord, type LinkVersion } from './linkRecord';
+import type { LinkRecord, LinkVersion } from './linkRecord';
 import { restoreLinks, type RestoreSummary } from './linkRestore';
 import { LinkWriteError, loadLinkTable } from './linkTable';
 import type { LinkTransaction } from './linkTransaction';
@@ -61,15 +60,6 @@ export interface LinkStore extends Omit<StoreApi<LinkState>, 'setState'> {
   runTransaction: <T>(operation: Operation<T>) => Write<T>;
 }
 
-function selectLinks(records: readonly LinkRecord[]): Link[] {
-  const links = records.filter(isLive).map(({ link }) => link);
-  return sortBy(links, [(link) => -Date.parse(link.updatedAt), 'name', 'id']);
-}
-
-function hasSameItems<T>(first: readonly T[], second: readonly T[]): boolean {
-  return first.length === second.length && first.every((item, index) => item === second[index]);
-}
-
 export async function loadLinkStore(
   storage: KeyValueStorage,
   getTimeMs = (): number => Date.now(),
@@ -81,8 +71,16 @@ export async function loadLinkStore(
     editCount: 0,
   }));
   const enqueue = createSerialQueue();
-  const selectCachedLinks = memoizeOne(selectLinks);
+  let links = applyLinkChanges([], listLinkChanges([], table.getRecords()));
   let ownerId: string | null = null;
+
+  function publishRecords(): void {
+    const previousRecords = store.getState().records;
+    const records = table.getRecords();
+    if (records === previousRecords) return;
+    links = applyLinkChanges(links, listLinkChanges(previousRecords, records));
+    setState({ records });
+  }
 
   function runTransaction<T>(operation: Operation<T>): Write<T> {
     return enqueue(async () => {
@@ -92,8 +90,7 @@ export async function loadLinkStore(
         if (error instanceof LinkWriteError) return { ok: false, error: error.reason };
         throw error;
       } finally {
-        const records = table.getRecords();
-        if (!hasSameItems(records, store.getState().records)) setState({ records });
+        publishRecords();
       }
     });
   }
@@ -106,10 +103,8 @@ export async function loadLinkStore(
 
   return {
     ...store,
-    getLinks: () => selectCachedLinks(store.getState().records),
-    getLink: (id) =>
-      store.getState().records.find((record) => record.link.id === id && isLive(record))?.link ??
-      null,
+    getLinks: () => links,
+    getLink: (id) => links.find((link) => link.id === id) ?? null,
     createLink: (content) =>
       runEdit(async (transaction) => (await createLinks(transaction, [content]))[0]),
     createLinks: (contents) => runEdit((transaction) => createLinks(transaction, contents)),

@@ -19,7 +19,8 @@ export class LinkWriteError extends Error {
 export interface LinkTable {
   unreadableCount: number;
   getRecord: (id: string) => LinkRecord | undefined;
-  getRecords: () => LinkRecord[];
+  /** Returns the same array until the next write. */
+  getRecords: () => readonly LinkRecord[];
   /** Also true for the id of an unreadable record, which must not be overwritten. */
   isIdTaken: (id: string) => boolean;
   /** Returns the record as stored. Rejects with a `LinkWriteError`. */
@@ -53,11 +54,12 @@ export async function loadLinkTable(storage: KeyValueStorage): Promise<LinkTable
     if (record?.link.id === id) records.set(id, record);
     else unreadableIds.add(id);
   });
+  let snapshot: LinkRecord[] | null = null;
 
   return {
     unreadableCount: unreadableIds.size,
     getRecord: (id) => records.get(id),
-    getRecords: () => Array.from(records.values()),
+    getRecords: () => (snapshot ??= Array.from(records.values())),
     isIdTaken: (id) => records.has(id) || unreadableIds.has(id),
     writeRecord: async (uncheckedRecord) => {
       // A record that fails the schema would be unreadable after a restart.
@@ -66,11 +68,13 @@ export async function loadLinkTable(storage: KeyValueStorage): Promise<LinkTable
       const { id } = record.link;
       await storage.writeItem(KEY_PREFIX + id, encodeRecord(record)).catch(throwStorageError);
       records.set(id, record);
+      snapshot = null;
       return record;
     },
     removeRecord: async (id) => {
       await storage.removeItem(KEY_PREFIX + id).catch(throwStorageError);
       records.delete(id);
+      snapshot = null;
     },
   };
 }
