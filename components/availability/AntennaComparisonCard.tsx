@@ -57,7 +57,7 @@ function formatCell(column: FigureColumn, option: AntennaOption): string {
   const texts = column
     .getValues(option)
     .map((value) => (value === null ? UNKNOWN_TEXT : formatNumber(value, 1)));
-  return uniq(texts).join(' / ');
+  return uniq(texts).join('\n');
 }
 
 interface TableRowProps {
@@ -160,6 +160,9 @@ function OptionRow({ option }: { option: AntennaOption }): ReactElement {
 export function AntennaComparisonCard(): ReactNode {
   const options = useAlternatives(compareAntennas);
   if (options.length === 0) return null;
+  const hasUnequalGains = options.some(
+    ({ analysis: { results } }) => results.siteA.gainDbi !== results.siteB.gainDbi,
+  );
   const currentOption = options.find((option) => option.isCurrent);
   return (
     <Card variant="rows">
@@ -175,6 +178,7 @@ export function AntennaComparisonCard(): ReactNode {
         ))}
         <Text variant="label" color="muted" className="py-3">
           {`Tap a size to use it at both ends. Beams under ${MIN_BEAMWIDTH_DEG}° are left out: a mast can’t hold them steady.`}
+          {hasUnequalGains && ' Of two gains, the upper is site A’s.'}
         </Text>
       </RowList>
     </Card>

@@ -1,5 +1,5 @@
-import upperFirst from 'lodash/upperFirst';
 import { router } from 'expo-router';
+import upperFirst from 'lodash/upperFirst';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import type { ReactElement } from 'react';
 

@@ -35,17 +35,20 @@ function Headline({ annual }: { annual: AnnualAvailability | null }): ReactEleme
         </Text>
         {target && <Badge {...TARGET_BADGES[target.status]} label={formatTargetStatus(target)} />}
       </View>
-      <Text
-        isTabular
-        variant="display"
-        color={annual ? 'foreground' : 'muted'}
+      <View
+        accessible
         aria-label={`Annual availability: ${text}`}
+        className="flex-row flex-wrap items-baseline"
       >
-        <Text variant="cardTitle" color="muted">
-          {text.slice(0, figureIndex)}
+        {figureIndex > 0 && (
+          <Text variant="cardTitle" color="muted">
+            {text.slice(0, figureIndex)}
+          </Text>
+        )}
+        <Text isTabular variant="display" color={annual ? 'foreground' : 'muted'}>
+          {text.slice(figureIndex)}
         </Text>
-        {text.slice(figureIndex)}
-      </Text>
+      </View>
     </View>
   );
 }

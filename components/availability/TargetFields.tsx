@@ -7,7 +7,7 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useDraft, useDraftActions } from '@/context/draft';
-import { POLARIZATION_LABELS } from '@/lib/availability/describeAvailability';
+import { POLARIZATION_LABELS, TYPED_THRESHOLD_NOTE } from '@/lib/availability/describeAvailability';
 import { PLAN_DEFAULTS } from '@/lib/link/defaults';
 
 const POLARIZATION_OPTIONS = (['horizontal', 'vertical'] as const).map((value) => ({
@@ -62,12 +62,7 @@ export function TargetFields(): ReactElement {
           placeholder={String(PLAN_DEFAULTS.targetAvailabilityPct)}
         />
       </FieldRow>
-      {overridesRadio && (
-        <InlineMessage
-          tone="neutral"
-          message="The fade margin uses this threshold instead of the radio’s."
-        />
-      )}
+      {overridesRadio && <InlineMessage tone="neutral" message={TYPED_THRESHOLD_NOTE} />}
       <PolarizationField />
     </>
   );

@@ -17,6 +17,8 @@ import { formatAvailability } from './formatAvailability';
 export const AVAILABILITY_METHODS_TEXT =
   'Rain and multipath by ITU-R P.530-17 and P.838-3, gases by P.676-13. Wet snow, selective fading, interference and equipment failure are not included.';
 
+export const TYPED_THRESHOLD_NOTE = 'The fade margin uses the typed threshold, not the radio’s.';
+
 export const POLARIZATION_LABELS: Record<Polarization, string> = {
   horizontal: 'Horizontal',
   vertical: 'Vertical',
@@ -53,10 +55,15 @@ function listBudgetNotes({ results, budget }: LinkAnalysis): string[] {
   if (results.isNearField) {
     notes.push('The antennas are too close for the free-space level, so the margin is uncertain.');
   }
-  if (budget.thresholdMode?.isPowerCapped) {
-    notes.push(
-      `The radio cannot reach the transmit power in ${budget.thresholdMode.mode.modulation}. The margin uses that mode’s maximum power.`,
-    );
+  return notes;
+}
+
+function listRadioNotes({ budget: { modes, thresholdMode } }: LinkAnalysis): string[] {
+  if (modes.length === 0) return [];
+  const notes: string[] = [];
+  if (!thresholdMode) notes.push(TYPED_THRESHOLD_NOTE);
+  if (thresholdMode?.isPowerCapped ?? modes.every((mode) => mode.isPowerCapped)) {
+    notes.push('The radio cannot reach the transmit power, so the margin uses its maximum.');
   }
   return notes;
 }
@@ -100,6 +107,7 @@ export function listAvailabilityNotes(analysis: LinkAnalysis): string[] {
   if (!annual || !fadingParameters) return [];
   return [
     ...listBudgetNotes(analysis),
+    ...listRadioNotes(analysis),
     ...listBoundNotes(annual),
     ...listExtrapolationNotes(fadingParameters),
   ];

@@ -72,6 +72,11 @@ describe('fade margin', () => {
     ).toBeCloseTo(28.83, 2);
   });
 
+  test('with a typed threshold, counts no power beyond the 24 dBm that the radio has', () => {
+    const budget = computeOfflineBudget({ radio: TEST_RADIO, rxThresholdDbm: -70, txPowerDbm: 30 });
+    expect(budget.fadeMarginDb).toBeCloseTo(32.83, 2);
+  });
+
   test('does not fall back to the radio while the typed threshold is invalid', () => {
     expect(
       computeOfflineBudget({ radio: TEST_RADIO, rxThresholdDbm: INVALID_ENTRY }).fadeMarginDb,

@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 
 import { getEntryValue, isInvalidEntry } from '@/lib/input/numberEntry';
@@ -63,6 +64,23 @@ function computeEirpDbm(plan: DraftPlan, gainDbi: number | null): number | null 
   return txPowerDbm - extraLossDb / 2 + gainDbi;
 }
 
+/** How far the maximum power of `mode` lies below `txPowerDbm`. */
+function computeBackoffDb(mode: RadioMode, txPowerDbm: number): number {
+  return Math.max(0, txPowerDbm - (mode.maxTxPowerDbm ?? txPowerDbm));
+}
+
+/** The power is still capped at the most that the radio can transmit in any mode. */
+function computeTypedThresholdMarginDb(
+  plan: DraftPlan,
+  expectedRxDbm: number | null,
+): number | null {
+  const thresholdDbm = getEntryValue(plan.rxThresholdDbm);
+  const txPowerDbm = getEntryValue(plan.txPowerDbm);
+  if (expectedRxDbm === null || thresholdDbm === null || txPowerDbm === null) return null;
+  const backoffDb = min(plan.radio?.modes.map((mode) => computeBackoffDb(mode, txPowerDbm))) ?? 0;
+  return expectedRxDbm - backoffDb - thresholdDbm;
+}
+
 function computeModeBudget(
   mode: RadioMode,
   txPowerDbm: number | null,
@@ -71,7 +89,7 @@ function computeModeBudget(
   if (txPowerDbm === null || expectedRxDbm === null) {
     return { mode, isPowerCapped: false, fadeMarginDb: null };
   }
-  const backoffDb = Math.max(0, txPowerDbm - (mode.maxTxPowerDbm ?? txPowerDbm));
+  const backoffDb = computeBackoffDb(mode, txPowerDbm);
   const fadeMarginDb = expectedRxDbm - backoffDb - mode.rxThresholdDbm;
   return { mode, isPowerCapped: backoffDb > 0, fadeMarginDb };
 }
@@ -87,13 +105,8 @@ function computeMargins(
     const thresholdMode = maxBy(modes, 'fadeMarginDb') ?? null;
     return { fadeMarginDb: thresholdMode?.fadeMarginDb ?? null, thresholdMode, modes };
   }
-  const thresholdDbm = getEntryValue(plan.rxThresholdDbm);
-  const hasMargin = expectedRxDbm !== null && thresholdDbm !== null;
-  return {
-    fadeMarginDb: hasMargin ? expectedRxDbm - thresholdDbm : null,
-    thresholdMode: null,
-    modes,
-  };
+  const fadeMarginDb = computeTypedThresholdMarginDb(plan, expectedRxDbm);
+  return { fadeMarginDb, thresholdMode: null, modes };
 }
 
 export function computeLinkBudget(
