@@ -1,5 +1,5 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import truncate from 'lodash/truncate';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';

@@ -19,7 +19,6 @@ import { MAX_LINK_COUNT } from '@/lib/link/limits';
 import { formatCompactHeight } from '@/lib/path/describeClearance';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
-import { Assumptions } from './Assumptions';
 import { CardList } from './CardList';
 import { CheckRow } from './CheckRow';
 import { ImportFooter } from './ImportFooter';
@@ -85,7 +84,7 @@ export function LinkPicker({
     const nextSelection = allLinks.slice(0, capacity);
     const addedCount = nextSelection.length - selection.length;
     if (addedCount > 0) {
-      const label = allLinks.length > capacity ? `Select ${addedCount}` : 'Select all';
+      const label = allLinks.length > capacity ? `Select next ${addedCount}` : 'Select all';
       return { label, onPress: () => onChange(nextSelection) };
     }
     return selection.length > 0 ? { label: 'Select none', onPress: () => onChange([]) } : null;
@@ -109,7 +108,6 @@ export function LinkPicker({
           <>
             {links.length > capacity && <LimitNotice capacity={capacity} />}
             {children}
-            <Assumptions links={links} />
           </>
         )}
         <ListHeading title={formatCount(matches.length, 'new link')} action={getBulkAction()} />

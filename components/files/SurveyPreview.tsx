@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import ListX from 'lucide-react-native/icons/list-x';
-import Ruler from 'lucide-react-native/icons/ruler';
 import { type ReactElement, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { formatCount } from '@/lib/files/formatCount';
 import type { Survey } from '@/lib/files/survey/survey';
+import type { MappingCaveats } from '@/lib/files/table/columnMapping';
 
+import { Assumptions } from './Assumptions';
 import { ImportFooter } from './ImportFooter';
 import { LinkPicker } from './LinkPicker';
 import { SitePicker } from './SitePicker';
@@ -24,11 +24,18 @@ interface SurveyPreviewProps {
   survey: Survey;
   rowNoun: RowNoun;
   /** Present for a sheet. */
-  columns?: { editor: ReactElement; isComplete: boolean; unitWarning: string | null };
+  columns?: MappingCaveats & { editor: ReactElement; isComplete: boolean };
 }
 
 function getFirstTab({ links, sites }: Survey): Tab {
   return links.length === 0 && sites.length > 0 ? 'sites' : 'links';
+}
+
+/** Four labels do not fit a narrow phone. Links and Skipped lead to each other, so they alternate. */
+function listTabs(currentTab: Tab, hasContent: Record<Tab, boolean>): Tab[] {
+  const tabs = (Object.keys(TAB_LABELS) as Tab[]).filter((tab) => hasContent[tab]);
+  if (tabs.length < 4) return tabs;
+  return ['sites', currentTab === 'links' ? 'links' : 'skipped', 'columns'];
 }
 
 export function SurveyPreview({ survey, rowNoun, columns }: SurveyPreviewProps): ReactElement {
@@ -37,29 +44,21 @@ export function SurveyPreview({ survey, rowNoun, columns }: SurveyPreviewProps):
   const isReadable = columns?.isComplete ?? true;
   const [tab, setTab] = useState<Tab>(isReadable ? getFirstTab(survey) : 'columns');
 
-  const isTabVisible: Record<Tab, boolean> = {
-    sites: survey.sites.length > 0,
+  const hasSites = survey.sites.length > 0;
+  const tabs = listTabs(tab, {
+    sites: hasSites,
     links: isReadable,
     skipped: rejectedRows.length + duplicates.length > 0,
     columns: columns !== undefined,
-  };
-  const tabs = (Object.keys(TAB_LABELS) as Tab[]).filter((value) => isTabVisible[value]);
+  });
   const skippedRows = { rejectedRows, duplicates, rowNoun };
   const needsSites =
-    newLinks.length === 0 && isTabVisible.sites && selection.siteSelection.remotes.length === 0;
+    newLinks.length === 0 && hasSites && selection.siteSelection.remotes.length === 0;
 
   const notices = (
     <>
       <SkippedRowsNotice {...skippedRows} onShowAll={() => setTab('skipped')} />
-      {columns?.unitWarning ? (
-        <Notice
-          tone="warning"
-          icon={Ruler}
-          title="Metres assumed"
-          message={columns.unitWarning}
-          action={{ label: 'Change units', onPress: () => setTab('columns') }}
-        />
-      ) : null}
+      <Assumptions links={newLinks} caveats={columns} onEditColumns={() => setTab('columns')} />
     </>
   );
 
@@ -109,7 +108,7 @@ export function SurveyPreview({ survey, rowNoun, columns }: SurveyPreviewProps):
             icon={ListX}
             title="No new links to import"
             action={
-              isTabVisible.sites
+              hasSites
                 ? { label: 'Pick sites', onPress: () => setTab('sites') }
                 : { label: 'Back to Links', onPress: () => router.dismissTo('/links') }
             }

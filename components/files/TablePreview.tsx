@@ -6,7 +6,7 @@ import { useShowMenu } from '@/components/ui/useShowMenu';
 import type { Survey } from '@/lib/files/survey/survey';
 import {
   type ColumnMapping,
-  describeAssumedUnits,
+  listMappingCaveats,
   listMissingColumns,
 } from '@/lib/files/table/columnMapping';
 import { detectMapping } from '@/lib/files/table/detectMapping';
@@ -31,7 +31,7 @@ function SheetPreview({ table }: { table: Table }): ReactElement {
           <ColumnEditor table={table} mapping={mapping} error={error} onChange={setMapping} />
         ),
         isComplete: result.ok,
-        unitWarning: describeAssumedUnits(table, mapping),
+        ...listMappingCaveats(table, mapping),
       }}
     />
   );

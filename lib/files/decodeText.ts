@@ -11,6 +11,6 @@ export function decodeText(bytes: Uint8Array): ParseResult<string> {
   return {
     ok: false,
     error:
-      'The file is not UTF-8 text, so accents and ° signs would be misread. Save it as “CSV UTF-8” or as an Excel workbook (.xlsx).',
+      'The file is not UTF-8 text, so accents and degree signs would be misread. Save it as “CSV UTF-8” or as an Excel workbook (.xlsx).',
   };
 }

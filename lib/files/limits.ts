@@ -10,6 +10,8 @@ export const LIMIT_MESSAGES = {
   fileSize: 'The file is over the limit of 10 MB. Split it, or remove pictures from it.',
   unpackedSize: 'Unpacked, the file is over the limit of 50 MB. Split it into smaller files.',
   rowCount: 'The file is over the limit of 10,000 rows. Split it into smaller files.',
+  sheetRowCount:
+    'A sheet is over the limit of 10,000 rows. Split it, or delete the empty rows below its data.',
   placemarkCount: 'The file is over the limit of 10,000 places. Split it into smaller files.',
   columnCount: 'The file is over the limit of 500 columns. Delete those that you don’t need.',
 };

@@ -79,6 +79,7 @@ describe('values', () => {
     ['Height A (ft)', '100', { siteA: { antennaHeightM: 30.48 } }],
     ['Height A in feet', '100', { siteA: { antennaHeightM: 30.48 } }],
     ['Height A (m)', '100 ft', { siteA: { antennaHeightM: 30.48 } }],
+    ['Height A', '４２', { siteA: { antennaHeightM: 42 } }],
     ['Height A', '0', { siteA: { antennaHeightM: 0 } }],
     ['Diameter B (in)', '24', { siteB: { antennaDiameterM: 0.6096 } }],
     ['Elevation B', '-12', { siteB: { groundElevM: -12, elevSource: 'manual' } }],
@@ -96,6 +97,10 @@ describe('values', () => {
   it('takes units from a row below the header', () => {
     const { links } = parseLines(`${HEADER},Height A`, 'deg,deg,deg,deg,(ft)', `${ROW},100`);
     expect(links[0].siteA.antennaHeightM).toBe(30.48);
+  });
+
+  it('does not take a group heading below the header for a hemisphere', () => {
+    expect(parseLines(HEADER, 'South', ROW).links).toMatchObject([PATH]);
   });
 
   it('reads a point as a thousands separator in a file with decimal commas', () => {
@@ -143,6 +148,7 @@ describe('rejected rows', () => {
 describe('refused files', () => {
   it.each([
     ['', 'The file is empty.'],
+    ['Lat,Long (-W)\n47.5,3.25', 'No column found for Longitude.'],
     [HEADER, 'The file has no rows below its header.'],
     [ROW, 'No column found for Latitude, Longitude.'],
     [`Lat A,Long A,Lat B,Other\n${ROW}`, 'No column found for Longitude B.'],

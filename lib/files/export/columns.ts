@@ -2,10 +2,10 @@ import round from 'lodash/round';
 
 import { truncateAvailability } from '@/lib/availability/formatAvailability';
 import { normalizeAzimuthDeg } from '@/lib/geo/angles';
+import { getEntryValue } from '@/lib/input/numberEntry';
 import type { LinkAnalysis } from '@/lib/link/analyzeLink';
 import { getApplicableDatasheetGain } from '@/lib/link/antennaGain';
 import type { LinkContent } from '@/lib/link/content';
-import { getEntryValue } from '@/lib/input/numberEntry';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
 

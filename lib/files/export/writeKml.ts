@@ -1,5 +1,4 @@
 import XMLBuilder from 'fast-xml-builder';
-import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import uniqBy from 'lodash/uniqBy';
 
@@ -60,19 +59,10 @@ function buildExtendedData(values: ColumnValues): object {
   return { Data: entries.map(([name, value]) => ({ '@_name': name, value })) };
 }
 
-/**
- * Google Earth renders data values as HTML, so names are left out and `<` is escaped in JSON. The
- * placemarks' own names, which are plain text, carry the names instead.
- */
+/** Google Earth renders data values as HTML, so those that hold the user's text are left out. */
 function getBeamValues({ link, analysis }: AnalyzedLink): ColumnValues {
-  const lists = mapValues(getListValues(link), (json) =>
-    json?.toString().replaceAll('<', '\\u003c'),
-  );
-  return {
-    ...getResultValues(analysis),
-    ...omit(getInputValues(link), ['Link', 'Site A', 'Site B']),
-    ...lists,
-  };
+  const values = { ...getResultValues(analysis), ...getInputValues(link), ...getListValues(link) };
+  return omit(values, ['Link', 'Site A', 'Site B', 'Radio (JSON)']);
 }
 
 function buildBeamPlacemark(analyzedLink: AnalyzedLink): object {

@@ -9,13 +9,13 @@ import type { Site } from '@/lib/link/schema';
 import type { SiteId } from '@/lib/link/sites';
 
 import { LIMIT_MESSAGES, MAX_ROW_COUNT } from '../limits';
+import { type Geometry, parsePlacemarks, type Placemark } from './parsePlacemarks';
 import { getPositionKey } from '../survey/duplicates';
 import { type FieldId, FIELDS, isCoordinateField } from '../survey/fields';
 import type { Cell } from '../survey/parseCell';
 import { readRecords, type SurveyRecord } from '../survey/readRecords';
 import { recognizeHeader } from '../survey/recognizeHeader';
 import type { Survey } from '../survey/survey';
-import { type Geometry, parsePlacemarks, type Placemark } from './parsePlacemarks';
 
 const ABSOLUTE_ALTITUDE_NOTE = 'An altitude above sea level is not used as an antenna height.';
 

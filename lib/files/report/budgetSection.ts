@@ -1,4 +1,5 @@
 import { formatFigure } from '@/lib/format/figures';
+import { formatCompactNumber } from '@/lib/format/numbers';
 import { getApplicableDatasheetGain } from '@/lib/link/antennaGain';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
@@ -11,9 +12,13 @@ export function getExpectedLevelLabel({ analysis }: Report): string {
 }
 
 function renderGainRow({ link, analysis }: Report, siteId: SiteId): Markup {
-  const isEstimate = getApplicableDatasheetGain(link[`site${siteId}`], link.freqGHz) === null;
+  const site = link[`site${siteId}`];
+  const origin =
+    getApplicableDatasheetGain(site, link.freqGHz) === null
+      ? `at ${formatCompactNumber(site.efficiencyPct)}% efficiency`
+      : 'from the datasheet';
   return renderRow(
-    `Antenna gain ${siteId}, ${isEstimate ? 'estimated' : 'from datasheet'}`,
+    `Antenna gain ${siteId}, ${origin}`,
     formatFigure(analysis.results[`site${siteId}`].gainDbi, 'dBi'),
   );
 }

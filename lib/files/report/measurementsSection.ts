@@ -18,7 +18,7 @@ import { html, type Markup } from './markup';
 import type { Report } from './report';
 
 /** Per site. It keeps the report within two pages. */
-const MAX_LISTED_COUNT = 5;
+const MAX_LISTED_COUNT = 4;
 
 function renderMeasurement(measurement: Measurement, siteId: SiteId): Markup {
   const { measuredAt, rxDbm, expectedRxDbm, note } = measurement;
@@ -28,7 +28,7 @@ function renderMeasurement(measurement: Measurement, siteId: SiteId): Markup {
     format(measuredAt, 'd MMM yyyy, HH:mm'),
     formatFigure(rxDbm, 'dBm', 1),
     formatFigure(expectedRxDbm, 'dBm', 1),
-    html`<strong>${formatFigure(differenceDb, 'dB', 1)}</strong>`,
+    html`<strong>${(differenceDb ?? 0) > 0 && '+'}${formatFigure(differenceDb, 'dB', 1)}</strong>`,
     note,
   );
 }

@@ -38,7 +38,7 @@ function describeChart(path: PathAnalysis, settings: DisplaySettings): string {
   const inputs = [
     `Height margin ${formatCompactHeight(clearanceMarginM ?? 0, settings)}`,
     `tree allowance ${formatCompactHeight(clutterHeightM ?? 0, settings)}`,
-    `${formatCount(obstacleCount, 'obstacle')} entered`,
+    `${obstacleCount === 0 ? 'no obstacles' : formatCount(obstacleCount, 'obstacle')} entered`,
   ];
   return [
     `Line of sight and first Fresnel zone at k = ${formatKFactor(kFactor)}.`,

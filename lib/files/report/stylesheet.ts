@@ -7,7 +7,11 @@ const colors = PALETTES.light;
 /** System fonts only, because iOS prints HTML without access to the app's assets. */
 export const STYLESHEET: Markup = {
   html: `<style>
-@page { size: A4; margin: 12mm 14mm; }
+@page {
+  size: A4;
+  margin: 12mm 14mm;
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); color: ${colors.muted}; font: 9px sans-serif; }
+}
 * { box-sizing: border-box; margin: 0; }
 body {
   color: ${colors.foreground};
@@ -37,8 +41,10 @@ th { color: ${colors.muted}; font-size: 10px; font-weight: 600; vertical-align: 
 th:first-child, td:first-child { padding-left: 0; text-align: left; }
 .values td:first-child, .ends td:first-child { color: ${colors.muted}; }
 .ends { table-layout: fixed; }
-.modes, .readings { font-size: 10px; }
-.modes td + td, .modes th, .readings td, .readings th { white-space: nowrap; }
+.modes, .readings { font-size: 10px; line-height: 1.2; }
+.modes td:first-child { width: 100%; max-width: 0; overflow: hidden; text-overflow: ellipsis; }
+.modes:only-child { table-layout: fixed; }
+.modes td, .modes th, .readings td, .readings th { white-space: nowrap; }
 .readings tr > :nth-child(2) { text-align: left; }
 .readings tr > :last-child { width: 55%; padding-left: 18px; text-align: left; white-space: normal; }
 

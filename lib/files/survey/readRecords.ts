@@ -22,6 +22,8 @@ export interface SurveyRecord {
   note?: string;
 }
 
+const MANUAL_ELEVATION_NOTE = 'The file’s ground elevation is used instead of the terrain value.';
+
 function readPosition(reader: RowReader, siteId: SiteId | null): Coordinates | null {
   const pair = reader.readField('position', siteId, (cell) => parsePosition(cell.text));
   if (pair) return pair;
@@ -37,6 +39,7 @@ function readSite(reader: RowReader, siteId: SiteId | null): Site | null {
   const position = readPosition(reader, siteId);
   if (!position) return null;
   const groundElevM = reader.readNumber('groundElevM', siteId);
+  if (groundElevM !== undefined) reader.provenance.notes.push(MANUAL_ELEVATION_NOTE);
   return {
     name: reader.readName('siteName', siteId),
     ...position,

@@ -23,6 +23,9 @@ const SITE_NOUNS = ['site', 'end', 'station', 'side', 'point'];
 const QUALIFIER_PATTERN =
   /\b(?:wgs 84|nad 83|gps(?= *[a-z])|decimal|dec|dd|dms|pct|percent|in(?= [a-z]{2}| m\b))\b/g;
 
+/** "(−W)" and "(W+)" have opposite meanings, which the words alone do not show. */
+const SIGN_CONVENTION_PATTERN = /\((?=[^)]*[-+−=])\W*(s|w|south|west)\W*\)/i;
+
 const FIELD_PATTERNS = FIELD_IDS.map((fieldId) => ({
   fieldId,
   patterns: FIELDS[fieldId].headerPatterns.map((source) => new RegExp(`^(?:${source})$`)),
@@ -84,6 +87,7 @@ function canOneEndRepresentLink(fieldId: FieldId, words: string[]): boolean {
 /** The field, site and unit that a header names. Null if it has any word that is not understood. */
 export function recognizeHeader(header: string): HeaderMatch | null {
   if (header.length > MAX_HEADER_LENGTH || !/[a-z]/i.test(header)) return null;
+  if (SIGN_CONVENTION_PATTERN.test(header)) return null;
   const words = splitWords(header);
   const match =
     matchField(words, null) ??

@@ -21,7 +21,7 @@ export const HEIGHT_UNITS: Unit[] = [
 export const DIAMETER_UNITS: Unit[] = [
   ...HEIGHT_UNITS,
   { spellings: ['cm'], scale: 0.01 },
-  { spellings: ['inch', 'inches', 'in', '"', '″', '”'], scale: 0.0254 },
+  { spellings: ['inch', 'inches', 'in', '"', '”'], scale: 0.0254 },
 ];
 
 export const FREQUENCY_UNITS: Unit[] = [

@@ -1,5 +1,6 @@
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
+import { getColumnLabel, type Table } from './table';
 import {
   type Assignment,
   type FieldId,
@@ -8,7 +9,6 @@ import {
   isCoordinateField,
 } from '../survey/fields';
 import { HEIGHT_UNITS } from '../survey/units';
-import { getColumnLabel, type Table } from './table';
 
 /** The meaning of each column of a table. Null for a column that is not used. */
 export type ColumnMapping = (Assignment | null)[];
@@ -49,12 +49,24 @@ export function assignColumn(
   });
 }
 
-/** Names the lengths whose unit neither a header nor the user has stated. Null if there are none. */
-export function describeAssumedUnits(table: Table, mapping: ColumnMapping): string | null {
-  const labels = mapping.flatMap((column, index) => {
-    const isAssumed =
-      column?.unit === null && FIELDS[column.fieldId].units?.[0] === HEIGHT_UNITS[0];
-    return isAssumed ? [`“${getColumnLabel(table, index)}”`] : [];
-  });
-  return labels.length > 0 ? `The header gives no unit for ${labels.join(', ')}.` : null;
+function hasAssumedUnit(column: Assignment | null): boolean {
+  return column?.unit === null && FIELDS[column.fieldId].units?.[0] === HEIGHT_UNITS[0];
+}
+
+/** The labels of the columns that the user should check. */
+export interface MappingCaveats {
+  /** Lengths whose unit neither a header nor the user has stated. */
+  unitlessColumns: string[];
+  unusedColumns: string[];
+}
+
+export function listMappingCaveats(table: Table, mapping: ColumnMapping): MappingCaveats {
+  const listLabels = (predicate: (column: Assignment | null) => boolean): string[] =>
+    table.columns.flatMap(({ samples }, index) =>
+      samples.length > 0 && predicate(mapping[index]) ? [getColumnLabel(table, index)] : [],
+    );
+  return {
+    unitlessColumns: listLabels(hasAssumedUnit),
+    unusedColumns: listLabels((column) => !column),
+  };
 }

@@ -3,12 +3,12 @@ import minBy from 'lodash/minBy';
 import { parsePosition } from '@/lib/geo/parseCoordinates';
 import { getOtherSiteId, SITE_IDS } from '@/lib/link/sites';
 
+import { type ColumnMapping, isLinkMapping } from './columnMapping';
+import type { Table, TableColumn } from './table';
 import { type Assignment, FIELDS, isCoordinateField, isSiteField } from '../survey/fields';
 import { parseNumberCell, splitNumberList } from '../survey/parseCell';
 import { type HeaderMatch, recognizeHeader } from '../survey/recognizeHeader';
 import type { Unit } from '../survey/units';
-import { type ColumnMapping, isLinkMapping } from './columnMapping';
-import type { Table, TableColumn } from './table';
 
 type ColumnMatch = HeaderMatch & TableColumn & { columnIndex: number };
 

@@ -2,11 +2,11 @@ import takeWhile from 'lodash/takeWhile';
 
 import type { ParseResult } from '@/lib/input/parseResult';
 
+import { type ColumnMapping, isLinkMapping, listMissingColumns } from './columnMapping';
+import type { Table, TableRow } from './table';
 import type { Assignment } from '../survey/fields';
 import { readRecords, type SurveyRecord } from '../survey/readRecords';
 import type { Survey } from '../survey/survey';
-import { type ColumnMapping, isLinkMapping, listMissingColumns } from './columnMapping';
-import type { Table, TableRow } from './table';
 
 /** One comma whose digits cannot be a group of thousands. */
 const DECIMAL_COMMA_PATTERN = /^[^.,]*\d,(\d{1,2}|\d{4,})\D*$/;

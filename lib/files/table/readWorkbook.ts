@@ -5,16 +5,20 @@ import type { ParseResult } from '@/lib/input/parseResult';
 
 import { DAMAGED_FILE_MESSAGE } from '../archive';
 import { LIMIT_MESSAGES, MAX_ROW_COUNT } from '../limits';
-import { createRow, createTable, type Table, type TableRow } from './table';
+import { createRow, createTable, SAMPLE_ROW_COUNT, type Table, type TableRow } from './table';
 
 const DIMENSION_PATTERN = /<dimension ref="(?:\w+:)?([A-Z]+)(\d+)"/;
 const DIMENSION_SEARCH_LENGTH = 2048;
 
-/** The reader fills a sheet's whole rectangle, so a stray cell at XFD1048576 exhausts memory. */
-function hasOversizedDimension(entry: Uint8Array): boolean {
+/**
+ * Checks the range that a sheet declares, before the slow parse. The reader also fills that whole
+ * range, so a stray cell at XFD1048576 would exhaust the memory.
+ */
+function findDimensionError(entry: Uint8Array): string | null {
   const head = strFromU8(entry.subarray(0, DIMENSION_SEARCH_LENGTH), true);
   const [, columnLetters = '', rowCount] = DIMENSION_PATTERN.exec(head) ?? [];
-  return columnLetters.length > 2 && Number(rowCount) > MAX_ROW_COUNT;
+  if (Number(rowCount) > MAX_ROW_COUNT + SAMPLE_ROW_COUNT) return LIMIT_MESSAGES.sheetRowCount;
+  return columnLetters.length > 2 ? LIMIT_MESSAGES.columnCount : null;
 }
 
 /** Excel turns "10:46:35" into a time. As ISO text it is rejected and not read as a number. */
@@ -33,9 +37,8 @@ async function readSheets(entries: Unzipped): Promise<{ name: string; rows: Tabl
 
 /** Reads the unpacked entries of an XLSX file into one table for each sheet that has data. */
 export async function readWorkbook(entries: Unzipped): Promise<ParseResult<Table[]>> {
-  if (Object.values(entries).some(hasOversizedDimension)) {
-    return { ok: false, error: LIMIT_MESSAGES.rowCount };
-  }
+  const dimensionError = Object.values(entries).map(findDimensionError).find(Boolean);
+  if (dimensionError) return { ok: false, error: dimensionError };
   const sheets = await readSheets(entries).catch(() => []);
   if (sheets.length === 0) return { ok: false, error: DAMAGED_FILE_MESSAGE };
 

@@ -20,7 +20,7 @@ export interface TableRow {
 export interface TableColumn {
   /** Empty where the file has none. */
   header: string;
-  /** The column's values in the first rows. */
+  /** The column's first values. */
   samples: string[];
 }
 
@@ -34,9 +34,11 @@ export interface Table {
   headerCellCount: number;
 }
 
-/** The header is searched for, and samples are taken, in this many rows. */
+/** The number of rows searched for the header, and of the samples of a column. */
 export const SAMPLE_ROW_COUNT = 30;
 
+/** "(ft)" or "m AGL". A lone "South" is more likely the heading of a group of rows. */
+const UNIT_CELL_PATTERN = /^[([°]*(?!north|south|east|west)([a-z/%]+)(?: a[gms]+l)?[.)\]]*$/i;
 const ALL_UNITS = Object.values(FIELDS).flatMap((field) => field.units ?? []);
 
 export function getColumnLabel(table: Table, columnIndex: number): string {
@@ -71,10 +73,11 @@ function findHeaderRow(rows: TableRow[]): TableRow | undefined {
 
 /** The units in a row of units below the header, by column. Null for any other row. */
 function readUnitRow(row: TableRow | undefined): string[] | null {
-  if (!row || isDataRow(row)) return null;
-  const units = row.cells.map(
-    (cell) => (cell.match(/[a-z/%]+/gi) ?? []).find((word) => findUnit(ALL_UNITS, word)) ?? '',
-  );
+  if (!row || row.cells.some((cell) => /^\W?\d/.test(cell))) return null;
+  const units = row.cells.map((cell) => {
+    const word = UNIT_CELL_PATTERN.exec(cell)?.[1] ?? '';
+    return findUnit(ALL_UNITS, word) ? word : '';
+  });
   return units.some(Boolean) ? units : null;
 }
 
@@ -94,10 +97,12 @@ export function createTable(name: string, allRows: TableRow[]): ParseResult<Tabl
   if (rows.length === 0) return { ok: false, error: 'The file has no rows below its header.' };
   if (rows.length > MAX_ROW_COUNT) return { ok: false, error: LIMIT_MESSAGES.rowCount };
 
-  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const columns = times(columnCount, (index) => ({
     header: `${headerRow?.cells[index] ?? ''}${units?.[index] ? ` (${units[index]})` : ''}`,
-    samples: sampleRows.map((row) => row.cells[index]).filter(Boolean),
+    samples: rows
+      .map((row) => row.cells[index])
+      .filter(Boolean)
+      .slice(0, SAMPLE_ROW_COUNT),
   }));
   const headerCellCount = headerRow?.cells.length ?? columnCount;
   return { ok: true, value: { name, columns, rows, headerCellCount } };

@@ -1,0 +1,15 @@
+import { createFakeServices } from '@/test/fakes/services';
+import { pressControl } from '@/test/linkSteps';
+import { advanceTime, renderApp } from '@/test/renderApp';
+
+/** Starts the app on the import screen and picks a file with `content`. */
+export async function renderImportPreview(
+  content: string | Uint8Array,
+  services = createFakeServices(),
+) {
+  const app = await renderApp({ initialUrl: '/import', services });
+  services.files.queuePickedFile('survey', content);
+  await pressControl('button', 'Choose a file');
+  await advanceTime(100);
+  return app;
+}
