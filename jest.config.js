@@ -5,7 +5,6 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@?react-native',
-  '@exodus/bytes',
   '@gluestack-ui',
   '@shopify/flash-list',
   'magvar',

@@ -32,8 +32,8 @@ it('restores every field of a link on another device', async () => {
   expect(secondStore.getLinks()).toEqual([{ ...link, ...content }]);
 });
 
-it('reads back a radio whose name holds a replacement character', async () => {
-  const radios = [{ ...SAMPLE_LINK.plan.radio!, name: 'Cr\uFFFDte' }];
+it('is recognized among the import formats, with its radios', async () => {
+  const radios = [SAMPLE_LINK.plan.radio!];
   const file = createPickedFile('backup.json', writeBackup([], radios, TIME));
   expect(getValue(await readImportFile(file))).toMatchObject({ backup: { radios } });
 });

@@ -32,8 +32,7 @@ export function writeBackup(links: readonly Link[], radios: readonly Radio[], ti
     links,
     radios,
   });
-  // `decodeText` takes a literal U+FFFD for a decoding error, which would block the restore.
-  return JSON.stringify(backup).replaceAll('\uFFFD', '\\ufffd');
+  return JSON.stringify(backup);
 }
 
 export function readBackup(text: string): ParseResult<Backup> {

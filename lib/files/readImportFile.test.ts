@@ -25,11 +25,8 @@ function readFile(content: string | Uint8Array, name = 'survey') {
   return readImportFile(createPickedFile(name, content));
 }
 
-it.each([
-  ['UTF-8', Buffer.from(SITES_CSV)],
-  ['UTF-16, as Excel saves Unicode text', Buffer.from(`\uFEFF${SITES_CSV}`, 'utf16le')],
-])('reads accents in %s', async (_, bytes) => {
-  expect(getValue(await readFile(bytes))).toMatchObject({
+it('reads accents in UTF-8', async () => {
+  expect(getValue(await readFile(SITES_CSV))).toMatchObject({
     tables: [{ rows: [{ cells: ['Crête', '47.5', '-3.25'] }] }],
   });
 });
@@ -61,6 +58,7 @@ it.each([
 
 it.each([
   ['Windows-1252 text', Buffer.from(SITES_CSV, 'latin1'), 'Save it as “CSV UTF-8”'],
+  ['UTF-16 text', Buffer.from(`\uFEFF${SITES_CSV}`, 'utf16le'), 'not UTF-8'],
   ['a truncated archive', createZip({ 'doc.kml': KML }).subarray(0, 60), 'damaged'],
   ['an OpenDocument sheet', createZip({ 'content.xml': '<a/>' }), 'Save it as CSV, XLSX'],
   ['GeoJSON', '{"type":"FeatureCollection"}', 'not a Clearhop backup'],

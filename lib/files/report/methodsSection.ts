@@ -29,7 +29,7 @@ export function renderMethodsSection({ analysis, settings }: Report): Markup {
     },
     ...METHODS,
     ...listTerrainEntries(analysis.pathAnalysis?.sources ?? []),
-    ...OTHER_CREDITS.filter(({ title }) => title !== 'Map'),
+    ...OTHER_CREDITS,
   ];
   const paragraphs = entries.map(
     ({ title, text }) => html`<p class="note"><strong>${title}:</strong> ${text}</p>`,
