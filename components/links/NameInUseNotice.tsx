@@ -25,7 +25,9 @@ export function NameInUseNotice({ link, isOpenLink }: NameInUseNoticeProps): Rea
   const distance = formatDistance(computeDistanceKm(link.siteA, link.siteB), useSettings());
   const summary = `${distance}, edited ${formatRelativeTime(link.updatedAt, useCurrentTime())}.`;
   if (isOpenLink) {
-    return <Notice tone="info" icon={Copy} title="This link is already saved" message={summary} />;
+    return (
+      <Notice tone="info" icon={Copy} title="Overwrite the saved version?" message={summary} />
+    );
   }
   return (
     <Notice

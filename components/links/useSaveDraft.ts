@@ -4,6 +4,7 @@ import { useLinkStore } from '@/context/links';
 import { useTerrainLoader } from '@/context/linkTerrain';
 import { useServices } from '@/context/services';
 import { createDraftFromLink } from '@/lib/draft/draft';
+import { hasSameInputs } from '@/lib/link/hasSameInputs';
 import { saveDraft } from '@/lib/links/saveDraft';
 import type { SavedEdits } from '@/lib/storage/linkEdits';
 import type { WriteResult } from '@/lib/storage/writeResult';
@@ -28,12 +29,16 @@ export function useSaveDraft(): SaveDraft {
   const showToast = useShowToast();
 
   return async (name, targetId) => {
-    const result = await saveDraft(linkStore, { draft: getDraft(), name, targetId });
+    const draft = getDraft();
+    const result = await saveDraft(linkStore, { draft, name, targetId });
     haptics.playFeedback(result.ok ? 'success' : 'warning');
     if (!result.ok) return result;
 
     const { link, conflictCopy } = result.value;
-    updateDraft(() => createDraftFromLink(link));
+    // The sheet can be closed during a slow write, and input since then must stay.
+    updateDraft((currentDraft) =>
+      hasSameInputs(currentDraft.plan, draft.plan) ? createDraftFromLink(link) : currentDraft,
+    );
     const hasProfileWriteFailed = await terrainLoader.storeCachedProfile(link).then(
       () => false,
       () => true,

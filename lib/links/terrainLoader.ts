@@ -45,6 +45,16 @@ export interface TerrainLoader {
   waitUntilIdle: () => Promise<void>;
 }
 
+/** Resolves to whether the link is complete. After a failed write it is not, so a job reports it. */
+async function completeWithoutDownload(context: TerrainContext, id: string): Promise<boolean> {
+  const link = context.linkStore.getLink(id);
+  if (link === null) return true;
+  return applyLocalTerrain(context, link).then(
+    () => !needsDownload(context, link),
+    () => false,
+  );
+}
+
 async function runDownloadJob(context: TerrainContext, id: string): Promise<JobOutcome> {
   const link = context.linkStore.getLink(id);
   if (link === null) return { kind: 'done' };
@@ -76,21 +86,21 @@ export function createTerrainLoader({
   const yieldWhenDue = createTimeSlicer();
   let isStarted = false;
 
-  async function checkLink(id: string): Promise<void> {
-    await yieldWhenDue();
-    const link = isStarted ? linkStore.getLink(id) : null;
-    if (link === null) return;
-    // After a failed write, the job tries again and reports the failure.
-    const needsJob = await applyLocalTerrain(context, link).then(
-      () => needsDownload(context, link),
-      () => true,
-    );
-    if (needsJob && isStarted) queue.addJob(id);
-    else queue.removeJob(id);
+  /** The jobs are added together, so that the progress shows its total from the start. */
+  async function checkLinks(links: readonly Link[]): Promise<void> {
+    const jobIds: string[] = [];
+    for (const { id } of links) {
+      await yieldWhenDue();
+      const isComplete = await completeWithoutDownload(context, id);
+      if (isComplete) queue.removeJob(id);
+      else jobIds.push(id);
+      if (!isStarted) return;
+    }
+    jobIds.forEach(queue.addJob);
   }
 
-  function scheduleCheck({ id }: Link): void {
-    void enqueueCheck(() => checkLink(id));
+  function scheduleCheck(links: readonly Link[]): void {
+    void enqueueCheck(() => checkLinks(links));
   }
 
   function followLinkChanges(changes: LinkChange[]): void {
@@ -103,18 +113,18 @@ export function createTerrainLoader({
     );
     // A server that was unreachable comes back without a network event.
     if (linksToCheck.length > 0) queue.resumeJobs(['offline']);
-    linksToCheck.forEach(scheduleCheck);
+    scheduleCheck(linksToCheck);
   }
 
   /** Stores a profile that the Calculator has fetched for a saved link. */
   function followQueryCache(event: QueryCacheNotifyEvent): void {
     const isSuccess = event.type === 'updated' && event.action.type === 'success';
     if (!isSuccess || event.query.getObserversCount() === 0) return;
-    linkStore
+    const matchingLinks = linkStore
       .getLinks()
       .filter((link) => !queue.isJobRunning(link.id))
-      .filter((link) => isEqual(createProfileQuery(api, link).queryKey, event.query.queryKey))
-      .forEach(scheduleCheck);
+      .filter((link) => isEqual(createProfileQuery(api, link).queryKey, event.query.queryKey));
+    scheduleCheck(matchingLinks);
   }
 
   function cancelDownloads(): void {
@@ -125,7 +135,7 @@ export function createTerrainLoader({
   function start(): () => void {
     isStarted = true;
     void profiles.removeUnusedFiles();
-    linkStore.getLinks().forEach(scheduleCheck);
+    scheduleCheck(linkStore.getLinks());
     const unsubscribeLinks = subscribeToLinkChanges(linkStore, followLinkChanges);
     const unsubscribeQueries = queryClient.getQueryCache().subscribe(followQueryCache);
     return () => {

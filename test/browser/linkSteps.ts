@@ -50,6 +50,8 @@ export async function swipeLeft(page: Page, row: Locator) {
       touchPoints: [{ x: x + width * 0.7 - step * 15, y: y + height / 2 }],
     });
   }
+  // A finger that lifts while moving starts a fling, and Chromium discards the tap that ends one.
+  await page.waitForTimeout(200);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -53,6 +53,22 @@ test('check 8: a link deleted by a swipe is still gone after a reload', async ({
   await expect(row).toBeHidden();
 });
 
+test('releasing a swipe does not open the link', async ({ page }) => {
+  await seedLinks(page, [createSampleVariant('Depot')]);
+  await page.goto('/links');
+  await expect(getLinkRow(page, 'Depot')).toContainText('Clear');
+  const pointerY = (await getRowTop(page, 'Depot')) + 40;
+
+  await page.mouse.move(260, pointerY);
+  await page.mouse.down();
+  await page.mouse.move(190, pointerY, { steps: 10 });
+  await page.mouse.up();
+
+  await page.getByText('Delete', { exact: true }).click();
+  await expect(getButton(page, 'Delete link')).toBeVisible();
+  await expect(page).toHaveURL('/links');
+});
+
 test('a link saved online opens with its profile when the server is unreachable', async ({
   page,
 }) => {

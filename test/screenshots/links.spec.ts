@@ -69,6 +69,8 @@ test('no links', async ({ page }) => {
   await page.goto('/links');
   await expect(page.getByText(/^No saved links yet/)).toBeVisible();
   await capture(page, 'links-empty');
+  await getButton(page, 'Import and export').click();
+  await capture(page, 'links-empty-menu');
 });
 
 test('terrain loading, canceled and offline', async ({ page }) => {
@@ -88,8 +90,9 @@ test('terrain loading, canceled and offline', async ({ page }) => {
   await capture(page, 'links-offline');
 });
 
-test('unreadable record', async ({ page }) => {
-  await seedStorage(page, [...createLinkEntries(LINKS.slice(0, 2)), ['link/truncated', '{"vers']]);
+test('unreadable record and refused upload', async ({ page }) => {
+  const entries = createLinkEntries([{ ...LINKS[0], rejection: 'limitReached' }, LINKS[4]]);
+  await seedStorage(page, [...entries, ['link/truncated', '{"vers']]);
   await page.goto('/links');
   await expect(getLinkRow(page, 'Ridge – Water tower')).toContainText('Clear');
   await capture(page, 'links-unreadable');
