@@ -33,7 +33,6 @@ export const browserCompass: Compass = {
       listener({
         // `alpha` increases anticlockwise.
         magneticHeadingDeg: normalizeAzimuthDeg(-alpha),
-        trueHeadingDeg: null,
         isCalibrated: webkitCompassAccuracy >= 0,
       });
     }),

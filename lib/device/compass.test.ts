@@ -4,10 +4,13 @@ import { Accelerometer } from 'expo-sensors';
 import { deviceCompass } from '@/lib/device/compass';
 
 jest.mock('expo-location');
+jest.mock('expo-sensors', () => ({
+  Accelerometer: { addListener: jest.fn(), setUpdateInterval: jest.fn() },
+}));
 
 const subscription = { remove: jest.fn() };
 const watchNativeHeading = jest.mocked(watchHeadingAsync).mockResolvedValue(subscription);
-const addAccelerometerListener = jest.spyOn(Accelerometer, 'addListener');
+const addAccelerometerListener = jest.mocked(Accelerometer.addListener);
 addAccelerometerListener.mockReturnValue(subscription);
 
 async function convertHeading(heading: Partial<LocationHeadingObject>) {
@@ -18,15 +21,12 @@ async function convertHeading(heading: Partial<LocationHeadingObject>) {
   return listener.mock.calls[0][0];
 }
 
-test('reports a true heading of exactly −1 as unknown', async () => {
-  expect(await convertHeading({ trueHeading: -1 })).toMatchObject({
-    magneticHeadingDeg: 10,
-    trueHeadingDeg: null,
-  });
+test('reports the magnetic heading while the true heading is unknown', async () => {
+  expect(await convertHeading({ trueHeading: -1 })).toMatchObject({ magneticHeadingDeg: 10 });
 });
 
-test('wraps a negative true heading under west declination', async () => {
-  expect(await convertHeading({ trueHeading: -4 })).toMatchObject({ trueHeadingDeg: 356 });
+test('wraps a heading of 360° to 0°', async () => {
+  expect(await convertHeading({ magHeading: 360 })).toMatchObject({ magneticHeadingDeg: 0 });
 });
 
 test.each([

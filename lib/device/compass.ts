@@ -4,11 +4,12 @@ import { Accelerometer, type AccelerometerMeasurement, Magnetometer } from 'expo
 import type { Unsubscribe } from '@/lib/device/subscription';
 import { normalizeAzimuthDeg, toDegrees } from '@/lib/geo/angles';
 
-/** The direction of the phone's top edge, in [0°, 360°). */
+/**
+ * The direction of the phone's top edge, in [0°, 360°). The system's true heading is left out: it
+ * is unknown without a position fix, and the app applies the site's declination itself.
+ */
 export interface CompassHeading {
   magneticHeadingDeg: number;
-  /** Null until the system has a position from which to derive the declination. */
-  trueHeadingDeg: number | null;
   isCalibrated: boolean;
 }
 
@@ -21,17 +22,13 @@ export interface Compass {
   watchIsFlat: (listener: (isFlat: boolean) => void) => Unsubscribe;
 }
 
-/** Only this exact value means "unknown": Android reports other negative headings near north. */
-const UNKNOWN_TRUE_HEADING = -1;
 const HIGHEST_ACCURACY_LEVEL = 3;
 const MAX_FLAT_INCLINATION_DEG = 35;
 const ACCELEROMETER_INTERVAL_MS = 250;
 
-function toHeading(heading: Location.LocationHeadingObject): CompassHeading {
-  const { magHeading, trueHeading, accuracy } = heading;
+function toHeading({ magHeading, accuracy }: Location.LocationHeadingObject): CompassHeading {
   return {
     magneticHeadingDeg: normalizeAzimuthDeg(magHeading),
-    trueHeadingDeg: trueHeading === UNKNOWN_TRUE_HEADING ? null : normalizeAzimuthDeg(trueHeading),
     isCalibrated: accuracy >= HIGHEST_ACCURACY_LEVEL,
   };
 }

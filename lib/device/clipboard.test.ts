@@ -1,0 +1,7 @@
+import { deviceClipboard } from '@/lib/device/clipboard';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: async () => 'Copied message' }));
+
+test('reads the text on the clipboard', async () => {
+  expect(await deviceClipboard.readText()).toBe('Copied message');
+});
