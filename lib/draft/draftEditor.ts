@@ -18,6 +18,7 @@ export interface FormState {
 
 export interface DraftActions {
   getDraft: () => Draft;
+  getDraftKey: () => number;
   /** Opens another link, without asking about unsaved input. */
   replaceDraft: (draft: Draft) => void;
   updateDraft: (update: (draft: Draft) => Draft) => void;
@@ -51,6 +52,7 @@ export async function loadDraftEditor(storage: KeyValueStorage): Promise<DraftEd
 
   const actions: DraftActions = {
     getDraft: () => draftStore.getState().value,
+    getDraftKey: () => formStore.getState().draftKey,
     replaceDraft: (draft) => {
       draftStore.setState({ value: draft });
       formStore.setState(({ draftKey }) => createFormState(draftKey + 1));
