@@ -4,11 +4,14 @@ import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/components/AppRoot';
+import { GoogleMapView } from '@/components/map/GoogleMapView';
+import { hasGoogleMapsKey } from '@/components/map/hasGoogleMapsKey';
 import type { Services } from '@/context/services';
 import { createApiClient } from '@/lib/api/client';
 import { createLinkNotifier } from '@/lib/api/linkNotifier';
 import { getApiUrl } from '@/lib/device/apiUrl';
 import { deviceAppState } from '@/lib/device/appState';
+import { deviceClipboard } from '@/lib/device/clipboard';
 import { deviceCompass } from '@/lib/device/compass';
 import { deviceFiles } from '@/lib/device/files';
 import { createDeviceFileStorage } from '@/lib/device/fileStorage';
@@ -33,9 +36,11 @@ const services: Services = {
   network: deviceNetwork,
   appState: deviceAppState,
   share: deviceShare,
+  clipboard: deviceClipboard,
   files: deviceFiles,
   haptics: deviceHaptics,
   keepAwake: deviceKeepAwake,
+  MapView: hasGoogleMapsKey() ? GoogleMapView : null,
 };
 
 registerRootComponent(() => <AppRoot services={services} />);

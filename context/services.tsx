@@ -1,9 +1,11 @@
-import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { type ComponentType, createContext, type PropsWithChildren, type ReactNode } from 'react';
 
+import type { MapViewProps } from '@/context/mapView';
 import { useRequiredContext } from '@/context/useRequiredContext';
 import type { ApiClient } from '@/lib/api/client';
 import type { LinkNotifier } from '@/lib/api/linkNotifier';
 import type { AppStateMonitor } from '@/lib/device/appState';
+import type { ClipboardService } from '@/lib/device/clipboard';
 import type { Compass } from '@/lib/device/compass';
 import type { FileService } from '@/lib/device/files';
 import type { Haptics } from '@/lib/device/haptics';
@@ -27,9 +29,12 @@ export interface Services {
   network: NetworkMonitor;
   appState: AppStateMonitor;
   share: ShareService;
+  clipboard: ClipboardService;
   files: FileService;
   haptics: Haptics;
   keepAwake: KeepAwake;
+  /** Null in a build without a Google Maps key. */
+  MapView: ComponentType<MapViewProps> | null;
 }
 
 const ServicesContext = createContext<Services | null>(null);

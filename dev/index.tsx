@@ -8,7 +8,8 @@ import { AppRoot } from '@/components/AppRoot';
 import type { Services } from '@/context/services';
 import { browserCompass, browserNetwork } from '@/dev/fakes/events';
 import { browserLocation } from '@/dev/fakes/location';
-import { browserFiles, browserShare } from '@/dev/fakes/sharing';
+import { FakeMapView } from '@/dev/fakes/map/FakeMapView';
+import { browserClipboard, browserFiles, browserShare } from '@/dev/fakes/sharing';
 import { browserTokenStore, createBrowserFileStorage } from '@/dev/fakes/storage';
 import { createApiClient } from '@/lib/api/client';
 import { createLinkNotifier } from '@/lib/api/linkNotifier';
@@ -29,9 +30,12 @@ const services: Services = {
   network: browserNetwork,
   appState: deviceAppState,
   share: browserShare,
+  clipboard: browserClipboard,
   files: browserFiles,
   haptics: { playFeedback: noop },
   keepAwake: { acquireLock: () => noop },
+  // `/?noMapKey` previews a build without a Google Maps key.
+  MapView: new URLSearchParams(window.location.search).has('noMapKey') ? null : FakeMapView,
 };
 
 registerRootComponent(() => <AppRoot services={services} />);

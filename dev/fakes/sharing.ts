@@ -1,3 +1,4 @@
+import type { ClipboardService } from '@/lib/device/clipboard';
 import type { FileService, PickedFile } from '@/lib/device/files';
 import type { ShareService } from '@/lib/device/share';
 
@@ -19,6 +20,10 @@ function toPickedFile(file: File): PickedFile {
 
 export const browserShare: ShareService = {
   shareText: async (text) => window.alert(text),
+};
+
+export const browserClipboard: ClipboardService = {
+  readText: () => navigator.clipboard.readText(),
 };
 
 export const browserFiles: FileService = {

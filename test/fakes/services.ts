@@ -1,6 +1,8 @@
 import { jest } from '@jest/globals';
 
+import { GoogleMapView } from '@/components/map/GoogleMapView';
 import type { Services } from '@/context/services';
+import type { ClipboardService } from '@/lib/device/clipboard';
 import type { FileService } from '@/lib/device/files';
 import type { Haptics } from '@/lib/device/haptics';
 import type { ShareService } from '@/lib/device/share';
@@ -55,9 +57,11 @@ export function createFakeServices(api = createFakeApi()) {
     network: createFakeNetwork(),
     appState: createFakeAppState(),
     share: { shareText: jest.fn<ShareService['shareText']>(async () => {}) },
+    clipboard: { readText: jest.fn<ClipboardService['readText']>(async () => '') },
     files: createFakeFiles(),
     haptics: { playFeedback: jest.fn<Haptics['playFeedback']>() },
     keepAwake: createFakeKeepAwake(),
+    MapView: GoogleMapView as Services['MapView'],
   };
   return services satisfies Services;
 }
