@@ -1,0 +1,44 @@
+import { useShowToast } from '@/components/ui/useShowToast';
+import { useDraftActions } from '@/context/draft';
+import { useSettings } from '@/context/settings';
+import { formatDistance, formatHeight } from '@/lib/format/figures';
+import type { Coordinates } from '@/lib/geo/coordinates';
+import { computeDistanceKm } from '@/lib/geo/geodesy';
+import { moveSite } from '@/lib/link/editPlan';
+import { getSitePosition, type SiteId } from '@/lib/link/sites';
+import { undoSiteMove } from '@/lib/map/undoSiteMove';
+import type { DisplaySettings } from '@/lib/settings/settings';
+
+function formatDisplacement(distanceKm: number, settings: DisplaySettings): string {
+  return distanceKm < 1
+    ? formatHeight(distanceKm * 1000, settings, 0)
+    : formatDistance(distanceKm, settings);
+}
+
+/** Returns a function that moves a site, and offers Undo if that replaced a position. */
+export function useMoveSite(): (siteId: SiteId, position: Coordinates) => void {
+  const { getDraft, getDraftKey, updatePlan } = useDraftActions();
+  const settings = useSettings();
+  const showToast = useShowToast();
+
+  return (siteId, position) => {
+    const draftKey = getDraftKey();
+    const planBefore = getDraft().plan;
+    const planAfter = moveSite(planBefore, siteId, position);
+    updatePlan(() => planAfter);
+
+    function undoMove(): void {
+      if (getDraftKey() !== draftKey) return;
+      updatePlan((plan) => undoSiteMove(plan, { siteId, planBefore, planAfter }));
+    }
+
+    const previousPosition = getSitePosition(planBefore[`site${siteId}`]);
+    if (previousPosition === null) return;
+    const distanceKm = computeDistanceKm(previousPosition, position);
+    showToast({
+      tone: 'info',
+      message: `Site ${siteId} moved ${formatDisplacement(distanceKm, settings)}`,
+      action: { label: 'Undo', onPress: undoMove },
+    });
+  };
+}

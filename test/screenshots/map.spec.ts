@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+
+import { type Draft, SAMPLE_DRAFT } from '@/lib/draft/draft';
+import type { DraftSite } from '@/lib/link/draftPlan';
+import { updateSite } from '@/lib/link/editPlan';
+import { encodeRecord } from '@/lib/storage/record';
+import { getField } from '@/test/browser/calculator';
+import { capture } from '@/test/browser/capture';
+import { expect, test } from '@/test/browser/fixtures';
+import { getButton, seedStorage } from '@/test/browser/linkSteps';
+import { dragMarker, getMarker, longPressMap } from '@/test/browser/mapSteps';
+
+const LONG_NAME = 'Cumberland Mountain fire lookout, north-east leg, upper deck';
+
+/** Opens the Map with the sample link, changed by `siteA` and `siteB`. */
+async function openMap(
+  page: Page,
+  { siteA = {} as Partial<DraftSite>, siteB = {} as Partial<DraftSite>, url = '/map' } = {},
+) {
+  const plan = updateSite(updateSite(SAMPLE_DRAFT.plan, 'A', siteA), 'B', siteB);
+  await seedStorage(page, [['draft', encodeRecord({ ...SAMPLE_DRAFT, plan } satisfies Draft)]]);
+  await page.goto(url);
+}
+
+test('a link, its layers and its sheets', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 36.281, longitude: -84.18 });
+  await openMap(page);
+  await getButton(page, 'Show my position').click();
+  await expect(getMarker(page, 'Site B')).not.toBeInViewport();
+  await getButton(page, 'Fit to link').click();
+  await expect(getMarker(page, 'Critical point')).toBeVisible();
+  await capture(page, 'map-satellite');
+
+  await page.getByRole('radio', { name: 'Road' }).click();
+  await capture(page, 'map-road');
+
+  await getMarker(page, 'Critical point').click();
+  await capture(page, 'map-critical-point');
+  await getButton(page, 'Cancel').click();
+
+  await longPressMap(page, 300, 450);
+  await capture(page, 'map-long-press');
+  await getButton(page, 'Cancel').click();
+
+  await dragMarker(page, 'Site B', { x: -30, y: 20 });
+  await capture(page, 'map-drag-undo');
+});
+
+test('a blocked path with long names and a landmark', async ({ page }) => {
+  await openMap(page, {
+    siteA: { name: LONG_NAME, landmark: { name: LONG_NAME, lat: 36.21, lng: -84.22 } },
+    siteB: { name: LONG_NAME, lat: 36.29, lng: -84.33 },
+  });
+  await expect(page.getByRole('button', { name: /Path blocked$/ })).toBeVisible();
+  await capture(page, 'map-blocked');
+
+  await getMarker(page, 'Landmark A').click();
+  await capture(page, 'map-landmark-menu');
+});
+
+test('a landmark that Align asked for', async ({ page }) => {
+  await openMap(page, { url: '/map?landmark=A' });
+  await expect(getButton(page, 'Back to Align')).toBeVisible();
+  await capture(page, 'map-landmark-request');
+
+  await longPressMap(page, 300, 200);
+  await getField(page, 'Name').fill('Church tower');
+  await capture(page, 'map-landmark-name');
+});
+
+test('no sites', async ({ page }) => {
+  await page.goto('/map');
+  await expect(page.getByText('No sites yet')).toBeVisible();
+  await capture(page, 'map-no-sites');
+});
+
+test('one site', async ({ page }) => {
+  await openMap(page, { siteB: { lat: undefined } });
+  await expect(page.getByText('Now set Site B')).toBeVisible();
+  await capture(page, 'map-one-site');
+});
+
+test('sites too close', async ({ page }) => {
+  await openMap(page, { siteB: { lat: 36.26673, lng: -84.16667 } });
+  await expect(page.getByRole('heading', { name: /at least 10 m apart/ })).toBeVisible();
+  await capture(page, 'map-too-close');
+});
+
+test('location denied', async ({ page }) => {
+  await openMap(page);
+  await getButton(page, 'Show my position').click();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await capture(page, 'map-location-denied');
+});
+
+test('terrain downloading', async ({ page }) => {
+  await page.route('**/profile?*', (route) =>
+    route.fulfill({ status: 202, json: { retryAfterS: 1 } }),
+  );
+  await openMap(page);
+  await expect(page.getByText('Downloading terrain…')).toBeVisible();
+  await capture(page, 'map-downloading');
+});
+
+test('across the antimeridian, with terrain unavailable', async ({ page }) => {
+  await page.route(/\/(profile|elevation)\?/, (route) => route.abort());
+  await openMap(page, {
+    siteA: { name: 'Buca Bay', lat: -16.67, lng: 179.84 },
+    siteB: { name: 'Des Voeux Peak', lat: -16.84, lng: -179.97 },
+  });
+  await expect(page.getByText('Terrain unavailable')).toBeVisible();
+  await capture(page, 'map-antimeridian');
+});
+
+test('no Google key', async ({ page }) => {
+  await openMap(page, { url: '/map?noMapKey' });
+  await expect(page.getByRole('button', { name: /Path clear$/ })).toBeVisible();
+  await capture(page, 'map-no-key');
+});
