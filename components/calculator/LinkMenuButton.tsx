@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { usePasteHandoff } from '@/components/align/usePasteHandoff';
 import { useDraftExportMenuItems } from '@/components/files/useExportMenuItems';
 import { IconButton } from '@/components/ui/IconButton';
 import { useShowMenu } from '@/components/ui/useShowMenu';
@@ -17,6 +18,7 @@ export function LinkMenuButton(): ReactElement {
   const openDraft = useOpenDraft();
   const showMenu = useShowMenu();
   const exportItems = useDraftExportMenuItems();
+  const pasteItem = usePasteHandoff();
 
   function showLinkMenu(): void {
     showMenu({
@@ -24,6 +26,7 @@ export function LinkMenuButton(): ReactElement {
       items: [
         { label: 'New link', icon: Plus, onPress: () => void openDraft(EMPTY_DRAFT) },
         { label: 'Swap sites', icon: ArrowLeftRight, onPress: () => updatePlan(swapSites) },
+        pasteItem,
         ...exportItems,
       ],
     });

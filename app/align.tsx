@@ -1,0 +1,1 @@
+export { AlignScreen as default } from '@/components/align/AlignScreen';

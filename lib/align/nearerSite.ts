@@ -1,0 +1,15 @@
+import type { Coordinates } from '@/lib/geo/coordinates';
+import { computeDistanceKm } from '@/lib/geo/geodesy';
+import type { Path, SiteId } from '@/lib/link/sites';
+
+/** Null when a fix with `accuracyM` could be nearer to either end. */
+export function findNearerSiteId(
+  path: Path,
+  position: Coordinates,
+  accuracyM: number | null,
+): SiteId | null {
+  const differenceM =
+    (computeDistanceKm(position, path.siteB) - computeDistanceKm(position, path.siteA)) * 1000;
+  if (Math.abs(differenceM) <= 2 * (accuracyM ?? 0)) return null;
+  return differenceM > 0 ? 'A' : 'B';
+}

@@ -1,0 +1,78 @@
+import {
+  allowLocation,
+  emitHeading,
+  pasteHandoff,
+  readMagneticAzimuthDeg,
+  recordMeasurement,
+} from '@/test/browser/alignSteps';
+import { fillFields, openSampleLink } from '@/test/browser/calculator';
+import { expect, test } from '@/test/browser/fixtures';
+import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/linkSteps';
+
+test('offline, a saved link is aligned and recorded at both ends', async ({ page, context }) => {
+  await allowLocation(page);
+  await openSampleLink(page);
+  await saveDraftAs(page, 'Job 17');
+  await expect(page.getByText('Saved “Job 17”')).toBeVisible();
+  await getButton(page, 'Link actions').click();
+  await page.getByRole('menuitem', { name: 'New link' }).click();
+  // The reload empties the terrain cache in memory, so only the stored profile remains.
+  await page.reload();
+  await page.getByRole('tab', { name: 'Links' }).click();
+  await context.setOffline(true);
+  await getLinkRow(page, 'Job 17').click();
+  await getButton(page, 'Align on site').click();
+
+  for (const [end, level] of [
+    ['At Ridge', '-45'],
+    ['At Water tower', '-46'],
+  ]) {
+    await page.getByRole('radio', { name: end }).click();
+    await expect(page.getByRole('radio', { name: end })).toBeChecked();
+    const magneticAzimuthDeg = await readMagneticAzimuthDeg(page);
+    await emitHeading(page, magneticAzimuthDeg - 8);
+    await expect(page.getByLabel('Compass: Turn right 8°')).toBeVisible();
+    await emitHeading(page, magneticAzimuthDeg);
+    await expect(page.getByLabel('Compass: On bearing')).toBeVisible();
+
+    await fillFields(page, { 'Measured level': level });
+    await expect(page.getByText(/dB low: aligned$/)).toBeVisible();
+    await recordMeasurement(page, level, `${end}, dry`);
+  }
+
+  await context.setOffline(false);
+  await page.reload();
+  await expect(page.getByLabel('Reading: −45.0 dBm')).toBeVisible();
+  await expect(page.getByLabel('Reading: −46.0 dBm')).toBeVisible();
+  await expect(page.getByText('At Ridge, dry')).toBeVisible();
+});
+
+test('the other crew pastes the message offline and sees the same figures', async ({
+  page,
+  secondPage,
+}) => {
+  await openSampleLink(page);
+  await getButton(page, 'Align on site').click();
+  const sharedMessage = page.waitForEvent('dialog').then(async (dialog) => {
+    await dialog.dismiss();
+    return dialog.message();
+  });
+  await getButton(page, 'Send to the other crew').click();
+  await page.getByRole('radio', { name: 'At Water tower' }).click();
+  await expect(page.getByRole('radio', { name: 'At Water tower' })).toBeChecked();
+  const tilt = await page.getByLabel(/^Tilt: /).innerText();
+  const expectedLevel = await page
+    .getByLabel(/^Expected on site: /)
+    .filter({ visible: true })
+    .innerText();
+
+  await secondPage.goto('/');
+  await getButton(secondPage, 'Link actions').waitFor();
+  await secondPage.context().setOffline(true);
+  await pasteHandoff(secondPage, await sharedMessage);
+  await getButton(secondPage, 'Open and align').click();
+
+  await expect(secondPage.getByRole('radio', { name: 'At Water tower' })).toBeChecked();
+  await expect(secondPage.getByLabel(/^Tilt: /)).toHaveText(tilt);
+  await expect(secondPage.getByLabel(/^Sender’s expected: /)).toHaveText(expectedLevel);
+});

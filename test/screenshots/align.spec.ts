@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+
+import type { Handoff } from '@/lib/align/handoff';
+import { SAMPLE_DRAFT } from '@/lib/draft/draft';
+import type { DraftSite } from '@/lib/link/draftPlan';
+import { updateSite } from '@/lib/link/editPlan';
+import { encodeRecord } from '@/lib/storage/record';
+import { createLevelLink, createTestHandoff, getHandoffRoute } from '@/test/alignFixtures';
+import {
+  allowLocation,
+  emitHeading,
+  readMagneticAzimuthDeg,
+  recordMeasurement,
+} from '@/test/browser/alignSteps';
+import { fillFields } from '@/test/browser/calculator';
+import { capture } from '@/test/browser/capture';
+import { test } from '@/test/browser/fixtures';
+import { getButton, seedLinks, seedStorage } from '@/test/browser/linkSteps';
+import { changeSite, createMeasurement } from '@/test/linkFixtures';
+
+const WHOLE_SCREEN = { height: 1750 };
+const LONG_NAME = 'Cumberland Mountain repeater, north-east face, upper platform'.slice(0, 60);
+const TENNESSEE_MORNING = new Date('2027-07-02T14:00:00Z');
+
+async function openAlign(
+  page: Page,
+  siteA: Partial<DraftSite> = {},
+  siteB: Partial<DraftSite> = {},
+) {
+  const plan = updateSite(updateSite(SAMPLE_DRAFT.plan, 'A', siteA), 'B', siteB);
+  await seedStorage(page, [['draft', encodeRecord({ ...SAMPLE_DRAFT, plan })]]);
+  await page.clock.setSystemTime(TENNESSEE_MORNING);
+  await page.goto('/align?site=A');
+  await page.getByLabel(/^Compass: /).waitFor();
+}
+
+async function openPreview(page: Page, handoff: Handoff) {
+  await page.goto(getHandoffRoute(handoff));
+  await getButton(page, 'Open and align').waitFor();
+}
+
+test('the live compass and the diagnoses', async ({ page }) => {
+  await allowLocation(page);
+  await openAlign(
+    page,
+    { landmark: { name: 'Church tower', lat: 36.28, lng: -84.175 } },
+    { measurements: [createMeasurement({ rxDbm: -45.5, expectedRxDbm: -44 })] },
+  );
+  await page.getByLabel(/^Tilt: \d/).waitFor();
+  const azimuthDeg = await readMagneticAzimuthDeg(page);
+  await emitHeading(page, azimuthDeg - 8);
+  await fillFields(page, { 'Measured level': '-63.5' });
+  await capture(page, 'align-side-lobe');
+
+  await recordMeasurement(page, '-45.2', 'Light rain, before tightening');
+  await emitHeading(page, azimuthDeg);
+  await fillFields(page, { 'Measured level': '-44.8' });
+  await capture(page, 'align-on-bearing', WHOLE_SCREEN);
+
+  await emitHeading(page, azimuthDeg + 125, { isCalibrated: false });
+  await fillFields(page, { 'Measured level': '52' });
+  await capture(page, 'align-uncalibrated', { height: 1000 });
+
+  await emitHeading(page, azimuthDeg, { beta: 80 });
+  await fillFields(page, { 'Measured level': '-52' });
+  await capture(page, 'align-not-flat', { height: 1000 });
+});
+
+test('no permission, a blocked path, long names and a failed write', async ({ page }) => {
+  await openAlign(
+    page,
+    { name: LONG_NAME, landmark: { name: LONG_NAME, lat: 36.28, lng: -84.175 } },
+    { name: LONG_NAME, lng: -84.4, measurements: [1, 2, 3, 4].map(() => createMeasurement()) },
+  );
+  await page.getByText(/^The path is blocked/).waitFor();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('The storage quota is exceeded.');
+    };
+  });
+  await fillFields(page, { 'Measured level': '-50' });
+  await page.getByRole('button', { name: /^Record at / }).click();
+  await capture(page, 'align-blocked', { height: 2300 });
+});
+
+test('no sensor and no terrain', async ({ page }) => {
+  await page.addInitScript(() => Reflect.deleteProperty(window, 'DeviceOrientationEvent'));
+  await openAlign(page, { lat: 72, lng: -115 }, { lat: 72.1, lng: -115.1 });
+  await capture(page, 'align-no-sensor', { height: 1200 });
+});
+
+test('at the magnetic pole', async ({ page }) => {
+  await openAlign(page, { lat: 87, lng: -154 }, { lat: 87.1, lng: -154 });
+  await capture(page, 'align-weak-field', { height: 1200 });
+});
+
+test('a sensor that does not respond', async ({ page }) => {
+  await allowLocation(page);
+  await openAlign(page);
+  await page.getByText('The compass is not responding').waitFor();
+  await capture(page, 'align-no-heading');
+});
+
+test('nothing to align, nothing to paste, and a damaged link', async ({ page }) => {
+  await page.goto('/align');
+  await page.getByText('Nothing to align yet').waitFor();
+  await capture(page, 'align-empty');
+  await getButton(page, 'Paste a link from a crew').click();
+  await capture(page, 'align-handoff-missing');
+  await page.goto(getHandoffRoute(createTestHandoff()).slice(0, -20));
+  await page.getByText('This link is damaged').waitFor();
+  await capture(page, 'align-handoff-malformed');
+});
+
+test('a plan from a crew', async ({ page }) => {
+  await openPreview(page, createTestHandoff());
+  await capture(page, 'align-handoff-preview');
+  await getButton(page, 'Open and align').click();
+  await capture(page, 'align-sender-figures', { height: 1200 });
+});
+
+test('a plan from a crew that differs from the saved link', async ({ page }) => {
+  const content = changeSite(createLevelLink({ name: LONG_NAME }), 'B', { name: LONG_NAME });
+  await seedLinks(page, [{ ...content, freqGHz: 23 }]);
+  await openPreview(
+    page,
+    createTestHandoff({ content, expectedLevel: { rxDbm: -42.2, caveats: ['terrainNotChecked'] } }),
+  );
+  await capture(page, 'align-handoff-modified');
+});
