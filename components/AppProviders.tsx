@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { AlignProvider } from '@/context/align';
 import { DraftProvider } from '@/context/draft';
 import { DraftTerrainLoader } from '@/context/DraftTerrainLoader';
 import { LinksProvider } from '@/context/links';
@@ -25,7 +26,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
                   <LinkTerrainProvider>
                     <DraftProvider>
                       <DraftTerrainLoader />
-                      <SheetsProvider>{children}</SheetsProvider>
+                      <AlignProvider>
+                        <SheetsProvider>{children}</SheetsProvider>
+                      </AlignProvider>
                     </DraftProvider>
                   </LinkTerrainProvider>
                 </TerrainQueriesProvider>

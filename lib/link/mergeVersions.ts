@@ -84,7 +84,7 @@ function getContentWithoutFieldData(content: LinkContent): LinkContent {
 }
 
 /** Decided by the closest pair of sites, because either version may also have moved a site. */
-function hasSwappedSites(first: Path, second: Path): boolean {
+export function hasSwappedSites(first: Path, second: Path): boolean {
   const sameEndDistanceKm = Math.min(
     computeDistanceKm(first.siteA, second.siteA),
     computeDistanceKm(first.siteB, second.siteB),

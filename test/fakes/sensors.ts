@@ -52,7 +52,7 @@ export function createFakeCompass() {
   const flatStates = createEmitter<boolean>();
 
   const compass = {
-    isAvailable: jest.fn(async () => true),
+    isAvailable: jest.fn(async (): Promise<boolean> => true),
     watchHeading: jest.fn(async (listener: (heading: CompassHeading) => void) =>
       headings.subscribe(listener),
     ),
