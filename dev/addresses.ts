@@ -10,4 +10,7 @@ export const PORTS = {
 
 export const API_URL = `http://127.0.0.1:${PORTS.api}`;
 export const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
-export const DATABASE_URL = process.env.DATABASE_URL || 'postgresql:///clearhop';
+
+// The task queue is in the database, so workers that shared one would take each other's mail.
+const DATABASE_NAME = PORT_OFFSET === 0 ? 'clearhop' : `clearhop_${PORT_OFFSET}`;
+export const DATABASE_URL = process.env.DATABASE_URL || `postgresql:///${DATABASE_NAME}`;
