@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type TextAnchor, Text as SvgText } from 'react-native-svg';
 
 import { useThemeColors } from '@/context/theme';
 import type { ColorToken } from '@/lib/theme/palettes';
 
+/** No `fontWeight`: on Android, a bold weight replaces a font loaded at run time with the system's. */
 const VARIANTS = {
   tick: { fontFamily: 'Inter_400Regular', fontSize: 11 },
   label: { fontFamily: 'Inter_600SemiBold', fontSize: 12 },
@@ -19,7 +20,7 @@ interface ChartTextProps {
   color?: ColorToken;
 }
 
-export function ChartText({
+export const ChartText = memo(function ChartText({
   x,
   y,
   text,
@@ -42,4 +43,4 @@ export function ChartText({
       </SvgText>
     </>
   );
-}
+});

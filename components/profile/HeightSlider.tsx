@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import round from 'lodash/round';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlanField } from '@/components/calculator/PlanField';
@@ -34,7 +34,11 @@ function toHeightM(sliderValue: number, { heightUnit }: DisplaySettings): number
   return round(Math.round(heightM / unitM) * unitM, 4);
 }
 
-export function HeightSlider({ siteId }: { siteId: SiteId }): ReactElement {
+export const HeightSlider = memo(function HeightSlider({
+  siteId,
+}: {
+  siteId: SiteId;
+}): ReactElement {
   const settings = useSettings();
   const colors = useThemeColors();
   const { fontScale } = useWindowDimensions();
@@ -71,4 +75,4 @@ export function HeightSlider({ siteId }: { siteId: SiteId }): ReactElement {
       </View>
     </View>
   );
-}
+});

@@ -13,7 +13,8 @@ import {
   type SuggestionOption,
 } from '@/lib/path/describeSuggestions';
 import type { PathAnalysis } from '@/lib/path/pathAnalysis';
-import { type AntennaHeights, suggestHeights } from '@/lib/path/suggestHeights';
+import { suggestHeights } from '@/lib/path/suggestHeights';
+import type { AntennaHeights } from '@/lib/propagation/clearance';
 
 import { HeightSlider } from './HeightSlider';
 

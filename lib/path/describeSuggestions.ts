@@ -1,8 +1,9 @@
 import { formatHeight } from '@/lib/format/figures';
 import { RANGES } from '@/lib/link/limits';
+import type { AntennaHeights } from '@/lib/propagation/clearance';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
-import type { AntennaHeights, HeightSuggestions, SuggestionTarget } from './suggestHeights';
+import type { HeightSuggestions, SuggestionTarget } from './suggestHeights';
 
 const TARGETS = ['A', 'B', 'both'] as const;
 const VERBS = { raise: 'Raise', lower: 'Lower' };

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { getNumberFormat } from '@/lib/input/numberFormats';
+import type { AntennaHeights } from '@/lib/propagation/clearance';
 import { DEFAULT_SETTINGS, type DisplaySettings } from '@/lib/settings/settings';
 import {
   analyzeScenario,
@@ -9,7 +10,7 @@ import {
   type PathScenario,
 } from '@/test/pathFixtures';
 
-import { type AntennaHeights, suggestHeights } from './suggestHeights';
+import { suggestHeights } from './suggestHeights';
 
 const TYPED_GROUND = { groundElevM: 0, elevSource: 'manual' } as const;
 

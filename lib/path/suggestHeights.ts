@@ -4,7 +4,7 @@ import round from 'lodash/round';
 import { METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
 import { RANGES } from '@/lib/link/limits';
 import { getOtherSiteId, type SiteId } from '@/lib/link/sites';
-import { computeRequiredHeightM } from '@/lib/propagation/clearance';
+import { type AntennaHeights, computeRequiredHeights } from '@/lib/propagation/clearance';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
 import { isMeasurable } from './assessClearance';
@@ -13,9 +13,6 @@ import type { PathAnalysis } from './pathAnalysis';
 const MAX_HEIGHT_M = RANGES.antennaHeightM.max;
 /** Keeps a solution that falls on a rounding step above the floating-point error of the checks. */
 const ROUNDING_TOLERANCE_M = 1e-6;
-
-/** Above ground, in meters. */
-export type AntennaHeights = Record<SiteId, number>;
 
 /** The antennas that a suggestion moves. */
 export type SuggestionTarget = SiteId | 'both';
@@ -35,33 +32,27 @@ interface Solver {
   current: AntennaHeights;
   excessClearanceM: number;
   clearanceMarginM: number;
-  /** The exact lowest Clear height of one antenna. */
-  solveHeightM: (siteId: SiteId, otherAntennaHeightM: number) => number;
+  /** The exact lowest Clear height of each antenna while the other stays at its `heights` value. */
+  solveHeights: (heights: AntennaHeights) => AntennaHeights;
   /** Up to a tenth of the display unit, so that the displayed value is Clear too. */
   roundUp: (heightM: number) => number;
 }
 
 function createSolver(analysis: PathAnalysis, { heightUnit }: DisplaySettings): Solver | null {
-  const { freqGHz, clearanceMarginM, excessClearanceM, kFactor, worstCase } = analysis;
+  const { points, freqGHz, clearanceMarginM, excessClearanceM, kFactor, worstCase } = analysis;
   if (!isMeasurable(analysis) || excessClearanceM === null) return null;
   if (freqGHz === null || clearanceMarginM === null) return null;
 
-  const lastIndex = analysis.points.length - 1;
-  const points = analysis.points.map(({ distKm, elevationM }, index) => ({
-    distKm,
-    elevationM: index === 0 || index === lastIndex ? elevationM : elevationM + clearanceMarginM,
-  }));
-  const criteria = [{ kFactor, fresnelFraction: 1 }, worstCase];
   const stepM = METERS_PER_HEIGHT_UNIT[heightUnit] / 10;
   return {
     current: { A: analysis.antennaA.heightM, B: analysis.antennaB.heightM },
     excessClearanceM,
     clearanceMarginM,
-    solveHeightM: (raisedSite, otherAntennaHeightM) => {
-      const input = { points, raisedSite, otherAntennaHeightM, freqGHz };
-      return Math.max(
-        ...criteria.map((item) => computeRequiredHeightM({ ...input, ...item }) ?? Infinity),
-      );
+    solveHeights: (heights) => {
+      const input = { points, heights, freqGHz, marginM: clearanceMarginM };
+      const median = computeRequiredHeights({ ...input, kFactor, fresnelFraction: 1 });
+      const worst = computeRequiredHeights({ ...input, ...worstCase });
+      return { A: Math.max(median.A, worst.A), B: Math.max(median.B, worst.B) };
     },
     roundUp: (heightM) => round(Math.ceil((heightM + ROUNDING_TOLERANCE_M) / stepM) * stepM, 9),
   };
@@ -71,10 +62,11 @@ function shiftHeights(heights: AntennaHeights, changeM: number): AntennaHeights 
   return { A: round(heights.A + changeM, 9), B: round(heights.B + changeM, 9) };
 }
 
-function raiseOne(solver: Solver, siteId: SiteId, heights: AntennaHeights): AntennaHeights | null {
-  const requiredM = solver.solveHeightM(siteId, heights[getOtherSiteId(siteId)]);
-  if (requiredM > MAX_HEIGHT_M) return null;
-  return { ...heights, [siteId]: clamp(solver.roundUp(requiredM), heights[siteId], MAX_HEIGHT_M) };
+function raiseOne(solver: Solver, siteId: SiteId, required: AntennaHeights): AntennaHeights | null {
+  const { current } = solver;
+  if (required[siteId] > MAX_HEIGHT_M) return null;
+  const heightM = clamp(solver.roundUp(required[siteId]), current[siteId], MAX_HEIGHT_M);
+  return { ...current, [siteId]: heightM };
 }
 
 /** Both rise by the same amount. Once the higher one is at the limit, the other rises alone. */
@@ -83,17 +75,16 @@ function raiseBoth(solver: Solver): AntennaHeights | null {
   const heights = shiftHeights(current, solver.roundUp(-solver.excessClearanceM));
   const higherSiteId = current.A >= current.B ? 'A' : 'B';
   if (heights[higherSiteId] <= MAX_HEIGHT_M) return heights;
-  return raiseOne(solver, getOtherSiteId(higherSiteId), {
-    ...current,
-    [higherSiteId]: MAX_HEIGHT_M,
-  });
+
+  const capped = { ...current, [higherSiteId]: MAX_HEIGHT_M };
+  const raised = raiseOne(solver, getOtherSiteId(higherSiteId), solver.solveHeights(capped));
+  return raised && { ...raised, [higherSiteId]: MAX_HEIGHT_M };
 }
 
 /** A lowered antenna keeps the height margin above its own ground too. */
-function lowerOne(solver: Solver, siteId: SiteId): AntennaHeights {
+function lowerOne(solver: Solver, siteId: SiteId, required: AntennaHeights): AntennaHeights {
   const { current, clearanceMarginM } = solver;
-  const requiredM = solver.solveHeightM(siteId, current[getOtherSiteId(siteId)]);
-  const lowestM = Math.max(solver.roundUp(requiredM), clearanceMarginM);
+  const lowestM = Math.max(solver.roundUp(required[siteId]), clearanceMarginM);
   return { ...current, [siteId]: Math.min(lowestM, current[siteId]) };
 }
 
@@ -117,11 +108,16 @@ export function suggestHeights(
   if (!solver) return { kind: 'unavailable' };
 
   const { current } = solver;
+  const required = solver.solveHeights(current);
   const suggested = isClear
-    ? { A: lowerOne(solver, 'A'), B: lowerOne(solver, 'B'), both: lowerBoth(solver) }
+    ? {
+        A: lowerOne(solver, 'A', required),
+        B: lowerOne(solver, 'B', required),
+        both: lowerBoth(solver),
+      }
     : {
-        A: raiseOne(solver, 'A', current),
-        B: raiseOne(solver, 'B', current),
+        A: raiseOne(solver, 'A', required),
+        B: raiseOne(solver, 'B', required),
         both: raiseBoth(solver),
       };
   return { kind: isClear ? 'lower' : 'raise', current, suggested };

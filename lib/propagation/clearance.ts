@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
 import type { SiteId } from '@/lib/link/sites';
-import type { ProfilePoint } from '@/lib/terrain/profile';
 
+import type { TerrainPoint } from './diffractionBullington';
 import { computeFresnelCoefficient } from './fresnel';
 
 const TROPIC_LATITUDE_DEG = 23.44;
@@ -13,12 +13,16 @@ export interface ClearanceCriterion {
   fresnelFraction: number;
 }
 
-interface RequiredHeightInput extends ClearanceCriterion {
+/** Above ground, in meters. */
+export type AntennaHeights = Record<SiteId, number>;
+
+interface RequiredHeightsInput extends ClearanceCriterion {
   /** From site A to site B. The two ends are the ground under the antennas. */
-  points: readonly ProfilePoint[];
-  raisedSite: SiteId;
-  otherAntennaHeightM: number;
+  points: readonly TerrainPoint[];
+  heights: AntennaHeights;
   freqGHz: number;
+  /** The clearance needed beyond the criterion. */
+  marginM: number;
 }
 
 /** The bulge in meters is this coefficient times d1·d2, the distances to both ends in kilometers. */
@@ -47,35 +51,39 @@ export function computeWorstCaseCriterion(
 }
 
 /**
- * The lowest antenna height above ground at `raisedSite`, at least 0, that meets the criterion at
- * every point. Null when a point is unknown.
+ * For each antenna, the lowest height of at least 0 that meets the criterion at every point while
+ * the other antenna stays at its value in `heights`.
  *
  * Each point needs a minimum slope of the ray from the other antenna, and the steepest one decides.
  */
-export function computeRequiredHeightM(input: RequiredHeightInput): number | null {
-  const { points, raisedSite, otherAntennaHeightM, freqGHz, kFactor, fresnelFraction } = input;
+export function computeRequiredHeights(input: RequiredHeightsInput): AntennaHeights {
+  const { points, heights, freqGHz, marginM, kFactor, fresnelFraction } = input;
   const lastIndex = points.length - 1;
-  const distanceKm = points[lastIndex].distKm;
-  const isSiteARaised = raisedSite === 'A';
-  const raisedGroundElevM = points[isSiteARaised ? 0 : lastIndex].elevationM;
-  const otherGroundElevM = points[isSiteARaised ? lastIndex : 0].elevationM;
-  if (raisedGroundElevM === null || otherGroundElevM === null) return null;
-
-  const otherElevationM = otherGroundElevM + otherAntennaHeightM;
+  const { distKm: distanceKm, elevationM: groundElevBM } = points[lastIndex];
+  const groundElevAM = points[0].elevationM;
+  const antennaElevAM = groundElevAM + heights.A;
+  const antennaElevBM = groundElevBM + heights.B;
   const bulgeCoefficient = computeBulgeCoefficient(kFactor);
   const zoneCoefficient = fresnelFraction * computeFresnelCoefficient(distanceKm, freqGHz);
-  let maxSlope = -Infinity;
+
+  let maxSlopeFromA = -Infinity;
+  let maxSlopeFromB = -Infinity;
   for (let index = 1; index < lastIndex; index++) {
     const { distKm, elevationM } = points[index];
-    if (elevationM === null) return null;
     const remainingKm = distanceKm - distKm;
     const distanceProduct = distKm * remainingKm;
     const requiredElevationM =
       elevationM +
+      marginM +
       bulgeCoefficient * distanceProduct +
       zoneCoefficient * Math.sqrt(distanceProduct);
-    const slope = (requiredElevationM - otherElevationM) / (isSiteARaised ? remainingKm : distKm);
-    if (slope > maxSlope) maxSlope = slope;
+    const slopeFromA = (requiredElevationM - antennaElevAM) / distKm;
+    const slopeFromB = (requiredElevationM - antennaElevBM) / remainingKm;
+    if (slopeFromA > maxSlopeFromA) maxSlopeFromA = slopeFromA;
+    if (slopeFromB > maxSlopeFromB) maxSlopeFromB = slopeFromB;
   }
-  return Math.max(0, otherElevationM + maxSlope * distanceKm - raisedGroundElevM);
+  return {
+    A: Math.max(0, antennaElevBM + maxSlopeFromB * distanceKm - groundElevAM),
+    B: Math.max(0, antennaElevAM + maxSlopeFromA * distanceKm - groundElevBM),
+  };
 }

@@ -89,7 +89,7 @@ export function computeDeltaBullingtonLossDb(input: DeltaBullingtonInput): numbe
 
   const smoothLossDb = computeBullingtonLossDb({
     ...input,
-    points: points.map(({ distKm }) => ({ distKm, elevationM: 0 })),
+    isSmoothEarth: true,
     siteAAntennaElevationM: heightAM,
     siteBAntennaElevationM: heightBM,
   });

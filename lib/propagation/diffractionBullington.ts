@@ -12,6 +12,8 @@ export interface BullingtonInput {
   siteBAntennaElevationM: number;
   freqGHz: number;
   effectiveEarthRadiusKm: number;
+  /** Takes every elevation as 0, which saves a copy of `points`. */
+  isSmoothEarth?: boolean;
 }
 
 /** The Recommendation's rounded speed of light, with which its validation examples are made. */
@@ -33,7 +35,7 @@ function computeKnifeEdgeLossDb(diffractionParameter: number): number {
  * h / √(d1·d2) = √(slopeA·slopeB). Unlike equation (54), that form has no 0/0 at exact grazing.
  */
 function computeDiffractionParameter(input: BullingtonInput): number {
-  const { points, siteAAntennaElevationM, siteBAntennaElevationM } = input;
+  const { points, siteAAntennaElevationM, siteBAntennaElevationM, isSmoothEarth } = input;
   const lastIndex = points.length - 1;
   const distanceKm = points[lastIndex].distKm;
   const raySlope = (siteBAntennaElevationM - siteAAntennaElevationM) / distanceKm;
@@ -47,7 +49,8 @@ function computeDiffractionParameter(input: BullingtonInput): number {
     const remainingKm = distanceKm - distKm;
     const distanceProduct = distKm * remainingKm;
     const rayElevationM = siteAAntennaElevationM + raySlope * distKm;
-    const heightAboveRayM = elevationM + curvature * distanceProduct - rayElevationM;
+    const surfaceM = (isSmoothEarth ? 0 : elevationM) + curvature * distanceProduct;
+    const heightAboveRayM = surfaceM - rayElevationM;
     if (heightAboveRayM > 0) {
       if (heightAboveRayM > slopeA * distKm) slopeA = heightAboveRayM / distKm;
       if (heightAboveRayM > slopeB * remainingKm) slopeB = heightAboveRayM / remainingKm;
