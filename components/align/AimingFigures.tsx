@@ -1,50 +1,59 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { Figure } from '@/components/ui/Figure';
 import { InlineMessage } from '@/components/ui/InlineMessage';
+import { Text, type TextVariant } from '@/components/ui/Text';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useSettings } from '@/context/settings';
 import type { Alignment } from '@/lib/align/alignment';
 import { formatAlignment, listMagneticWarnings } from '@/lib/align/describeAlignment';
-import { View } from 'react-native';
-import { Figure } from '@/components/ui/Figure';
-import { Text, type TextVariant } from '@/components/ui/Text';
-import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 
-function LabeledFigure(props: {
-  label: string;
-  text: string;
-  variant?: TextVariant;
-}): ReactElement {
+/** Minimum widths keep the columns of both rows in line, and let large text wrap. */
+const COLUMN_MIN_WIDTHS = ['27%', '30%', '0%'] as const;
+
+interface FigureRowProps {
+  variant: TextVariant;
+  figures: { label: string; text: string }[];
+}
+
+function FigureRow({ variant, figures }: FigureRowProps): ReactElement {
   return (
-    <View>
-      <Text variant="label" color="muted">
-        {props.label}
-      </Text>
-      <Figure weight="bold" {...props} />
+    <View className="flex-row flex-wrap gap-2">
+      {figures.map(({ label, text }, index) => (
+        <View key={label} style={{ minWidth: COLUMN_MIN_WIDTHS[index] }}>
+          <Text variant="label" color="muted">
+            {label}
+          </Text>
+          <Figure variant={variant} label={label} text={text} />
+        </View>
+      ))}
     </View>
   );
 }
 
-/** Three columns, each a key figure above a secondary one. They wrap rather than clip. */
 export function AimingFigures({ alignment }: { alignment: Alignment }): ReactElement {
   const texts = formatAlignment(alignment, useSettings());
-  const keyVariant = useIsNarrowScreen() ? 'cardTitle' : 'keyFigure';
+  const isNarrow = useIsNarrowScreen();
   return (
     <>
-      <View className="flex-row flex-wrap justify-between gap-x-1.5 gap-y-2.5">
-        <View className="gap-2.5">
-          <LabeledFigure variant={keyVariant} label="True" text={texts.trueAzimuth} />
-          <LabeledFigure label="Beamwidth" text={texts.beamwidth} />
-        </View>
-        <View className="gap-2.5">
-          <LabeledFigure variant={keyVariant} label="Magnetic" text={texts.magneticAzimuth} />
-          <LabeledFigure label="Polarisation" text={texts.polarization} />
-        </View>
-        <View className="gap-2.5">
-          <LabeledFigure variant={keyVariant} label="Tilt" text={texts.tilt} />
-          <LabeledFigure label="Height" text={texts.antennaHeight} />
-        </View>
-      </View>
+      <FigureRow
+        variant={isNarrow ? 'cardTitle' : 'keyFigure'}
+        figures={[
+          { label: 'True', text: texts.trueAzimuth },
+          { label: 'Magnetic', text: texts.magneticAzimuth },
+          { label: 'Tilt', text: texts.tilt },
+        ]}
+      />
+      <FigureRow
+        variant="body"
+        figures={[
+          { label: 'Beamwidth', text: texts.beamwidth },
+          { label: 'Polarisation', text: texts.polarization },
+          { label: 'Antenna height', text: texts.antennaHeight },
+        ]}
+      />
       {alignment.tiltDeg === null && (
         <InlineMessage
           tone="warning"

@@ -18,9 +18,9 @@ test('each end shows its own figures', async () => {
     labels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
 
   // Tilt: ±atan(50 m / 11.12 km) − 0.0375° of curvature. Beamwidth: 70 × 16.66 mm / D.
-  expectFigures('True: 90.00°', 'Tilt: 0.22° UP', 'Height: 30.0 m', 'Beamwidth: 1.94°');
+  expectFigures('True: 90.00°', 'Tilt: 0.22° UP', 'Antenna height: 30.0 m', 'Beamwidth: 1.94°');
   await pressControl('radio', 'At Tower');
-  expectFigures('True: 270.00°', 'Tilt: 0.30° DOWN', 'Height: 80.0 m', 'Beamwidth: 0.97°');
+  expectFigures('True: 270.00°', 'Tilt: 0.30° DOWN', 'Antenna height: 80.0 m', 'Beamwidth: 0.97°');
   expectFigures('Polarisation: Horizontal');
 });
 
@@ -46,7 +46,7 @@ test('a late GPS fix does not change the end once the user types', async () => {
   expect(screen.getByRole('radio', { name: 'At Hill' })).toBeChecked();
 });
 
-test('a landmark north-east of an eastward link is 45° to the left of the target', async () => {
+test('an eastward link is aimed 45° right of a landmark to the north-east', async () => {
   const landmark = { name: 'Church tower', lat: 0.01, lng: 0.01 };
   await renderAlign({ link: changeSite(createLevelLink(), 'A', { landmark }) });
 

@@ -17,6 +17,7 @@ import { useCurrentTime } from '@/context/useCurrentTime';
 import { computeAlignment } from '@/lib/align/alignment';
 import { getExpectedLevel } from '@/lib/align/expectedLevel';
 import { getDraftTitle } from '@/lib/draft/draft';
+import type { DraftPlan } from '@/lib/link/draftPlan';
 import { getOtherSiteId, getSiteLabel, type Path, SITE_IDS } from '@/lib/link/sites';
 
 import { AimingFigures } from './AimingFigures';
@@ -32,6 +33,20 @@ import { useSelectedSite } from './useSelectedSite';
 /** Keeps the diagnosis visible between the level field and the keyboard. */
 const KEYBOARD_GAP_PT = 150;
 
+/** What a segment shows in full on the smallest phone. */
+const MAX_SEGMENT_NAME_LENGTH = 13;
+
+/** Long names carry their letter, because they may look alike once truncated. */
+function listSiteOptions(plan: DraftPlan): { value: SiteId; label: string }[] {
+  return SITE_IDS.map((value) => {
+    const name = getSiteLabel(plan[`site${value}`], value);
+    return {
+      value,
+      label: name.length > MAX_SEGMENT_NAME_LENGTH ? `At ${value}: ${name}` : `At ${name}`,
+    };
+  });
+}
+
 function AlignContent({ path }: { path: Path }): ReactElement {
   const { keepAwake } = useServices();
   const plan = useDraft((draft) => draft.plan);
@@ -46,10 +61,6 @@ function AlignContent({ path }: { path: Path }): ReactElement {
     expectedLevel: getExpectedLevel(useLinkAnalysis()),
     time: new Date(useCurrentTime()),
   });
-  const siteOptions = SITE_IDS.map((value) => ({
-    value,
-    label: `At ${getSiteLabel(plan[`site${value}`], value)}`,
-  }));
   useFocusEffect(useCallback(() => keepAwake.acquireLock(), [keepAwake]));
 
   return (
@@ -57,7 +68,7 @@ function AlignContent({ path }: { path: Path }): ReactElement {
       <SegmentedControl
         accessibilityLabel="Your end"
         className="mx-4 mb-2 border border-border"
-        options={siteOptions}
+        options={listSiteOptions(plan)}
         value={siteId}
         onChange={selectSite}
       />

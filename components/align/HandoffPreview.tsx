@@ -98,7 +98,7 @@ export function HandoffPreview({ handoff }: { handoff: Handoff }): ReactElement 
         <ExpectedLevelCaveats {...expectedLevel} />
         <InlineMessage
           tone="neutral"
-          message={`The sender used ${describeCalculationSettings(calculationSettings)}. Your Settings stay as they are.`}
+          message={`The sender used ${describeCalculationSettings(calculationSettings)}. Opening the plan does not change your Settings.`}
         />
       </Card>
       <SavedLinkNotice draft={draft} />

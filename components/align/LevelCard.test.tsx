@@ -8,8 +8,8 @@ import { addMeasurement, changeSite, createMeasurement } from '@/test/linkFixtur
 import { pressControl, readStoredLinks } from '@/test/linkSteps';
 import { createOfflineServices, renderAlign } from '@/test/renderAlign';
 
-// 20 dBm + 2 × 38.48 dBi − 138.47 dB of free-space loss − about 0.67 dB of gases (ITU-R P.676).
-const EXPECTED_RX_DBM = -42.2;
+// 20 dBm + 2 × 38.48 dBi − 138.47 dB of free-space loss − 0.60 dB of gases (ITU-Rpy’s P.676 at 130 m).
+const EXPECTED_RX_DBM = -42.11;
 
 function getLevelField() {
   return screen.getByLabelText('Measured level');
@@ -19,10 +19,10 @@ test('the diagnosis follows the typed level', async () => {
   await renderAlign();
 
   for (const [text, title] of [
-    ['-43.2', '1.0 dB low: aligned'],
-    ['-50.2', '8.0 dB low: keep peaking'],
-    ['-62.2', '20.0 dB low: probably a side lobe'],
-    ['-37.2', '5.0 dB high: check the plan’s inputs'],
+    ['-43.1', '1.0 dB low: aligned'],
+    ['-50.1', '8.0 dB low: keep peaking'],
+    ['-62.1', '20.0 dB low: probably a side lobe'],
+    ['-37.1', '5.0 dB high: check the plan’s inputs'],
   ]) {
     await fillFields({ 'Measured level': text });
     expect(screen.getByText(title)).toBeOnTheScreen();
@@ -32,7 +32,7 @@ test('the diagnosis follows the typed level', async () => {
 test('without a profile, a matching level says that the terrain is not checked', async () => {
   await renderAlign({ services: createOfflineServices() });
 
-  await fillFields({ 'Measured level': '-43.2' });
+  await fillFields({ 'Measured level': '-43.1' });
 
   expect(screen.getByText('1.0 dB low: aligned, but terrain not checked')).toBeOnTheScreen();
 });
@@ -52,12 +52,12 @@ test('behind a hill, a matching level says that the path is blocked', async () =
 test('a level without its minus is queried, and not recorded until it is corrected', async () => {
   const { services } = await renderAlign();
 
-  await fillFields({ 'Measured level': '43.2' });
+  await fillFields({ 'Measured level': '43.1' });
   await pressControl('button', 'Record at Hill');
   expect((await readStoredLinks(services))[0].siteA.measurements).toBeUndefined();
 
-  await pressControl('button', 'Use −43.2 dBm');
-  expect(getLevelField()).toHaveDisplayValue('−43.2');
+  await pressControl('button', 'Use −43.1 dBm');
+  expect(getLevelField()).toHaveDisplayValue('−43.1');
 });
 
 test('each end keeps its own typed level', async () => {

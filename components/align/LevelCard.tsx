@@ -71,7 +71,7 @@ export function LevelCard({ alignment, path, onFieldFocus }: LevelCardProps): Re
       <ExpectedLevelCaveats {...alignment.expectedLevel} />
       <TextField
         label="Note"
-        placeholder="Weather, modulation, crew"
+        placeholder="Optional"
         maxLength={MAX_NOTE_LENGTH}
         value={input.note}
         onFocus={onFieldFocus}

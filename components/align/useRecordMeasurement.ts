@@ -8,6 +8,7 @@ import { useLinkStore } from '@/context/links';
 import { useServices } from '@/context/services';
 import type { Alignment } from '@/lib/align/alignment';
 import { recordMeasurement } from '@/lib/align/measurements';
+import { getSaveStatus } from '@/lib/draft/draft';
 import { MAX_MEASUREMENT_COUNT } from '@/lib/link/limits';
 import type { Path } from '@/lib/link/sites';
 import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
@@ -56,7 +57,9 @@ export function useRecordMeasurement(alignment: Alignment, path: Path): Measurem
 
     Keyboard.dismiss();
     haptics.playFeedback('success');
-    showToast({ tone: 'success', message: `Reading saved in “${result.value.name}”` });
+    const hasOtherEdits = getSaveStatus(draftActions.getDraft()) === 'modified';
+    const reminder = hasOtherEdits ? '. Your other changes are still unsaved.' : '';
+    showToast({ tone: 'success', message: `Reading saved in “${result.value.name}”${reminder}` });
     return true;
   }
 

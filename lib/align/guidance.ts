@@ -33,7 +33,7 @@ export function getCompassStatus(state: CompassState, { magneticField }: Target)
 }
 
 /**
- * Null without a usable heading. The system's own true heading is ignored: it comes from another
+ * Null without a usable heading. The system's own true heading is not used: it comes from another
  * magnetic model, and could disagree with the magnetic azimuth on screen.
  */
 export function computeGuidance(state: CompassState, target: Target): Guidance | null {

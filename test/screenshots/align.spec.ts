@@ -19,7 +19,7 @@ import { getButton, seedLinks, seedStorage } from '@/test/browser/linkSteps';
 import { changeSite, createMeasurement } from '@/test/linkFixtures';
 
 const WHOLE_SCREEN = { height: 1750 };
-const LONG_NAME = 'Cumberland Mountain repeater, north-east face, upper platform'.slice(0, 60);
+const LONG_NAME = 'Cumberland Mountain repeater, north-east face, top platform';
 const TENNESSEE_MORNING = new Date('2027-07-02T14:00:00Z');
 
 async function openAlign(
