@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -44,6 +45,8 @@ export const LinkRow = memo(function LinkRow({
 }: LinkRowProps): ReactElement {
   const { openLink, showLinkMenu, deleteAfterConfirmation } = useLinkActions(link);
   const { badge, note } = useLinkSyncStatus(link);
+  // Disables the row, so that the release which ends a swipe does not count as a press.
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [link.id]);
   const syncBadge = SYNC_BADGES[badge];
   const details = [
     formatDistance(distanceKm, useSettings()),
@@ -53,7 +56,7 @@ export const LinkRow = memo(function LinkRow({
   const clearanceColor = getClearanceColor(clearanceStatus);
 
   return (
-    <SwipeToDelete itemId={link.id} onDelete={deleteAfterConfirmation}>
+    <SwipeToDelete itemId={link.id} onSwipedChange={setIsSwiped} onDelete={deleteAfterConfirmation}>
       <View className="bg-surface">
         <Pressable
           role="button"
@@ -64,6 +67,7 @@ export const LinkRow = memo(function LinkRow({
           onAccessibilityAction={({ nativeEvent }) => {
             if (nativeEvent.actionName === 'delete') deleteAfterConfirmation();
           }}
+          disabled={isSwiped}
           onPress={openLink}
           onLongPress={showLinkMenu}
           className="flex-row items-center gap-3 px-3 pb-2 pt-2.5 active:opacity-60"

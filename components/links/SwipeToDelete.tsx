@@ -1,7 +1,6 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import { type PropsWithChildren, type ReactElement, useLayoutEffect, useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '@/components/ui/Icon';
@@ -9,17 +8,20 @@ import { Text } from '@/components/ui/Text';
 
 interface SwipeToDeleteProps extends PropsWithChildren {
   itemId: string;
+  /** True from the start of a swipe until the row closes. */
+  onSwipedChange: (isSwiped: boolean) => void;
   onDelete: () => void;
 }
 
-// The release that ends a swipe must not count as a press on the row.
-const styles = StyleSheet.create({ swiped: { pointerEvents: 'none' } });
-
 /** Screen readers cannot swipe: the row offers them a delete action instead of this button. */
-export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  itemId,
+  onSwipedChange,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   // FlashList reuses a row for another item, which must not inherit an open swipe.
-  const [isSwiped, setIsSwiped] = useRecyclingState(false, [itemId]);
   useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
 
   function closeAndDelete(): void {
@@ -31,8 +33,8 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableWillClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => onSwipedChange(true)}
+      onSwipeableWillClose={() => onSwipedChange(false)}
       renderRightActions={() => (
         <Pressable
           aria-hidden
@@ -46,7 +48,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
         </Pressable>
       )}
     >
-      <View style={isSwiped && styles.swiped}>{children}</View>
+      {children}
     </Swipeable>
   );
 }

@@ -53,7 +53,7 @@ test('check 8: a link deleted by a swipe is still gone after a reload', async ({
   await expect(row).toBeHidden();
 });
 
-test('releasing a swipe does not open the link', async ({ page }) => {
+test('releasing a swipe does not open the link, and a later tap does', async ({ page }) => {
   await seedLinks(page, [createSampleVariant('Depot')]);
   await page.goto('/links');
   await expect(getLinkRow(page, 'Depot')).toContainText('Clear');
@@ -65,8 +65,11 @@ test('releasing a swipe does not open the link', async ({ page }) => {
   await page.mouse.up();
 
   await page.getByText('Delete', { exact: true }).click();
-  await expect(getButton(page, 'Delete link')).toBeVisible();
+  await getButton(page, 'Cancel').click();
   await expect(page).toHaveURL('/links');
+
+  await getLinkRow(page, 'Depot').click();
+  await expect(page).toHaveURL('/');
 });
 
 test('a link saved online opens with its profile when the server is unreachable', async ({

@@ -75,7 +75,9 @@ test('no links', async ({ page }) => {
 
 test('terrain loading, canceled and offline', async ({ page }) => {
   await seedLinks(page, LINKS);
-  await page.route(`${API_URL}/profile?*bLat=36.{3,29}&*`, () => {});
+  await page.route(`${API_URL}/profile?*bLat=36.{3,29}&*`, (route) =>
+    route.fulfill({ status: 202, json: { retryAfterS: 1 } }),
+  );
   await page.goto('/links');
   await expect(page.getByText(/4\sof\s6/)).toBeVisible();
   await capture(page, 'links-loading');
