@@ -8,6 +8,7 @@ import {
 import { fillFields, openSampleLink } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
 import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/linkSteps';
+import { longPressMap } from '@/test/browser/mapSteps';
 
 test('offline, a saved link is aligned and recorded at both ends', async ({ page, context }) => {
   await allowLocation(page);
@@ -75,4 +76,20 @@ test('the other crew pastes the message offline and sees the same figures', asyn
   await expect(secondPage.getByRole('radio', { name: 'At Water tower' })).toBeChecked();
   await expect(secondPage.getByLabel(/^Tilt: /)).toHaveText(tilt);
   await expect(secondPage.getByLabel(/^Sender’s expected: /)).toHaveText(expectedLevel);
+});
+
+test('a landmark marked on the Map returns to the same end with an instruction', async ({
+  page,
+}) => {
+  await openSampleLink(page);
+  await getButton(page, 'Align on site').click();
+  await page.getByRole('radio', { name: 'At Water tower' }).click();
+
+  await page.getByRole('button', { name: /^Mark a landmark on the map/ }).click();
+  await longPressMap(page, 300, 450);
+  await fillFields(page, { Name: 'Church tower' });
+  await getButton(page, 'Save landmark').click();
+
+  await expect(page.getByRole('radio', { name: 'At Water tower' })).toBeChecked();
+  await expect(page.getByText(/^Aim [\d.]+° right of Church tower$/)).toBeVisible();
 });
