@@ -79,7 +79,6 @@ describe('values', () => {
     ['Height A (ft)', '100', { siteA: { antennaHeightM: 30.48 } }],
     ['Height A in feet', '100', { siteA: { antennaHeightM: 30.48 } }],
     ['Height A (m)', '100 ft', { siteA: { antennaHeightM: 30.48 } }],
-    ['Height A', '４２', { siteA: { antennaHeightM: 42 } }],
     ['Height A', '0', { siteA: { antennaHeightM: 0 } }],
     ['Diameter B (in)', '24', { siteB: { antennaDiameterM: 0.6096 } }],
     ['Elevation B', '-12', { siteB: { groundElevM: -12, elevSource: 'manual' } }],
@@ -130,6 +129,12 @@ describe('values', () => {
 });
 
 describe('rejected rows', () => {
+  it('does not take a row of totals for a site', () => {
+    expect(parseLines('Name,Lat,Long', 'Mill,1,2', 'Quay,3,4', 'Total,4,6').rejectedRows).toEqual([
+      { rowNumber: 4, name: 'Total', reason: 'This is a row of totals.' },
+    ]);
+  });
+
   it.each([
     ['97.5,-3.25,47.6,-3.125,30', 'Latitude A is “97.5”. Must be −90 to 90.'],
     ['47.5,-3.25,47.6,,30', 'Longitude B is missing.'],

@@ -24,7 +24,7 @@ const COMPONENT_PATTERNS = [
 export function normalizeAngleText(text: string): string {
   return normalizePunctuation(text)
     .toUpperCase()
-    .replace(/[º˚*]|DEG(?:REES)?/g, '°')
+    .replace(/[º˚⁰*]|DEG(?:REES)?/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“„]|''/g, '"')
     .replace(/NORTH|SOUTH|EAST|WEST/g, (word) => word[0]);

@@ -52,7 +52,7 @@ function parseInUnit(text: string, fieldId: NumericFieldId, unit: Unit): ParseRe
 
 /** Returns the value in the stored unit. A unit in the cell takes precedence over the column's. */
 export function parseNumberCell(cell: Cell, fieldId: NumericFieldId): ParseResult<number> {
-  const text = expandExponent(cell.text.normalize('NFKC'));
+  const text = expandExponent(cell.text);
   const units = FIELDS[fieldId].units ?? [];
   const suffix = /\d\s?(\D+)$/.exec(text)?.[1];
   const unit = (suffix ? findUnit(units, suffix) : null) ?? cell.unit ?? units[0];

@@ -33,6 +33,11 @@ function listColumnSpans(mapping: ColumnMapping): ColumnSpan[] {
   });
 }
 
+/** The sums of a few coordinates can be valid coordinates. */
+function isTotalRow({ cells }: TableRow): boolean {
+  return /^(grand )?(totals?|sum)[^a-z]*$/i.test(cells.join(''));
+}
+
 function createRecords(table: Table, mapping: ColumnMapping): SurveyRecord[] {
   const kind = isLinkMapping(mapping) ? 'link' : 'site';
   const spans = listColumnSpans(mapping);
@@ -49,10 +54,15 @@ function createRecords(table: Table, mapping: ColumnMapping): SurveyRecord[] {
     cells.length > Math.max(table.headerCellCount, minCellCount) ||
     cells.slice(table.headerCellCount).some(Boolean);
 
+  const findRowError = (row: TableRow): string | undefined => {
+    if (hasShiftedCells(row)) return SHIFTED_CELLS_MESSAGE;
+    return row === table.rows.at(-1) && isTotalRow(row) ? 'This is a row of totals.' : undefined;
+  };
+
   const createRecord = (row: TableRow): SurveyRecord => ({
     kind,
     rowNumber: row.rowNumber,
-    error: hasShiftedCells(row) ? SHIFTED_CELLS_MESSAGE : undefined,
+    error: findRowError(row),
     cells: spans.map(({ assignment, startIndex, endIndex }) => ({
       ...assignment,
       text: row.cells.slice(startIndex, endIndex).join(' ').trim(),
