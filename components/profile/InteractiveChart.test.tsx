@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createRidgeServices, renderPathProfile } from '@/test/renderPathProfile';
@@ -6,16 +7,16 @@ import { createRidgeServices, renderPathProfile } from '@/test/renderPathProfile
 /** At this width the 10 km of the plot run from x = 48 to x = 348. */
 const CHART_LAYOUT = { nativeEvent: { layout: { width: 368, height: 220 } } };
 
-async function touchChart(x: number) {
+async function fireChartGesture(testId: string, events: { x: number; state?: State }[]) {
   fireEvent(await screen.findByRole('img', { name: /^Path profile/ }), 'layout', CHART_LAYOUT);
-  await act(async () => fireGestureHandler(getByGestureTestId('chartCursor'), [{ x }]));
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
 // Near 2 km, by ITU-R P.530, the bulge is 0.9 m and the first Fresnel radius 5.1 m.
-test('a touch reads out distance, ground, clearance and the share of the Fresnel zone', async () => {
+test('a tap reads out distance, ground, clearance and the share of the Fresnel zone', async () => {
   await renderPathProfile({}, createRidgeServices(40));
 
-  await touchChart(108);
+  await fireChartGesture('chartTap', [{ x: 108, state: State.ACTIVE }]);
 
   expect(screen.getByLabelText('From A: 2.01 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Ground: 0 m')).toBeOnTheScreen();
@@ -23,9 +24,28 @@ test('a touch reads out distance, ground, clearance and the share of the Fresnel
   expect(screen.getByLabelText('Fresnel: 562%')).toBeOnTheScreen();
 });
 
+test('a long press moves the cursor', async () => {
+  await renderPathProfile({}, createRidgeServices(40));
+
+  await fireChartGesture('chartLongPress', [{ x: 108, state: State.ACTIVE }]);
+
+  expect(screen.getByLabelText('From A: 2.01 km')).toBeOnTheScreen();
+});
+
+test('a touch that scrolls the screen leaves the cursor on the critical point', async () => {
+  await renderPathProfile({}, createRidgeServices(40));
+
+  await fireChartGesture('chartPan', [
+    { x: 108, state: State.BEGAN },
+    { x: 108, state: State.FAILED },
+  ]);
+
+  expect(screen.getByLabelText('Ground: 40 m')).toBeOnTheScreen();
+});
+
 test('the cursor returns to the critical point on request', async () => {
   const { user } = await renderPathProfile({}, createRidgeServices(40));
-  await touchChart(108);
+  await fireChartGesture('chartTap', [{ x: 108, state: State.ACTIVE }]);
 
   await user.press(screen.getByRole('button', { name: 'To critical point' }));
 

@@ -17,6 +17,7 @@ const PADDING = { left: 48, right: 20, top: 30, bottom: 24 };
 
 /** A mostly vertical drag scrolls the screen instead. */
 const PAN_THRESHOLD_PT = 8;
+const LONG_PRESS_DURATION_MS = 200;
 
 interface InteractiveChartProps {
   pathAnalysis: PathAnalysis;
@@ -44,15 +45,27 @@ export function InteractiveChart({
   function selectDistance({ x }: { x: number }): void {
     onSelect(clamp(chart.xScale.invert(x), 0, pathAnalysis.distanceKm));
   }
-  const gesture = Gesture.Pan()
+  // Neither selects in `onBegin`, which also fires for a touch that goes on to scroll the screen.
+  const pan = Gesture.Pan()
     .activeOffsetX([-PAN_THRESHOLD_PT, PAN_THRESHOLD_PT])
-    .withTestId('chartCursor')
+    .failOffsetY([-PAN_THRESHOLD_PT, PAN_THRESHOLD_PT])
+    .withTestId('chartPan')
     .runOnJS(true)
-    .onBegin(selectDistance)
     .onUpdate(selectDistance);
+  const tap = Gesture.Tap()
+    .maxDistance(PAN_THRESHOLD_PT)
+    .withTestId('chartTap')
+    .runOnJS(true)
+    .onStart(selectDistance);
+  const longPress = Gesture.LongPress()
+    .minDuration(LONG_PRESS_DURATION_MS)
+    .maxDistance(PAN_THRESHOLD_PT)
+    .withTestId('chartLongPress')
+    .runOnJS(true)
+    .onStart(selectDistance);
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={Gesture.Simultaneous(pan, tap, longPress)} touchAction="pan-y">
       <View collapsable={false}>
         <Svg width={width} height={height}>
           <ChartAxes chart={chart} pathAnalysis={pathAnalysis} />
