@@ -2,6 +2,7 @@ import { computeMidpoint, EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
 import { getEntryValue } from '@/lib/input/numberEntry';
 import { PLAN_DEFAULTS } from '@/lib/link/defaults';
 import type { DraftPlan, DraftSite } from '@/lib/link/draftPlan';
+import { isManualElevationStale } from '@/lib/link/groundElevation';
 import type { Polarization } from '@/lib/link/schema';
 import { getPath, type Path } from '@/lib/link/sites';
 import { computeWorstCaseCriterion } from '@/lib/propagation/clearance';
@@ -20,7 +21,14 @@ function createAntenna(site: DraftSite, terrainElevM: number | null): Antenna | 
   const groundElevM = getEntryValue(site.groundElevM, isGroundManual ? null : terrainElevM);
   const heightM = getEntryValue(site.antennaHeightM);
   if (groundElevM === null || heightM === null) return null;
-  return { groundElevM, isGroundManual, terrainElevM, heightM, elevationM: groundElevM + heightM };
+  return {
+    groundElevM,
+    isGroundManual,
+    isGroundStale: isManualElevationStale(site),
+    terrainElevM,
+    heightM,
+    elevationM: groundElevM + heightM,
+  };
 }
 
 function buildGeometry(

@@ -62,8 +62,10 @@ export function describeSuggestions(
       return 'Heights are suggested once the terrain has no gaps and every field is valid.';
     case 'needsManualGround':
       return 'To see how far the antennas could come down, type both ground elevations on the Calculator. The terrain data may give a treetop or a roof as the ground.';
+    case 'staleManualGround':
+      return 'A site has moved since its ground elevation was typed. To see how far the antennas could come down, type it again on the Calculator.';
     case 'lower':
-      return 'Lowest heights that keep the path clear';
+      return 'Lowest heights that stay clear. Choose one.';
     case 'raise':
       return suggestions.suggested.both
         ? 'Lowest heights that clear the path'

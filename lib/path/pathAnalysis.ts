@@ -39,6 +39,8 @@ export interface LocatedObstacle {
 export interface Antenna {
   groundElevM: number;
   isGroundManual: boolean;
+  /** Whether the manual `groundElevM` was typed for another position of the site. */
+  isGroundStale: boolean;
   /** The terrain data's elevation at the site, from which a manual `groundElevM` may differ. */
   terrainElevM: number | null;
   /** Above `groundElevM`. */

@@ -22,3 +22,15 @@ test('a typed ground that buries its antenna in the terrain data is named', () =
 test('a low typed ground on a clear path gives no warning', () => {
   expect(listWarnings({ siteB: { groundElevM: -5, elevSource: 'manual' } })).toEqual([]);
 });
+
+test('a ground of 100 m typed as its 328 ft is named', () => {
+  const siteA = { groundElevM: 328, elevSource: 'manual' } as const;
+
+  expect(listWarnings({ computeElevationM: () => 100, siteA })).toEqual([
+    expect.stringContaining('site A is 228 m above the terrain data'),
+  ]);
+});
+
+test('a typed ground 10 m above the terrain data gives no warning', () => {
+  expect(listWarnings({ siteA: { groundElevM: 10, elevSource: 'manual' } })).toEqual([]);
+});

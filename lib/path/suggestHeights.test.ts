@@ -79,6 +79,13 @@ test('a clear path with an automatic ground gets no lower heights', () => {
   });
 });
 
+test('a clear path with a ground typed for another position gets no lower heights', () => {
+  const movedSite = { ...TYPED_GROUND, manualElevationPosition: { lat: 45, lng: 0.01 } };
+  const analysis = analyzeScenario({ siteA: movedSite, siteB: TYPED_GROUND });
+
+  expect(suggestHeights(analysis, DEFAULT_SETTINGS)).toEqual({ kind: 'staleManualGround' });
+});
+
 test('a path with a gap gets no heights', () => {
   const analysis = analyzeScenario({ computeElevationM: createSpikes({ 2: null, 5: 40 }) });
 

@@ -21,6 +21,7 @@ export type HeightSuggestions =
   | { kind: 'unavailable' }
   /** A surface model may give a treetop or roof as the ground, so lowering would be unsafe. */
   | { kind: 'needsManualGround' }
+  | { kind: 'staleManualGround' }
   | {
       kind: 'raise' | 'lower';
       current: AntennaHeights;
@@ -101,8 +102,12 @@ export function suggestHeights(
   settings: DisplaySettings,
 ): HeightSuggestions {
   const isClear = analysis.clearanceStatus === 'clear';
-  if (isClear && !(analysis.antennaA?.isGroundManual && analysis.antennaB?.isGroundManual)) {
+  const antennas = [analysis.antennaA, analysis.antennaB];
+  if (isClear && !antennas.every((antenna) => antenna?.isGroundManual)) {
     return { kind: 'needsManualGround' };
+  }
+  if (isClear && antennas.some((antenna) => antenna?.isGroundStale)) {
+    return { kind: 'staleManualGround' };
   }
   const solver = createSolver(analysis, settings);
   if (!solver) return { kind: 'unavailable' };

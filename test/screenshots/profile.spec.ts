@@ -1,4 +1,5 @@
 import { API_URL } from '@/dev/addresses';
+import { fillFields } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
 import { test } from '@/test/browser/fixtures';
 import { addTrees, getVisibleText, openSampleProfile } from '@/test/browser/pathProfile';
@@ -28,18 +29,25 @@ test('blocked, with a tree allowance', async ({ page }) => {
 });
 
 test('lower heights, an obstacle off the path and an invalid height', async ({ page }) => {
-  await openSampleProfile(page, {
+  await openSampleProfile(page);
+  await addTrees(page, '6', '18');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await fillFields(page, {
+    'Site B longitude': '-84.129',
     'Site A ground elevation': '462',
     'Site B ground elevation': '415',
   });
-  await addTrees(page, '6', '18');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByLabel('Site B longitude').fill('-84.129');
   await page.getByRole('button', { name: 'Profile', exact: true }).click();
   await getVisibleText(page, 'Clear').waitFor();
   await capture(page, 'profile-lower', WHOLE_SCREEN);
   await page.getByLabel('Antenna A height').fill('400');
   await capture(page, 'profile-invalid');
+});
+
+test('a ground typed far above the terrain, for another position', async ({ page }) => {
+  await openSampleProfile(page, { 'Site B ground elevation': '1350', ...MOVED_SITE });
+  await getVisibleText(page, /^A site has moved/).waitFor();
+  await capture(page, 'profile-stale-ground', WHOLE_SCREEN);
 });
 
 test('gaps', async ({ page }) => {
