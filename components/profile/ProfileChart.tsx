@@ -10,6 +10,7 @@ import {
   projectMarker,
 } from '@/lib/chart/profileChart';
 import { formatHeight } from '@/lib/format/figures';
+import { formatObstructionDepth } from '@/lib/path/describeClearance';
 import type { PathAnalysis } from '@/lib/path/pathAnalysis';
 
 import { ChartFrame } from './ChartFrame';
@@ -45,8 +46,10 @@ function ClearanceLabel({ chart, marker, clearanceM }: ClearanceLabelProps): Rea
   );
   const rayTopY = start.y + slope * (x - start.x) - Math.abs(slope) * LABEL_INSET_PT;
   const y = Math.max(Math.min(rayTopY, marker.surfaceY ?? rayTopY), chart.plot.top) - 9;
-  const height = formatHeight(Math.abs(clearanceM), settings, 1);
-  const text = clearanceM < 0 ? `Blocked by ${height}` : `${height} clearance`;
+  const text =
+    clearanceM < 0
+      ? `Blocked by ${formatObstructionDepth(clearanceM, settings)}`
+      : `${formatHeight(clearanceM, settings, 1)} clearance`;
   return (
     <ChartText
       x={x}

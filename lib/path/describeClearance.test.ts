@@ -10,7 +10,7 @@ import { describeClearance, formatFresnelFraction } from './describeClearance';
 
 test.each<[string, PathScenario]>([
   [
-    'The first Fresnel zone is clear, with 28.5 m under the line of sight at 5.00 km, the tightest point.',
+    'The tightest point, at 5.00 km, is 28.5 m below the line of sight, clear of the Fresnel zone.',
     {},
   ],
   [
@@ -33,6 +33,14 @@ test.each<[string, PathScenario]>([
   [
     'Terrain data is missing between 1.90 km and 2.10 km, so the path cannot be confirmed.',
     { computeElevationM: createSpikes({ 2: null }) },
+  ],
+  [
+    'The terrain at 5.00 km blocks the line of sight by 0.1 m.',
+    { computeElevationM: createSpikes({ 5: 28.54 }) },
+  ],
+  [
+    'Trees next to site A block the line of sight by 10.0 m.',
+    { obstacles: [createObstacle(0.004, 40)] },
   ],
   ['Enter a valid frequency to check the path.', { freqGHz: undefined }],
 ])('the sentence reads "%s"', (expected, scenario) => {

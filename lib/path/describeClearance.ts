@@ -14,6 +14,10 @@ export const CLEARANCE_LABELS: Record<ClearanceStatus, { short: string; long: st
   unknown: { short: 'Not checked', long: 'Path not checked' },
 };
 
+/** A shorter distance may be displayed as 0.00. */
+const MIN_DISPLAYED_DISTANCE_KM = 0.01;
+const MIN_DISPLAYED_DEPTH_M = 0.1;
+
 const SUBJECTS: Record<Obstacle['kind'] | 'terrain', string> = {
   terrain: 'The terrain',
   trees: 'Trees',
@@ -33,6 +37,11 @@ export function formatCompactHeight(heightM: number, { heightUnit }: DisplaySett
   return `${formatCompactNumber(heightM / METERS_PER_HEIGHT_UNIT[heightUnit])} ${heightUnit}`;
 }
 
+/** How far a point with a negative `clearanceM` is above the line of sight. Never 0.0. */
+export function formatObstructionDepth(clearanceM: number, settings: DisplaySettings): string {
+  return formatHeight(Math.max(MIN_DISPLAYED_DEPTH_M, -clearanceM), settings, 1);
+}
+
 /** Rounds down, so that a zone that is not wholly free never shows as 100%. */
 export function formatFresnelFraction(fresnelFraction: number | null): string {
   if (fresnelFraction === null) return UNKNOWN_TEXT;
@@ -47,6 +56,11 @@ export function describeTerrainSources(sources: readonly TerrainSource[]): strin
   return names.join(', ') || UNKNOWN_TEXT;
 }
 
+function describeLocation({ distKm }: CriticalPoint, settings: DisplaySettings): string {
+  if (distKm < MIN_DISPLAYED_DISTANCE_KM) return 'next to site A';
+  return `at ${formatDistance(distKm, settings)}`;
+}
+
 function describeFailedCheck(
   analysis: PathAnalysis,
   check: ClearanceCheck,
@@ -55,7 +69,7 @@ function describeFailedCheck(
 ): string {
   const { clearanceMarginM, clutterHeightM, worstCase } = analysis;
   const objects: Record<ClearanceCheck, string> = {
-    lineOfSight: `the line of sight by ${formatHeight(-point.clearanceM, settings, 1)}`,
+    lineOfSight: `the line of sight by ${formatObstructionDepth(point.clearanceM, settings)}`,
     fresnelZone: 'into the first Fresnel zone',
     worstCaseZone: `less than ${formatFresnelFraction(worstCase.fresnelFraction)} of the first Fresnel zone in worst-case refraction`,
     heightMargin: `less than the ${formatCompactHeight(clearanceMarginM ?? 0, settings)} height margin`,
@@ -66,7 +80,7 @@ function describeFailedCheck(
     kind === 'terrain' && clutterHeightM
       ? `, counting the ${formatCompactHeight(clutterHeightM, settings)} tree allowance`
       : '';
-  return `${SUBJECTS[kind]} at ${formatDistance(point.distKm, settings)} ${verb} ${objects[check]}${clutterClause}.`;
+  return `${SUBJECTS[kind]} ${describeLocation(point, settings)} ${verb} ${objects[check]}${clutterClause}.`;
 }
 
 function describeGaps({ gaps }: PathAnalysis, settings: DisplaySettings): string {
@@ -93,8 +107,7 @@ export function describeClearance(analysis: PathAnalysis, settings: DisplaySetti
   }
   if (failedCheck) return describeFailedCheck(analysis, failedCheck, criticalPoint, settings);
   const clearance = formatHeight(criticalPoint.clearanceM, settings, 1);
-  const distance = formatDistance(criticalPoint.distKm, settings);
-  return `The first Fresnel zone is clear, with ${clearance} under the line of sight at ${distance}, the tightest point.`;
+  return `The tightest point, ${describeLocation(criticalPoint, settings)}, is ${clearance} below the line of sight, clear of the Fresnel zone.`;
 }
 
 /** The text alternative of a profile chart. */
