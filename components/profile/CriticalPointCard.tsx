@@ -45,7 +45,7 @@ export function CriticalPointCard({
           icon={MapPin}
           label="Map"
           accessibilityLabel="Show critical point on the map"
-          onPress={() => router.dismissTo('/map')}
+          onPress={() => router.dismissTo('/map?focus=criticalPoint')}
         />
       </FieldRow>
     </Card>

@@ -1,10 +1,12 @@
 import Slider from '@react-native-community/slider';
+import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlanField } from '@/components/calculator/PlanField';
 import { SiteBadge } from '@/components/ui/SiteBadge';
+import { MAX_FONT_SCALE } from '@/components/ui/theme';
 import { useDraft, useDraftActions } from '@/context/draft';
 import { useSettings } from '@/context/settings';
 import { useThemeColors } from '@/context/theme';
@@ -65,7 +67,7 @@ export const HeightSlider = memo(function HeightSlider({
         thumbTintColor={colors[`site${siteId}`]}
         style={styles.slider}
       />
-      <View style={{ width: FIELD_WIDTH_PT * fontScale }}>
+      <View style={{ width: FIELD_WIDTH_PT * clamp(fontScale, 1, MAX_FONT_SCALE) }}>
         <PlanField
           isLabelHidden
           label={`Antenna ${siteId} height`}

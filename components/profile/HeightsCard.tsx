@@ -17,9 +17,13 @@ import { suggestHeights } from '@/lib/path/suggestHeights';
 import type { AntennaHeights } from '@/lib/propagation/clearance';
 
 import { HeightSlider } from './HeightSlider';
+import { useHasLargeText } from './useHasLargeText';
 
 function SuggestionButton({ label, value, heights }: SuggestionOption): ReactElement {
   const { updatePlan } = useDraftActions();
+  const layoutClass = useHasLargeText()
+    ? 'min-h-11 flex-row justify-between gap-2 px-3'
+    : 'min-h-14 flex-1 justify-center px-0.5';
   const color = heights ? 'primary' : 'muted';
 
   function applyHeights({ A, B }: AntennaHeights): void {
@@ -34,7 +38,7 @@ function SuggestionButton({ label, value, heights }: SuggestionOption): ReactEle
       aria-label={`${label} ${value}`}
       disabled={!heights}
       onPress={() => heights && applyHeights(heights)}
-      className={`min-h-14 flex-1 items-center justify-center rounded-control px-0.5 py-1.5 active:opacity-60 ${heights ? 'bg-primarySubtle' : 'bg-input'}`}
+      className={`items-center rounded-control py-1.5 active:opacity-60 ${layoutClass} ${heights ? 'bg-primarySubtle' : 'bg-input'}`}
     >
       <Text variant="unit" color={color}>
         {label}
@@ -44,7 +48,7 @@ function SuggestionButton({ label, value, heights }: SuggestionOption): ReactEle
         weight="semibold"
         color={color}
         isTabular={heights !== null}
-        className="text-center"
+        className="shrink text-center"
       >
         {value}
       </Text>
@@ -54,6 +58,7 @@ function SuggestionButton({ label, value, heights }: SuggestionOption): ReactEle
 
 function HeightSuggestions({ pathAnalysis }: { pathAnalysis: PathAnalysis }): ReactElement {
   const settings = useSettings();
+  const hasLargeText = useHasLargeText();
   const suggestions = suggestHeights(pathAnalysis, settings);
   const options = listSuggestionOptions(suggestions, settings);
   return (
@@ -62,7 +67,7 @@ function HeightSuggestions({ pathAnalysis }: { pathAnalysis: PathAnalysis }): Re
         {describeSuggestions(suggestions, settings)}
       </Text>
       {options.length > 0 && (
-        <View className="flex-row gap-2">
+        <View className={hasLargeText ? 'gap-2' : 'flex-row gap-2'}>
           {options.map((option, index) => (
             <SuggestionButton key={index} {...option} />
           ))}

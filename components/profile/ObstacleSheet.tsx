@@ -22,8 +22,8 @@ const KIND_OPTIONS = (['trees', 'building', 'other'] as const).map((value) => ({
 }));
 
 const POSITION_OPTIONS = [
-  { value: 'distance', label: 'By distance' },
-  { value: 'coordinates', label: 'By coordinates' },
+  { value: 'distance', label: 'Distance' },
+  { value: 'coordinates', label: 'Coordinates' },
 ] as const;
 
 interface ObstacleSheetProps {

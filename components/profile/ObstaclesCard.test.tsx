@@ -18,6 +18,19 @@ test('an added building is listed and blocks the path', async () => {
   expect(screen.getByText(/^A building at 3.43 km blocks the line of sight/)).toBeOnTheScreen();
 });
 
+// 0.027° of latitude is 3.00 km.
+test('an obstacle can be placed by its coordinates', async () => {
+  const { user } = await renderPathProfile();
+
+  await user.press(screen.getByRole('button', { name: 'Add obstacle' }));
+  await user.paste(screen.getByLabelText('Height above ground'), '18');
+  await user.press(screen.getByRole('radio', { name: 'Coordinates' }));
+  await user.paste(screen.getByLabelText('Latitude, longitude'), '45.027, 0.0');
+  await user.press(screen.getByRole('button', { name: 'Add to path' }));
+
+  expect(await screen.findByRole('button', { name: 'Trees, 18 m, at 3.00 km' })).toBeOnTheScreen();
+});
+
 test('an empty form names both missing values', async () => {
   const { user } = await renderPathProfile();
 

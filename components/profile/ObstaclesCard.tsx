@@ -25,6 +25,7 @@ import { locateObstacle, OBSTACLE_KIND_LABELS } from '@/lib/path/obstacles';
 import type { LocatedObstacle } from '@/lib/path/pathAnalysis';
 
 import { ObstacleSheet } from './ObstacleSheet';
+import { useHasLargeText } from './useHasLargeText';
 
 const ICONS = { trees: Trees, building: Building, other: UtilityPole };
 
@@ -36,12 +37,16 @@ function ObstacleRow({
   onPress,
 }: LocatedObstacle & { onPress: () => void }): ReactElement {
   const settings = useSettings();
+  const hasLargeText = useHasLargeText();
   const rowProps = {
     icon: ICONS[obstacle.kind],
     label: `${OBSTACLE_KIND_LABELS[obstacle.kind]}, ${formatCompactHeight(obstacle.heightM, settings)}`,
     onPress,
   };
-  if (isOnPath) return <Row {...rowProps} value={`at ${formatDistance(distKm, settings)}`} />;
+  if (isOnPath) {
+    const location = `at ${formatDistance(distKm, settings)}`;
+    return <Row {...rowProps} {...(hasLargeText ? { detail: location } : { value: location })} />;
+  }
   return (
     <Row {...rowProps} detail={`Not counted: ${describeOffset(offsetM, settings)}`}>
       <Icon icon={TriangleAlert} color="warning" size={18} />

@@ -9,10 +9,14 @@ import { formatDistance, formatHeight } from '@/lib/format/figures';
 import { formatFresnelFraction } from '@/lib/path/describeClearance';
 import type { Readout } from '@/lib/path/readout';
 
+import { useHasLargeText } from './useHasLargeText';
+
 /** The values at the chart's cursor. They sit above the chart, where a finger does not hide them. */
 export function ReadoutFigures({ readout }: { readout: Readout | null }): ReactElement {
   const settings = useSettings();
   const isNarrow = useIsNarrowScreen();
+  // The row count must not depend on the values, or the chart would move during a drag.
+  const hasTwoRows = useHasLargeText();
   const figures = [
     { label: 'From A', text: formatDistance(readout?.distKm ?? null, settings) },
     { label: 'Ground', text: formatHeight(readout?.groundElevM ?? null, settings, 0) },
@@ -20,9 +24,11 @@ export function ReadoutFigures({ readout }: { readout: Readout | null }): ReactE
     { label: 'Fresnel', text: formatFresnelFraction(readout?.fresnelFraction ?? null) },
   ];
   return (
-    <View className="flex-row flex-wrap rounded-control bg-input px-1 py-1.5">
+    <View
+      className={`flex-row rounded-control bg-input px-1 py-1.5 ${hasTwoRows ? 'flex-wrap gap-y-1' : ''}`}
+    >
       {figures.map(({ label, text }) => (
-        <View key={label} className="min-w-[22%] grow items-center">
+        <View key={label} className={`items-center ${hasTwoRows ? 'w-1/2' : 'min-w-[20%] grow'}`}>
           <Text variant="unit" weight="regular" color="muted">
             {label}
           </Text>
