@@ -1,6 +1,7 @@
 """gunicorn reads this file when it starts in this directory.
 
-It must not import `clearhop`: workers would inherit the modules, and a reload would keep old code.
+Only worker hooks may import `clearhop`: otherwise workers would inherit the modules, and a reload
+would keep old code.
 """
 
 import os
@@ -30,6 +31,12 @@ def on_starting(arbiter: Arbiter) -> None:
             f"workers={arbiter.num_workers} requires REDIS_URL, "
             "through which processes share rate limits and socket notifications."
         )
+
+
+def post_worker_init(_worker: Worker) -> None:
+    from clearhop.climate.service import preload_climate_maps
+
+    preload_climate_maps()
 
 
 def worker_int(worker: Worker) -> None:

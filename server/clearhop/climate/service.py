@@ -1,7 +1,7 @@
 """Looks values up in the ITU-R digital maps that the itur package ships."""
 
 from dataclasses import dataclass
-from threading import Lock
+from threading import Lock, Thread
 
 import numpy as np
 
@@ -21,7 +21,7 @@ class Climate:
 
 def look_up_climate(lat: float, lng: float) -> Climate:
     with _itur_lock:
-        # Imported here because itur and its maps cost about 2 s and 200 MB, which workers and
+        # Imported here because itur and its maps cost seconds and 200 MB, which Celery workers and
         # command-line runs never need.
         from itur.models import itu453, itu530, itu837
 
@@ -35,3 +35,8 @@ def look_up_climate(lat: float, lng: float) -> Climate:
         refractivity_gradient=float(gradient.value),
         terrain_roughness_m=float(roughness_m[0]),
     )
+
+
+def preload_climate_maps() -> None:
+    """Load the maps in the background. On a busy machine that outlasts the app's timeout."""
+    Thread(target=look_up_climate, args=(0, 0), name="climate-maps", daemon=True).start()

@@ -66,6 +66,18 @@ def test_importing_the_server_does_not_import_itur():
     assert run_in_new_process("import sys, clearhop; print('itur' in sys.modules)") == "False\n"
 
 
+def test_gunicorn_worker_loads_the_maps_without_a_request():
+    script = """
+import runpy, sys, threading
+runpy.run_path("gunicorn.conf.py")["post_worker_init"](None)
+for thread in set(threading.enumerate()) - {threading.main_thread()}:
+    thread.join()
+print("itur" in sys.modules)
+"""
+
+    assert run_in_new_process(script) == "True\n"
+
+
 def test_concurrent_first_lookups_give_the_same_result():
     script = """
 from concurrent.futures import ThreadPoolExecutor
