@@ -21,6 +21,10 @@ If you didn't ask for a code, you can ignore this email.
 """
 
 
+class MailError(Exception):
+    """A failed delivery. Celery logs it, so its message omits the address and the code."""
+
+
 class SmtpConnection(Connection):
     """Adds the timeout and the certificate verification that Flask-Mail's connection lacks."""
 
@@ -47,5 +51,8 @@ def send_code_email(email: str, code: str) -> None:
         body=BODY_TEMPLATE.format(code=code, lifetime_minutes=lifetime_minutes),
         recipients=[email],
     )
-    with SmtpConnection(current_app.extensions["mail"]) as connection:
-        connection.send(message)
+    try:
+        with SmtpConnection(current_app.extensions["mail"]) as connection:
+            connection.send(message)
+    except OSError as error:  # The base class of SMTP, TLS and socket errors.
+        raise MailError(repr(error).replace(email, "[address]").replace(code, "[code]")) from None

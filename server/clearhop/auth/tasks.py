@@ -4,11 +4,10 @@ from celery import shared_task
 from sqlalchemy.exc import OperationalError
 
 from clearhop.auth.codes import issue_code, mark_code_sent
-from clearhop.auth.mail import send_code_email
+from clearhop.auth.mail import MailError, send_code_email
 
 
-# OSError is the base class of SMTP, TLS and socket errors.
-@shared_task(autoretry_for=(OSError, OperationalError), retry_backoff=2, max_retries=7)
+@shared_task(autoretry_for=(MailError, OperationalError), retry_backoff=2, max_retries=7)
 def send_sign_in_code(request_id: str) -> None:
     """Generate and email a code. Safe to repeat; neither code nor address enters the queue."""
     issued = issue_code(UUID(request_id))

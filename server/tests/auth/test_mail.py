@@ -1,4 +1,3 @@
-import smtplib
 import socket
 import ssl
 from datetime import timedelta
@@ -9,9 +8,9 @@ from aiosmtpd.smtp import AuthResult
 from flask_mail import Mail
 
 from clearhop.auth.codes import create_code_request
-from clearhop.auth.mail import send_code_email
+from clearhop.auth.mail import MailError, send_code_email
 from clearhop.auth.tasks import send_sign_in_code
-from tests.support.smtp import Delivery, run_smtp_sink
+from tests.support.smtp import REFUSED_DOMAIN, Delivery, run_smtp_sink
 
 EMAIL = "user@example.com"
 
@@ -67,6 +66,16 @@ def test_code_is_delivered_after_temporary_smtp_failures(client, smtp_sink, requ
     assert response.status_code == 200
 
 
+def test_smtp_refusal_is_reported_with_its_reason_but_not_the_address(app):
+    with app.app_context():
+        request_id = create_code_request(f"user@{REFUSED_DOMAIN}")
+
+    traceback = send_sign_in_code.delay(str(request_id)).traceback
+
+    assert "Recipient address rejected" in traceback
+    assert REFUSED_DOMAIN not in traceback
+
+
 def test_repeated_task_sends_one_email(create_request_id, smtp_sink):
     request_id = create_request_id()
 
@@ -97,7 +106,7 @@ def test_silent_smtp_server_times_out(send_email, monkeypatch):
 
     with (
         socket.create_server(("127.0.0.1", 0)) as listener,
-        pytest.raises(smtplib.SMTPServerDisconnected, match="timed out"),
+        pytest.raises(MailError, match=r"SMTPServerDisconnected.*timed out"),
     ):
         send_email(MAIL_PORT=listener.getsockname()[1])
 
@@ -118,5 +127,5 @@ def test_email_is_sent_with_starttls_and_login(
 
 
 def test_untrusted_smtp_certificate_is_refused(send_email, tls_sink):
-    with pytest.raises(ssl.SSLCertVerificationError):
+    with pytest.raises(MailError, match="SSLCertVerificationError"):
         send_email(**tls_sink.environment, MAIL_USE_TLS=True)

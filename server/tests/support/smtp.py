@@ -11,6 +11,7 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
 DELIVERY_TIMEOUT_S = 120
+REFUSED_DOMAIN = "refused.example.com"
 
 
 @dataclass(frozen=True)
@@ -27,8 +28,13 @@ class SmtpSink:
         self.deliveries: queue.Queue[Delivery] = queue.Queue()
         # The number of further messages to refuse with a temporary error.
         self.failure_count = 0
+        # The number of messages to REFUSED_DOMAIN so far.
+        self.refusal_count = 0
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
+        if envelope.rcpt_tos[0].endswith(REFUSED_DOMAIN):
+            self.refusal_count += 1
+            return f"550 <{envelope.rcpt_tos[0]}>: Recipient address rejected"
         if self.failure_count > 0:
             self.failure_count -= 1
             return "451 Temporary failure"
@@ -43,6 +49,7 @@ class SmtpSink:
     def reset(self) -> None:
         self.deliveries = queue.Queue()
         self.failure_count = 0
+        self.refusal_count = 0
 
 
 def find_free_port() -> int:
