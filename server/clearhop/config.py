@@ -55,7 +55,8 @@ class EnvironmentSchema(TerrainEnvironmentSchema):
     MAIL_DEFAULT_SENDER = fields.String(load_default="Clearhop <clearhop@localhost>")
 
     RATE_LIMIT_DEFAULT = create_rate_limit_field("3000/minute")
-    RATE_LIMIT_TERRAIN_DOWNLOADS = create_rate_limit_field("100/hour")
+    # An import of 500 links across a large country needs hundreds of tiles at once.
+    RATE_LIMIT_TERRAIN_DOWNLOADS = create_rate_limit_field("600/hour;2400/day")
     RATE_LIMIT_CODE_REQUESTS_PER_EMAIL = create_rate_limit_field("5/10 minutes;20/day")
     RATE_LIMIT_CODE_REQUESTS_PER_CLIENT = create_rate_limit_field("60/hour")
     RATE_LIMIT_CODE_FAILURES_PER_EMAIL = create_rate_limit_field("20/day")

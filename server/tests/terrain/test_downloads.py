@@ -1,9 +1,13 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 
 import numpy as np
 import pytest
 
+from clearhop.config import EnvironmentSchema
+from clearhop.errors import RateLimitedError
 from clearhop.terrain.jobs import MAX_ACTIVE_JOB_COUNT
+from clearhop.terrain.quota import consume_download_quota
 from tests.terrain.harness import get_elevations
 from tests.terrain.rasters import create_plateau, create_transform, write_geotiff
 
@@ -132,6 +136,19 @@ def test_tile_lists_of_a_previous_source_are_not_used(terrain, source, create_te
     restarted = create_terrain(**source.settings | {"TERRAIN_GLO30_URL": other_url})
 
     assert restarted.request_elevation(30.5, 40.5).status_code == 202
+
+
+def test_default_quota_allows_an_import_of_500_links_on_separate_tiles(app, monkeypatch):
+    name = "RATE_LIMIT_TERRAIN_DOWNLOADS"
+    monkeypatch.setitem(app.config, name, EnvironmentSchema().fields[name].load_default)
+    download_count = 0
+
+    with app.test_request_context(), suppress(RateLimitedError):
+        while download_count < 500:
+            consume_download_quota()
+            download_count += 1
+
+    assert download_count == 500
 
 
 class TestRateLimit:
