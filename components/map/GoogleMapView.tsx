@@ -41,6 +41,7 @@ function GoogleMarker({ marker, zIndex, onDraggingChange }: GoogleMarkerProps): 
     <Marker
       // Android clips the bitmap of a marker that stops tracking.
       tracksViewChanges
+      identifier={marker.id}
       accessibilityLabel={isVisible ? accessibilityLabel : undefined}
       coordinate={toLatLng(position ?? HIDDEN_POSITION)}
       anchor={anchor}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ComponentType, type ReactElement, useState } from 'react';
 
+import { useDraftPath } from '@/context/draft';
 import type { MapLayer, MapViewProps } from '@/context/mapView';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import type { SiteId } from '@/lib/link/sites';
@@ -25,6 +26,7 @@ import { useShowPositionMenu } from './useShowPositionMenu';
 export function LinkMap({ MapView }: { MapView: ComponentType<MapViewProps> }): ReactElement {
   const [layer, setLayer] = useState<MapLayer>('satellite');
   const [hasDragged, setHasDragged] = useState(false);
+  const path = useDraftPath();
   const landmarkRequest = useLandmarkRequest();
   const camera = useMapCamera(landmarkRequest?.siteId ?? null);
   const device = useDevicePosition(camera);
@@ -61,6 +63,8 @@ export function LinkMap({ MapView }: { MapView: ComponentType<MapViewProps> }): 
     onCriticalPointPress: showCriticalPointMenu,
   });
   const hasSite = camera.fitToLink !== null;
+  // On a small phone, a notice above the card would leave no room for a link.
+  const showsCard = device.failure === null || path === null;
 
   return (
     <MapLayout
@@ -79,7 +83,7 @@ export function LinkMap({ MapView }: { MapView: ComponentType<MapViewProps> }): 
           {device.failure && (
             <MapLocationNotice failure={device.failure} onDismiss={device.dismissFailure} />
           )}
-          <MapCard landmarkRequest={landmarkRequest} />
+          {showsCard && <MapCard landmarkRequest={landmarkRequest} />}
         </>
       }
     >

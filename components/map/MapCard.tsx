@@ -31,8 +31,8 @@ function getMissingPathHint(plan: DraftPlan): Hint {
       return {
         icon: TriangleAlert,
         color: 'warning',
-        title: SITES_TOO_CLOSE_MESSAGE,
-        message: 'Hold a marker and drag it, or long-press where the site should be.',
+        title: 'The sites are too close',
+        message: `${SITES_TOO_CLOSE_MESSAGE}. Drag one, or long-press the map.`,
       };
     case 1:
       return {

@@ -11,10 +11,7 @@ import type { SiteId } from '@/lib/link/sites';
 import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
 import type { ColorToken } from '@/lib/theme/palettes';
 
-// Markers have fixed sizes, so their text does not scale. They have no shadows, which a bitmap clips.
-
-/** The height of the row in which a disc is centered: one touch target. */
-export const DISC_ROW_HEIGHT_PT = 44;
+// A marker is a bitmap of fixed size, which would clip scaled text and shadows.
 
 interface DiscProps extends PropsWithChildren {
   diameter: number;
@@ -25,7 +22,7 @@ interface DiscProps extends PropsWithChildren {
 function Disc({ diameter, fillColor, borderColor, children }: DiscProps): ReactElement {
   const colors = useThemeColors();
   return (
-    <View className="items-center justify-center" style={{ height: DISC_ROW_HEIGHT_PT }}>
+    <View className="flex-1 items-center justify-center">
       <View
         className="items-center justify-center rounded-full border-[2.5px]"
         style={{
@@ -41,42 +38,21 @@ function Disc({ diameter, fillColor, borderColor, children }: DiscProps): ReactE
   );
 }
 
-function NameLabel({ name }: { name: string }): ReactElement {
+export function SiteSymbol({ siteId }: { siteId: SiteId }): ReactElement {
   return (
-    <View className="h-[26px] max-w-full justify-center self-center rounded-full border border-border bg-surface px-2">
-      <Text variant="unit" weight="semibold" numberOfLines={1} allowFontScaling={false}>
-        {name}
+    <Disc diameter={34} fillColor={`site${siteId}`} borderColor="thumb">
+      <Text weight="bold" color="onAccent" allowFontScaling={false}>
+        {siteId}
       </Text>
-    </View>
+    </Disc>
   );
 }
 
-interface NamedSymbolProps {
-  siteId: SiteId;
-  name: string;
-}
-
-export function SiteSymbol({ siteId, name }: NamedSymbolProps): ReactElement {
+export function LandmarkSymbol({ siteId }: { siteId: SiteId }): ReactElement {
   return (
-    <>
-      <Disc diameter={34} fillColor={`site${siteId}`} borderColor="thumb">
-        <Text weight="bold" color="onAccent" allowFontScaling={false}>
-          {siteId}
-        </Text>
-      </Disc>
-      <NameLabel name={name} />
-    </>
-  );
-}
-
-export function LandmarkSymbol({ siteId, name }: NamedSymbolProps): ReactElement {
-  return (
-    <>
-      <Disc diameter={30} fillColor="surface" borderColor={`site${siteId}`}>
-        <Icon icon={Flag} color={`site${siteId}`} size={15} />
-      </Disc>
-      <NameLabel name={name} />
-    </>
+    <Disc diameter={30} fillColor="surface" borderColor={`site${siteId}`}>
+      <Icon icon={Flag} color={`site${siteId}`} size={15} />
+    </Disc>
   );
 }
 
@@ -88,17 +64,24 @@ export function CriticalPointSymbol({ status }: { status: ClearanceStatus }): Re
   );
 }
 
-export function PathLabel({ text }: { text: string }): ReactElement {
+const LABEL_VARIANTS = {
+  name: { containerClass: 'h-[26px] px-2', textVariant: 'unit' },
+  figures: { containerClass: 'h-8 px-2.5', textVariant: 'detail' },
+} as const;
+
+interface MarkerLabelProps {
+  variant: keyof typeof LABEL_VARIANTS;
+  text: string;
+}
+
+export function MarkerLabel({ variant, text }: MarkerLabelProps): ReactElement {
+  const { containerClass, textVariant } = LABEL_VARIANTS[variant];
   return (
     <View className="flex-1 items-center justify-center">
-      <View className="h-8 justify-center rounded-full border border-border bg-surface px-3">
-        <Text
-          isTabular
-          variant="detail"
-          weight="semibold"
-          numberOfLines={1}
-          allowFontScaling={false}
-        >
+      <View
+        className={`max-w-full justify-center rounded-full border border-border bg-surface ${containerClass}`}
+      >
+        <Text variant={textVariant} weight="semibold" numberOfLines={1} allowFontScaling={false}>
           {text}
         </Text>
       </View>

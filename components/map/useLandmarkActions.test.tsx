@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { changeSite, createLinkContent } from '@/test/linkFixtures';
 import { fillFields } from '@/test/calculator';
+import { changeSite, createLinkContent } from '@/test/linkFixtures';
 import { enterName, openLink, pressControl, readStoredLinks, seedLinks } from '@/test/linkSteps';
 import { getMarker, HILL, longPressMap, openMapTab, pressMarker, renderMap } from '@/test/mapSteps';
 import { renderApp } from '@/test/renderApp';
@@ -33,7 +33,7 @@ describe('from the long-press menu', () => {
 
     await addLandmark(siteId);
 
-    expect(getMarker(`Landmark ${siteId}`)).toHaveTextContent('Church tower');
+    expect(screen.getByText('Church tower')).toBeVisible();
     expect(getMarker(`Landmark ${siteId}`)).toHaveProp('coordinate', {
       latitude: 0.01,
       longitude: 0,
@@ -74,7 +74,7 @@ test('a landmark can be renamed', async () => {
   await pressControl('menuitem', 'Rename');
   await submitName('Spire');
 
-  expect(getMarker('Landmark A')).toHaveTextContent('Spire');
+  expect(screen.getByLabelText(/^Landmark A: /)).toHaveTextContent('Spire');
 });
 
 describe('on a saved link', () => {
@@ -125,18 +125,26 @@ describe('on a saved link', () => {
 });
 
 describe('requested by Align', () => {
+  async function requestLandmark() {
+    await act(async () => router.navigate('/align?site=B'));
+    await act(async () => router.dismissTo('/map?landmark=B'));
+  }
+
   test('a long press asks for the name, and saving returns to that end', async () => {
-    await renderMap({ initialUrl: '/map?landmark=B' });
+    await renderMap();
+    await requestLandmark();
     expect(screen.getByText('Long-press a landmark for Site B')).toBeVisible();
 
     await longPressMap(CHURCH.lat, CHURCH.lng);
     await submitName(CHURCH.name);
 
-    expect(screen).toHavePathnameWithParams('/align?site=B');
+    // From Site B, Site A is at 270° and the landmark at 270° + atan(0.01 / 0.1).
+    expect(screen.getByText('Aim 5.7° left of Church tower')).toBeVisible();
   });
 
   test('the request ends once it has returned to Align', async () => {
-    await renderMap({ initialUrl: '/map?landmark=B' });
+    await renderMap();
+    await requestLandmark();
 
     await pressControl('button', 'Back to Align');
     await act(async () => router.back());
@@ -145,12 +153,23 @@ describe('requested by Align', () => {
   });
 
   test('the request ends when the user leaves the tab', async () => {
-    await renderMap({ initialUrl: '/map?landmark=B' });
+    await renderMap();
+    await requestLandmark();
 
     await pressControl('tab', 'Calculator');
     await pressControl('tab', 'Map');
 
     expect(screen.getByRole('button', { name: /^Path profile/ })).toBeVisible();
+  });
+
+  test('the same end can be requested again', async () => {
+    await renderMap();
+    await requestLandmark();
+    await pressControl('button', 'Back to Align');
+
+    await requestLandmark();
+
+    expect(screen.getByText('Long-press a landmark for Site B')).toBeVisible();
   });
 
   test('an unknown end is ignored', async () => {

@@ -1,9 +1,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
+import { useConfirm } from '@/components/ui/useConfirm';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { useShowToast } from '@/components/ui/useShowToast';
-import { useConfirm } from '@/components/ui/useConfirm';
 import { useDraftActions } from '@/context/draft';
 import { useSettings } from '@/context/settings';
 import { useShowSheet } from '@/context/sheets';

@@ -8,24 +8,23 @@ import type { DraftPlan } from '@/lib/link/draftPlan';
 import type { Landmark } from '@/lib/link/schema';
 import { getSiteLabel, getSitePosition, type Path, SITE_IDS, type SiteId } from '@/lib/link/sites';
 import { formatDistanceAndAzimuth } from '@/lib/map/formatDistanceAndAzimuth';
-import { chooseLabelPlacement, type LabelPlacement } from '@/lib/map/labelPlacement';
+import { chooseLabelPlacements, type LabelPlacement } from '@/lib/map/labelPlacement';
 import type { CriticalPoint, PathAnalysis } from '@/lib/path/pathAnalysis';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
-import {
-  CriticalPointSymbol,
-  DISC_ROW_HEIGHT_PT,
-  LandmarkSymbol,
-  PathLabel,
-  SiteSymbol,
-} from './MarkerSymbols';
+import { CriticalPointSymbol, LandmarkSymbol, MarkerLabel, SiteSymbol } from './MarkerSymbols';
 
-const NAMED_MARKER_SIZE = { width: 132, height: 72 };
-const NAMED_MARKER_ANCHOR = { x: 0.5, y: DISC_ROW_HEIGHT_PT / 2 / NAMED_MARKER_SIZE.height };
+const SYMBOL_FRAME = { size: { width: 44, height: 44 }, anchor: { x: 0.5, y: 0.5 } };
 
-/** Taller than the label, so that an anchor on its edge leaves room for the critical point. */
+// Labels are separate markers, because a marker takes touches over its whole rectangle. Their
+// frames are taller than their text, so that an anchor on an edge leaves room for a symbol.
+const NAME_LABEL_SIZE = { width: 136, height: 68 };
 const PATH_LABEL_SIZE = { width: 210, height: 68 };
-const PATH_LABEL_ANCHOR_Y: Record<LabelPlacement, number> = { below: 0, centered: 0.5, above: 1 };
+const LABEL_ANCHORS: Record<LabelPlacement, MapMarker['anchor']> = {
+  below: { x: 0.5, y: 0 },
+  centered: { x: 0.5, y: 0.5 },
+  above: { x: 0.5, y: 1 },
+};
 
 interface MarkerHandlers {
   onSiteDragEnd: (siteId: SiteId, position: Coordinates) => void;
@@ -35,20 +34,43 @@ interface MarkerHandlers {
 
 function createPathLabel(
   path: Path | null,
-  pathAnalysis: PathAnalysis | null,
+  placement: LabelPlacement,
   settings: DisplaySettings,
 ): MapMarker {
   const text = path ? formatDistanceAndAzimuth(path.siteA, path.siteB, settings) : '';
-  const criticalPosition = pathAnalysis?.criticalPoint?.position;
-  const placement =
-    path && criticalPosition ? chooseLabelPlacement(path, criticalPosition) : 'centered';
   return {
     id: 'pathLabel',
     position: path && computeMidpoint(path.siteA, path.siteB),
     accessibilityLabel: `Distance and azimuth: ${text}`,
     size: PATH_LABEL_SIZE,
-    anchor: { x: 0.5, y: PATH_LABEL_ANCHOR_Y[placement] },
-    content: <PathLabel text={text} />,
+    anchor: LABEL_ANCHORS[placement],
+    content: <MarkerLabel variant="figures" text={text} />,
+  };
+}
+
+function createSiteLabel(plan: DraftPlan, siteId: SiteId, placement: LabelPlacement): MapMarker {
+  const site = plan[`site${siteId}`];
+  const text = getSiteLabel(site, siteId);
+  return {
+    id: `siteLabel${siteId}`,
+    position: getSitePosition(site),
+    accessibilityLabel: `Site ${siteId}: ${text}`,
+    size: NAME_LABEL_SIZE,
+    anchor: LABEL_ANCHORS[placement],
+    content: <MarkerLabel variant="name" text={text} />,
+  };
+}
+
+function createLandmarkLabel(plan: DraftPlan, siteId: SiteId): MapMarker {
+  const { landmark } = plan[`site${siteId}`];
+  const text = landmark?.name ?? '';
+  return {
+    id: `landmarkLabel${siteId}`,
+    position: landmark ?? null,
+    accessibilityLabel: `Landmark ${siteId}: ${text}`,
+    size: NAME_LABEL_SIZE,
+    anchor: LABEL_ANCHORS.below,
+    content: <MarkerLabel variant="name" text={text} />,
   };
 }
 
@@ -61,8 +83,7 @@ function createCriticalPointMarker(
     id: 'criticalPoint',
     position: criticalPoint?.position ?? null,
     accessibilityLabel: 'Critical point marker',
-    size: { width: DISC_ROW_HEIGHT_PT, height: DISC_ROW_HEIGHT_PT },
-    anchor: { x: 0.5, y: 0.5 },
+    ...SYMBOL_FRAME,
     content: pathAnalysis && <CriticalPointSymbol status={pathAnalysis.clearanceStatus} />,
     onPress: criticalPoint ? () => onCriticalPointPress(criticalPoint) : undefined,
   };
@@ -78,9 +99,8 @@ function createLandmarkMarker(
     id: `landmark${siteId}`,
     position: landmark ?? null,
     accessibilityLabel: `Landmark ${siteId} marker`,
-    size: NAMED_MARKER_SIZE,
-    anchor: NAMED_MARKER_ANCHOR,
-    content: landmark && <LandmarkSymbol siteId={siteId} name={landmark.name} />,
+    ...SYMBOL_FRAME,
+    content: landmark && <LandmarkSymbol siteId={siteId} />,
     onPress: landmark ? () => onLandmarkPress(siteId, landmark) : undefined,
   };
 }
@@ -90,14 +110,12 @@ function createSiteMarker(
   siteId: SiteId,
   { onSiteDragEnd }: MarkerHandlers,
 ): MapMarker {
-  const site = plan[`site${siteId}`];
   return {
     id: `site${siteId}`,
-    position: getSitePosition(site),
+    position: getSitePosition(plan[`site${siteId}`]),
     accessibilityLabel: `Site ${siteId} marker`,
-    size: NAMED_MARKER_SIZE,
-    anchor: NAMED_MARKER_ANCHOR,
-    content: <SiteSymbol siteId={siteId} name={getSiteLabel(site, siteId)} />,
+    ...SYMBOL_FRAME,
+    content: <SiteSymbol siteId={siteId} />,
     onDragEnd: (position) => onSiteDragEnd(siteId, position),
   };
 }
@@ -108,8 +126,11 @@ export function useMapMarkers(handlers: MarkerHandlers): MapMarker[] {
   const plan = useDraft((draft) => draft.plan);
   const path = useDraftPath();
   const { pathAnalysis } = useLinkAnalysis();
+  const placements = chooseLabelPlacements(path, pathAnalysis?.criticalPoint?.position ?? null);
   return [
-    createPathLabel(path, pathAnalysis, settings),
+    ...SITE_IDS.map((siteId) => createLandmarkLabel(plan, siteId)),
+    ...SITE_IDS.map((siteId) => createSiteLabel(plan, siteId, placements[`site${siteId}`])),
+    createPathLabel(path, placements.path, settings),
     createCriticalPointMarker(pathAnalysis, handlers),
     ...SITE_IDS.map((siteId) => createLandmarkMarker(plan, siteId, handlers)),
     ...SITE_IDS.map((siteId) => createSiteMarker(plan, siteId, handlers)),

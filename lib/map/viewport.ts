@@ -12,8 +12,8 @@ export interface EdgeInsets {
   left: number;
 }
 
-/** Room for a site's marker, and for its label below and to both sides. */
-const MARKER_MARGIN = { top: 28, side: 72, bottom: 60 };
+/** Room for a site's name, which is centered above or below it. */
+const MARGIN_PT = { horizontal: 72, vertical: 58 };
 const MAX_MARGIN_FRACTION = 0.3;
 
 export function subtractInsets({ width, height }: Size, insets: EdgeInsets): Size {
@@ -28,12 +28,7 @@ export function computeFitMargin(mapSize: Size, padding: EdgeInsets): EdgeInsets
   const { width, height } = subtractInsets(mapSize, padding);
   if (width < 1 || height < 1) return null;
 
-  const side = Math.min(MARKER_MARGIN.side, Math.floor(width * MAX_MARGIN_FRACTION));
-  const maxVertical = Math.floor(height * MAX_MARGIN_FRACTION);
-  return {
-    top: Math.min(MARKER_MARGIN.top, maxVertical),
-    right: side,
-    bottom: Math.min(MARKER_MARGIN.bottom, maxVertical),
-    left: side,
-  };
+  const horizontal = Math.min(MARGIN_PT.horizontal, Math.floor(width * MAX_MARGIN_FRACTION));
+  const vertical = Math.min(MARGIN_PT.vertical, Math.floor(height * MAX_MARGIN_FRACTION));
+  return { top: vertical, right: horizontal, bottom: vertical, left: horizontal };
 }

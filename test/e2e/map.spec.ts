@@ -4,7 +4,7 @@ import { getDistance, getGreatCircleBearing } from 'geolib';
 import { getField, openSampleLink } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
 import { getButton, saveDraftAs } from '@/test/browser/linkSteps';
-import { dragMarker, getMarker, longPressMap, openMapTab } from '@/test/browser/mapSteps';
+import { dragMarker, longPressMap, openMapTab } from '@/test/browser/mapSteps';
 
 const SAMPLE_SITE_A = { lat: 36.26667, lng: -84.16667 };
 
@@ -85,5 +85,5 @@ test('a landmark of a saved link survives a reload', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.reload();
 
-  await expect(getMarker(page, 'Landmark A')).toHaveText('Church tower');
+  await expect(page.getByLabel('Landmark A: Church tower')).toBeVisible();
 });

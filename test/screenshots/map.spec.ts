@@ -83,7 +83,7 @@ test('one site', async ({ page }) => {
 
 test('sites too close', async ({ page }) => {
   await openMap(page, { siteB: { lat: 36.26673, lng: -84.16667 } });
-  await expect(page.getByRole('heading', { name: /at least 10 m apart/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'The sites are too close' })).toBeVisible();
   await capture(page, 'map-too-close');
 });
 
