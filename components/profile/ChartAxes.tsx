@@ -5,13 +5,13 @@ import { useSettings } from '@/context/settings';
 import { useThemeColors } from '@/context/theme';
 import { buildAxes } from '@/lib/chart/axes';
 import type { ProfileChartGeometry } from '@/lib/chart/profileChart';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
 
 import { ChartText } from './ChartText';
 
 interface ChartAxesProps {
   chart: ProfileChartGeometry;
-  pathAnalysis: PathAnalysis;
+  pathAnalysis: ClearanceAnalysis;
 }
 
 export function ChartAxes({ chart, pathAnalysis }: ChartAxesProps): ReactElement {

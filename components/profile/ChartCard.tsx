@@ -12,7 +12,7 @@ import { useSettings } from '@/context/settings';
 import { formatCompactNumber } from '@/lib/format/numbers';
 import { formatKFactor } from '@/lib/input/kFactor';
 import { describeClearance } from '@/lib/path/describeClearance';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
 import { listPathWarnings } from '@/lib/path/pathWarnings';
 import { computeReadout } from '@/lib/path/readout';
 
@@ -35,7 +35,7 @@ const CONTENT_HEIGHT_PT = 360;
 const TOUCH_TOLERANCE_FRACTION = 0.007;
 
 interface ChartContentProps {
-  pathAnalysis: PathAnalysis;
+  pathAnalysis: ClearanceAnalysis;
   /** Null puts the cursor on the critical point. */
   selectedKm: number | null;
   onSelect: (distKm: number) => void;
@@ -67,7 +67,10 @@ function ChartContent({ pathAnalysis, selectedKm, onSelect }: ChartContentProps)
         )}
       </ChartFrame>
       <View className="gap-2 px-4 pb-3.5 pt-1.5">
-        <ChartLegend pathAnalysis={pathAnalysis} />
+        <ChartLegend
+          status={pathAnalysis.clearanceStatus}
+          worstCaseKFactor={pathAnalysis.worstCase.kFactor}
+        />
         <Text variant="detail" className={sentenceClass}>
           {describeClearance(pathAnalysis, settings)}
         </Text>
@@ -79,12 +82,16 @@ function ChartContent({ pathAnalysis, selectedKm, onSelect }: ChartContentProps)
   );
 }
 
-function formatConditions({ kFactor, freqGHz }: PathAnalysis): string {
+function formatConditions({ kFactor, freqGHz }: ClearanceAnalysis): string {
   const frequency = freqGHz === null ? '' : ` · ${formatCompactNumber(freqGHz, 3)} GHz`;
   return `k = ${formatKFactor(kFactor)}${frequency}`;
 }
 
-export function ChartCard({ pathAnalysis }: { pathAnalysis: PathAnalysis | null }): ReactElement {
+export function ChartCard({
+  pathAnalysis,
+}: {
+  pathAnalysis: ClearanceAnalysis | null;
+}): ReactElement {
   const [selectedKm, setSelectedKm] = useState<number | null>(null);
   return (
     <Card variant="flush">

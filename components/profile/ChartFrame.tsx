@@ -3,10 +3,10 @@ import { type LayoutChangeEvent, View } from 'react-native';
 
 import { useSettings } from '@/context/settings';
 import { describeProfileChart } from '@/lib/path/describeClearance';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
 
 interface ChartFrameProps {
-  pathAnalysis: PathAnalysis;
+  pathAnalysis: ClearanceAnalysis;
   height: number;
   children: (width: number) => ReactElement;
 }

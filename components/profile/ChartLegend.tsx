@@ -1,13 +1,18 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, type LineProps } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/context/theme';
 import { formatNumber } from '@/lib/format/numbers';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
 
 import { getClearanceColor } from './clearanceTones';
+
+interface ChartLegendProps {
+  status: ClearanceStatus;
+  worstCaseKFactor: number;
+}
 
 function LegendEntry({ label, ...lineProps }: LineProps & { label: string }): ReactElement {
   return (
@@ -22,17 +27,20 @@ function LegendEntry({ label, ...lineProps }: LineProps & { label: string }): Re
   );
 }
 
-export function ChartLegend({ pathAnalysis }: { pathAnalysis: PathAnalysis }): ReactElement {
+export const ChartLegend = memo(function ChartLegend({
+  status,
+  worstCaseKFactor,
+}: ChartLegendProps): ReactElement {
   const colors = useThemeColors();
-  const statusColor = colors[getClearanceColor(pathAnalysis.clearanceStatus)];
+  const statusColor = colors[getClearanceColor(status)];
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1">
       <LegendEntry label="Fresnel zone" stroke={statusColor} strokeOpacity={0.4} strokeWidth={6} />
       <LegendEntry
-        label={`Worst-case earth, k = ${formatNumber(pathAnalysis.worstCase.kFactor)}`}
+        label={`Worst-case earth, k = ${formatNumber(worstCaseKFactor)}`}
         stroke={colors.muted}
         strokeDasharray="3 3"
       />
     </View>
   );
-}
+});

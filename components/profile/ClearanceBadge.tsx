@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
@@ -12,7 +12,10 @@ interface ClearanceBadgeProps {
   wording?: 'long' | 'short';
 }
 
-export function ClearanceBadge({ status, wording = 'long' }: ClearanceBadgeProps): ReactElement {
+export const ClearanceBadge = memo(function ClearanceBadge({
+  status,
+  wording = 'long',
+}: ClearanceBadgeProps): ReactElement {
   return (
     <Badge
       tone={CLEARANCE_TONES[status]}
@@ -20,4 +23,4 @@ export function ClearanceBadge({ status, wording = 'long' }: ClearanceBadgeProps
       label={CLEARANCE_LABELS[status][wording]}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -12,13 +12,12 @@ import { useShareText } from '@/components/ui/useShareText';
 import { useSettings } from '@/context/settings';
 import { formatPosition, formatSharedPosition } from '@/lib/format/coordinates';
 import { formatDistance } from '@/lib/format/figures';
-import type { CriticalPoint } from '@/lib/path/pathAnalysis';
+import type { Coordinates } from '@/lib/geo/coordinates';
 
-export function CriticalPointCard({
-  criticalPoint: { position, distKm },
-}: {
-  criticalPoint: CriticalPoint;
-}): ReactElement {
+export const CriticalPointCard = memo(function CriticalPointCard({
+  distKm,
+  ...position
+}: Coordinates & { distKm: number }): ReactElement {
   const settings = useSettings();
   const shareText = useShareText();
   return (
@@ -50,4 +49,4 @@ export function CriticalPointCard({
       </FieldRow>
     </Card>
   );
-}
+});

@@ -12,7 +12,7 @@ import {
   listSuggestionOptions,
   type SuggestionOption,
 } from '@/lib/path/describeSuggestions';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
 import { suggestHeights } from '@/lib/path/suggestHeights';
 import type { AntennaHeights } from '@/lib/propagation/clearance';
 
@@ -56,7 +56,7 @@ function SuggestionButton({ label, value, heights }: SuggestionOption): ReactEle
   );
 }
 
-function HeightSuggestions({ pathAnalysis }: { pathAnalysis: PathAnalysis }): ReactElement {
+function HeightSuggestions({ pathAnalysis }: { pathAnalysis: ClearanceAnalysis }): ReactElement {
   const settings = useSettings();
   const hasLargeText = useHasLargeText();
   const suggestions = suggestHeights(pathAnalysis, settings);
@@ -77,7 +77,11 @@ function HeightSuggestions({ pathAnalysis }: { pathAnalysis: PathAnalysis }): Re
   );
 }
 
-export function HeightsCard({ pathAnalysis }: { pathAnalysis: PathAnalysis | null }): ReactElement {
+export function HeightsCard({
+  pathAnalysis,
+}: {
+  pathAnalysis: ClearanceAnalysis | null;
+}): ReactElement {
   return (
     <Card>
       <View className="gap-1.5">

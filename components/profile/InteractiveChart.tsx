@@ -6,7 +6,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import { useThemeColors } from '@/context/theme';
 import { buildProfileChart, projectMarker } from '@/lib/chart/profileChart';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
 import type { Readout } from '@/lib/path/readout';
 
 import { ChartAxes } from './ChartAxes';
@@ -20,7 +20,7 @@ const PAN_THRESHOLD_PT = 8;
 const LONG_PRESS_DURATION_MS = 200;
 
 interface InteractiveChartProps {
-  pathAnalysis: PathAnalysis;
+  pathAnalysis: ClearanceAnalysis;
   width: number;
   height: number;
   readout: Readout | null;

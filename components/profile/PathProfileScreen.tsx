@@ -4,7 +4,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack, StackScreen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { useLinkAnalysis } from '@/context/analysis';
 import { useDraft, useDraftPath } from '@/context/draft';
 import { getDraftTitle } from '@/lib/draft/draft';
 
@@ -15,18 +14,20 @@ import { GapNotice } from './GapNotice';
 import { HeightsCard } from './HeightsCard';
 import { ObstaclesCard } from './ObstaclesCard';
 import { TerrainSourceNote } from './TerrainSourceNote';
+import { useClearanceAnalysis } from './useClearanceAnalysis';
 
 /** `children` go between the cards, and do not re-render with them while a slider moves. */
 function AnalysisCards({ children }: PropsWithChildren): ReactElement {
-  const { pathAnalysis } = useLinkAnalysis();
+  const pathAnalysis = useClearanceAnalysis();
+  const criticalPoint = pathAnalysis?.criticalPoint;
   return (
     <>
       <ChartCard pathAnalysis={pathAnalysis} />
       {pathAnalysis?.hasGaps && <GapNotice />}
       <HeightsCard pathAnalysis={pathAnalysis} />
       {children}
-      {pathAnalysis?.criticalPoint && (
-        <CriticalPointCard criticalPoint={pathAnalysis.criticalPoint} />
+      {criticalPoint && (
+        <CriticalPointCard {...criticalPoint.position} distKm={criticalPoint.distKm} />
       )}
       {pathAnalysis && <TerrainSourceNote sources={pathAnalysis.sources} />}
     </>

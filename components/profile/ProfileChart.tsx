@@ -11,7 +11,7 @@ import {
 } from '@/lib/chart/profileChart';
 import { formatHeight } from '@/lib/format/figures';
 import { formatObstructionDepth } from '@/lib/path/describeClearance';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
 
 import { ChartFrame } from './ChartFrame';
 import { ChartLayers } from './ChartLayers';
@@ -24,7 +24,7 @@ const PADDING = { left: 14, right: 14, top: 22, bottom: 0 };
 const LABEL_INSET_PT = 70;
 
 interface ProfileChartProps {
-  pathAnalysis: PathAnalysis;
+  pathAnalysis: ClearanceAnalysis;
   height: number;
 }
 

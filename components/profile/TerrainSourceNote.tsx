@@ -1,12 +1,16 @@
 import Mountain from 'lucide-react-native/icons/mountain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { describeTerrainSources } from '@/lib/path/describeClearance';
 import type { TerrainSource } from '@/lib/terrain/profile';
 
-export function TerrainSourceNote({ sources }: { sources: TerrainSource[] }): ReactNode {
+export const TerrainSourceNote = memo(function TerrainSourceNote({
+  sources,
+}: {
+  sources: TerrainSource[];
+}): ReactNode {
   if (sources.length === 0) return null;
   return (
     <View className="px-4">
@@ -17,4 +21,4 @@ export function TerrainSourceNote({ sources }: { sources: TerrainSource[] }): Re
       />
     </View>
   );
-}
+});

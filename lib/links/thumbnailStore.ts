@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { buildThumbnail, type Thumbnail } from '@/lib/chart/thumbnail';
 import { getLinkContent } from '@/lib/link/content';
 import type { Link } from '@/lib/link/schema';
-import { analyzePath } from '@/lib/path/analyzePath';
+import { analyzeClearance } from '@/lib/path/analyzePath';
 import type { LinkChange } from '@/lib/storage/linkDiff';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import { createSerialQueue } from '@/lib/storage/serialQueue';
@@ -76,7 +76,7 @@ export function createThumbnailStore({
     const isDiscarded = !fileNames.has(link.id);
     if (isDiscarded) return;
 
-    const analysis = analyzePath(link, profile, kFactor);
+    const analysis = analyzeClearance(link, profile, kFactor);
     thumbnails.set(link.id, analysis && buildThumbnail(analysis));
     publishThumbnails();
   }

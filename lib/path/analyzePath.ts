@@ -12,7 +12,7 @@ import type { Profile } from '@/lib/terrain/profile';
 
 import { assessClearance, isMeasurable } from './assessClearance';
 import { locateObstacle } from './obstacles';
-import type { Antenna, PathAnalysis, PathGeometry } from './pathAnalysis';
+import type { Antenna, ClearanceAnalysis, PathAnalysis, PathGeometry } from './pathAnalysis';
 import { buildSurface } from './surface';
 
 /** Until its automatic ground elevation arrives, a site stands on the end of the profile. */
@@ -84,20 +84,30 @@ function computeDiffractionLossDb(
 }
 
 /** `profile` runs from site A to site B. Null without a profile or a valid pair of sites. */
+export function analyzeClearance(
+  plan: DraftPlan,
+  profile: Profile | null,
+  kFactor: number,
+): ClearanceAnalysis | null {
+  const path = getPath(plan);
+  if (!path || !profile) return null;
+  const geometry = buildGeometry(plan, path, profile, kFactor);
+  return {
+    ...geometry,
+    ...assessClearance(geometry),
+    hasGaps: geometry.gaps.length > 0,
+    sources: profile.sources,
+  };
+}
+
+/** Adds the diffraction loss, which takes as long as `analyzeClearance` itself. */
 export function analyzePath(
   plan: DraftPlan,
   profile: Profile | null,
   kFactor: number,
 ): PathAnalysis | null {
-  const path = getPath(plan);
-  if (!path || !profile) return null;
-  const geometry = buildGeometry(plan, path, profile, kFactor);
+  const analysis = analyzeClearance(plan, profile, kFactor);
+  if (!analysis) return null;
   const polarization = plan.polarization ?? PLAN_DEFAULTS.polarization;
-  return {
-    ...geometry,
-    ...assessClearance(geometry),
-    hasGaps: geometry.gaps.length > 0,
-    diffractionLossDb: computeDiffractionLossDb(geometry, polarization),
-    sources: profile.sources,
-  };
+  return { ...analysis, diffractionLossDb: computeDiffractionLossDb(analysis, polarization) };
 }

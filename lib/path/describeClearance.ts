@@ -5,7 +5,12 @@ import type { Obstacle } from '@/lib/link/schema';
 import type { DisplaySettings } from '@/lib/settings/settings';
 import type { TerrainSource } from '@/lib/terrain/profile';
 
-import type { ClearanceCheck, ClearanceStatus, CriticalPoint, PathAnalysis } from './pathAnalysis';
+import type {
+  ClearanceCheck,
+  ClearanceStatus,
+  CriticalPoint,
+  ClearanceAnalysis,
+} from './pathAnalysis';
 
 export const CLEARANCE_LABELS: Record<ClearanceStatus, { short: string; long: string }> = {
   clear: { short: 'Clear', long: 'Path clear' },
@@ -62,7 +67,7 @@ function describeLocation({ distKm }: CriticalPoint, settings: DisplaySettings):
 }
 
 function describeFailedCheck(
-  analysis: PathAnalysis,
+  analysis: ClearanceAnalysis,
   check: ClearanceCheck,
   point: CriticalPoint,
   settings: DisplaySettings,
@@ -83,14 +88,14 @@ function describeFailedCheck(
   return `${SUBJECTS[kind]} ${describeLocation(point, settings)} ${verb} ${objects[check]}${clutterClause}.`;
 }
 
-function describeGaps({ gaps }: PathAnalysis, settings: DisplaySettings): string {
+function describeGaps({ gaps }: ClearanceAnalysis, settings: DisplaySettings): string {
   const start = formatDistance(gaps[0].startKm, settings);
   const end = formatDistance(gaps[gaps.length - 1].endKm, settings);
   const problem = gaps.length === 1 ? 'is missing' : `has ${gaps.length} gaps`;
   return `Terrain data ${problem} between ${start} and ${end}, so the path cannot be confirmed.`;
 }
 
-function getMissingInputName(analysis: PathAnalysis): string {
+function getMissingInputName(analysis: ClearanceAnalysis): string {
   if (!analysis.antennaA) return 'ground elevation and antenna height for site A';
   if (!analysis.antennaB) return 'ground elevation and antenna height for site B';
   if (analysis.freqGHz === null) return 'frequency';
@@ -98,7 +103,7 @@ function getMissingInputName(analysis: PathAnalysis): string {
 }
 
 /** One sentence that says where and why the path has its status, in the user's units. */
-export function describeClearance(analysis: PathAnalysis, settings: DisplaySettings): string {
+export function describeClearance(analysis: ClearanceAnalysis, settings: DisplaySettings): string {
   const { clearanceStatus, criticalPoint, failedCheck } = analysis;
   if (clearanceStatus === 'unknown' || !criticalPoint) {
     return analysis.hasGaps
@@ -111,7 +116,10 @@ export function describeClearance(analysis: PathAnalysis, settings: DisplaySetti
 }
 
 /** The text alternative of a profile chart. */
-export function describeProfileChart(analysis: PathAnalysis, settings: DisplaySettings): string {
+export function describeProfileChart(
+  analysis: ClearanceAnalysis,
+  settings: DisplaySettings,
+): string {
   const distance = formatDistance(analysis.distanceKm, settings);
   return `Path profile over ${distance}. ${describeClearance(analysis, settings)}`;
 }

@@ -91,9 +91,12 @@ export interface ClearanceResult {
   excessClearanceM: number | null;
 }
 
-export interface PathAnalysis extends PathGeometry, ClearanceResult {
+export interface ClearanceAnalysis extends PathGeometry, ClearanceResult {
   hasGaps: boolean;
+  sources: TerrainSource[];
+}
+
+export interface PathAnalysis extends ClearanceAnalysis {
   /** With gaps, a lower bound from the known terrain. Null when an input is empty or invalid. */
   diffractionLossDb: number | null;
-  sources: TerrainSource[];
 }

@@ -2,7 +2,7 @@ import { formatHeight } from '@/lib/format/figures';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
-import type { PathAnalysis } from './pathAnalysis';
+import type { ClearanceAnalysis } from './pathAnalysis';
 
 /** A few terrain cells: the distance within which a failure is put down to the site's surroundings. */
 const SITE_VICINITY_KM = 0.15;
@@ -10,7 +10,7 @@ const LOW_GROUND_THRESHOLD_M = 1;
 /** Allows for a terrain cell that averages a summit with its slopes. */
 const HIGH_GROUND_THRESHOLD_M = 20;
 
-function describeOffPathObstacles({ obstacles }: PathAnalysis): string | null {
+function describeOffPathObstacles({ obstacles }: ClearanceAnalysis): string | null {
   const count = obstacles.filter((obstacle) => !obstacle.isOnPath).length;
   if (count === 0) return null;
   return count === 1
@@ -20,7 +20,7 @@ function describeOffPathObstacles({ obstacles }: PathAnalysis): string | null {
 
 /** The terrain beside such a mast is left as it is: the surface model may show real trees there. */
 function describeLowManualGround(
-  analysis: PathAnalysis,
+  analysis: ClearanceAnalysis,
   siteId: SiteId,
   settings: DisplaySettings,
 ): string | null {
@@ -37,7 +37,7 @@ function describeLowManualGround(
 
 /** A value in feet, or one left from another position, can make a blocked path Clear. */
 function describeHighManualGround(
-  analysis: PathAnalysis,
+  analysis: ClearanceAnalysis,
   siteId: SiteId,
   settings: DisplaySettings,
 ): string | null {
@@ -50,7 +50,7 @@ function describeHighManualGround(
 }
 
 /** Sentences about inputs that the user should check before relying on the status. */
-export function listPathWarnings(analysis: PathAnalysis, settings: DisplaySettings): string[] {
+export function listPathWarnings(analysis: ClearanceAnalysis, settings: DisplaySettings): string[] {
   return [
     describeOffPathObstacles(analysis),
     ...SITE_IDS.map((siteId) => describeLowManualGround(analysis, siteId, settings)),

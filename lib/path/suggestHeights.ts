@@ -8,7 +8,7 @@ import { type AntennaHeights, computeRequiredHeights } from '@/lib/propagation/c
 import type { DisplaySettings } from '@/lib/settings/settings';
 
 import { isMeasurable } from './assessClearance';
-import type { PathAnalysis } from './pathAnalysis';
+import type { ClearanceAnalysis } from './pathAnalysis';
 
 const MAX_HEIGHT_M = RANGES.antennaHeightM.max;
 /** Keeps a solution that falls on a rounding step above the floating-point error of the checks. */
@@ -39,7 +39,7 @@ interface Solver {
   roundUp: (heightM: number) => number;
 }
 
-function createSolver(analysis: PathAnalysis, { heightUnit }: DisplaySettings): Solver | null {
+function createSolver(analysis: ClearanceAnalysis, { heightUnit }: DisplaySettings): Solver | null {
   const { points, freqGHz, clearanceMarginM, excessClearanceM, kFactor, worstCase } = analysis;
   if (!isMeasurable(analysis) || excessClearanceM === null) return null;
   if (freqGHz === null || clearanceMarginM === null) return null;
@@ -98,7 +98,7 @@ function lowerBoth(solver: Solver): AntennaHeights {
 
 /** The lowest antenna heights at which the path is Clear, solved in closed form. */
 export function suggestHeights(
-  analysis: PathAnalysis,
+  analysis: ClearanceAnalysis,
   settings: DisplaySettings,
 ): HeightSuggestions {
   const isClear = analysis.clearanceStatus === 'clear';
