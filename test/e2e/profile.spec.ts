@@ -1,6 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { signIn } from '@/test/browser/accountSteps';
+import { fillFields, getField } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
+import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/linkSteps';
+import { createUniqueEmail } from '@/test/browser/mailbox';
+import { getMarker } from '@/test/browser/mapSteps';
 import { addTrees, getVisibleText, openSampleProfile } from '@/test/browser/pathProfile';
 
 /** Drags horizontally between two shares of the element's width. */
@@ -57,4 +62,27 @@ test('the critical point opens on the Map', async ({ page }) => {
   await page.getByRole('button', { name: 'Show critical point on the map' }).click();
 
   await expect(page.getByRole('tab', { name: /Map/, selected: true })).toBeVisible();
+  await expect(getMarker(page, 'Critical point')).toBeInViewport();
+});
+
+test('an obstacle and both allowances reach a second device', async ({ page, secondPage }) => {
+  const email = createUniqueEmail();
+  await openSampleProfile(page);
+  await addTrees(page, '3.45', '30');
+  await fillFields(page, { 'Tree allowance': '12', 'Height margin': '0' });
+  await getButton(page, 'Back').click();
+  await saveDraftAs(page, 'Hill–Tower');
+  await signIn(page, email);
+  await getButton(page, 'Upload to my account').click();
+
+  await secondPage.goto('/');
+  await signIn(secondPage, email);
+  await secondPage.getByRole('tab', { name: 'Links' }).click();
+  await expect(getLinkRow(secondPage, 'Hill–Tower')).toHaveAccessibleName(/Blocked/);
+  await getLinkRow(secondPage, 'Hill–Tower').click();
+  await getButton(secondPage, 'Profile').click();
+
+  await expect(getButton(secondPage, 'Trees, 30 m, at 3.45 km')).toBeVisible();
+  await expect(getField(secondPage, 'Tree allowance')).toHaveValue('12');
+  await expect(getField(secondPage, 'Height margin')).toHaveValue('0');
 });
