@@ -11,7 +11,10 @@ from clearhop.redis_options import REDIS_TIMEOUT_OPTIONS
 
 def create_broker_settings(config: Config) -> dict[str, Any]:
     if redis_url := config["REDIS_URL"]:
-        return {"broker_url": redis_url, "broker_transport_options": REDIS_TIMEOUT_OPTIONS}
+        # With ack emulation, a worker that holds a scheduled retry exits when Redis disconnects.
+        # Its redelivery comes after an hour, by which time each of these tasks is obsolete.
+        options = {**REDIS_TIMEOUT_OPTIONS, "ack_emulation": False}
+        return {"broker_url": redis_url, "broker_transport_options": options}
     engine_url = create_engine_url(config["DATABASE_URL"]).render_as_string(hide_password=False)
     return {"broker_url": f"sqla+{engine_url}", "broker_transport_options": ENGINE_OPTIONS}
 

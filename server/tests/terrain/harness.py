@@ -1,7 +1,6 @@
 """Drives the terrain routes, with an in-memory queue in place of Celery's broker."""
 
 import os
-import time
 
 from clearhop.terrain.config import TerrainConfig, TerrainEnvironmentSchema
 from clearhop.terrain.quota import consume_download_quota
@@ -9,14 +8,6 @@ from clearhop.terrain.service import TerrainService
 from clearhop.terrain.tasks import download_tile
 
 MAX_POLL_COUNT = 100
-WAIT_TIMEOUT_S = 120
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + WAIT_TIMEOUT_S
-    while not predicate():
-        assert time.monotonic() < deadline, f"Condition not met within {WAIT_TIMEOUT_S} s"
-        time.sleep(0.05)
 
 
 def get_elevations(profile_response):

@@ -6,7 +6,7 @@ from kombu.exceptions import OperationalError
 
 from clearhop.terrain import copernicus_client
 from clearhop.terrain.jobs import RETRY_DELAY_S, STALL_TIMEOUT_S
-from tests.terrain.harness import wait_until
+from tests.support.polling import wait_until
 from tests.terrain.rasters import create_plateau
 
 POINT = (10.5, 20.5)

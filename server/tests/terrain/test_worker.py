@@ -2,8 +2,8 @@
 
 import requests
 
+from tests.support.polling import WAIT_TIMEOUT_S, wait_until
 from tests.support.processes import run_server, run_worker
-from tests.terrain.harness import WAIT_TIMEOUT_S, wait_until
 from tests.terrain.rasters import create_plateau
 
 
