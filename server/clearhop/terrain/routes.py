@@ -47,7 +47,7 @@ def handle_pending_download(_error: DownloadPendingError) -> Response:
 
 
 @blueprint.get("/elevation")
-@blueprint.arguments(PointQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(PointQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, ElevationSchema)
 @blueprint.alt_response(
     HTTPStatus.NOT_FOUND,
@@ -61,7 +61,7 @@ def get_elevation(lat: float, lng: float) -> Elevation:
 
 
 @blueprint.get("/profile")
-@blueprint.arguments(ProfileQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(ProfileQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, ProfileSchema)
 @document_download_responses
 def get_profile(
