@@ -25,7 +25,7 @@ function getContent(status: ProfileStatus, settings: DisplaySettings): Placehold
       return {
         symbol: <Spinner />,
         title: 'Downloading terrain…',
-        message: 'It fills in by itself. You can keep typing.',
+        message: 'It fills in by itself. You can keep working.',
       };
     case 'unavailable':
       return {
