@@ -122,8 +122,11 @@ describe('column mapping', () => {
     expect(screen.getByRole('checkbox', { name: /11.12 km/ })).toBeChecked();
   });
 
-  it('warns of an assumed unit until the user sets it', async () => {
-    await renderImportPreview('Lat A,Long A,Lat B,Long B,Height\n0,0,0,0.1,100');
+  it('warns of an assumed unit until the user sets it, and keeps the picked sites', async () => {
+    await renderImportPreview('Name,Lat,Long,Height\nHill,0,0,100\nQuay,0,0.1,100');
+    await pressControl('checkbox', /^Hill/);
+    await pressControl('button', 'Link to all');
+    await pressControl('button', 'Review 1 link');
 
     await pressControl('button', 'Change units');
     await pressControl('button', /^Height/);

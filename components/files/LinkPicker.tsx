@@ -8,12 +8,12 @@ import type { Action } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useLinkStore } from '@/context/links';
 import { useSettings } from '@/context/settings';
+import { formatFrequency } from '@/lib/align/describeAlignment';
 import { formatCount } from '@/lib/files/formatCount';
 import { getLinkName } from '@/lib/files/survey/createLinks';
 import { storeLinks } from '@/lib/files/survey/storeLinks';
 import type { SurveyLink } from '@/lib/files/survey/survey';
 import { formatDistance } from '@/lib/format/figures';
-import { formatCompactNumber } from '@/lib/format/numbers';
 import { computeDistanceKm } from '@/lib/geo/geodesy';
 import { MAX_LINK_COUNT } from '@/lib/link/limits';
 import { formatCompactHeight } from '@/lib/path/describeClearance';
@@ -37,10 +37,7 @@ interface LinkPickerProps extends PropsWithChildren {
 function describeLink({ siteA, siteB, freqGHz }: SurveyLink, settings: DisplaySettings): string[] {
   const distance = formatDistance(computeDistanceKm(siteA, siteB), settings);
   const heights = [siteA, siteB].map((site) => formatCompactHeight(site.antennaHeightM, settings));
-  return [
-    `${distance} · ${formatCompactNumber(freqGHz, 6)} GHz`,
-    `Antennas ${heights.join(' and ')}`,
-  ];
+  return [`${distance} · ${formatFrequency(freqGHz)}`, `Antennas ${heights.join(' and ')}`];
 }
 
 function LimitNotice({ capacity }: { capacity: number }): ReactElement {

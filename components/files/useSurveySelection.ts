@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useLinkStore } from '@/context/links';
 import { connectSites } from '@/lib/files/survey/createLinks';
 import { separateDuplicates } from '@/lib/files/survey/duplicates';
-import type { RejectedRow, Survey, SurveyLink } from '@/lib/files/survey/survey';
+import type { RejectedRow, Survey, SurveyLink, SurveySite } from '@/lib/files/survey/survey';
 import { MAX_LINK_COUNT } from '@/lib/link/limits';
 
 import { EMPTY_SITE_SELECTION, type SiteSelection } from './SitePicker';
@@ -20,20 +20,26 @@ interface SurveySelection {
   duplicates: RejectedRow[];
 }
 
-/** State that returns to `defaultValue` whenever `key` changes. */
-function useKeyedState<T>(key: unknown, defaultValue: T): [T, (value: T) => void] {
-  const [state, setState] = useState({ key, value: defaultValue });
-  return [
-    state.key === key ? state.value : defaultValue,
-    (value): void => setState({ key, value }),
-  ];
+/** A change of the column mapping creates new site objects, which are found again by their row. */
+function resolveSiteSelection({ hub, remotes }: SiteSelection, sites: SurveySite[]): SiteSelection {
+  if (!hub || sites.includes(hub)) return { hub, remotes };
+  const sitesByRow = new Map(sites.map((site) => [site.provenance.rowNumber, site]));
+  const findSite = (site: SurveySite): SurveySite | undefined =>
+    sitesByRow.get(site.provenance.rowNumber);
+  const currentHub = findSite(hub);
+  if (!currentHub) return EMPTY_SITE_SELECTION;
+  return { hub: currentHub, remotes: remotes.flatMap((site) => findSite(site) ?? []) };
 }
 
 export function useSurveySelection(survey: Survey): SurveySelection {
   // A snapshot, so that background updates do not reset the selection. `storeLinks` checks again.
   const [savedLinks] = useState(useLinkStore().getLinks);
   const capacity = Math.max(0, MAX_LINK_COUNT - savedLinks.length);
-  const [siteSelection, setSiteSelection] = useKeyedState(survey, EMPTY_SITE_SELECTION);
+  const [pickedSites, setSiteSelection] = useState(EMPTY_SITE_SELECTION);
+  const siteSelection = useMemo(
+    () => resolveSiteSelection(pickedSites, survey.sites),
+    [pickedSites, survey],
+  );
 
   const candidates = useMemo(() => {
     const { hub, remotes } = siteSelection;
@@ -45,16 +51,18 @@ export function useSurveySelection(survey: Survey): SurveySelection {
   }, [survey, siteSelection, savedLinks]);
 
   const { newLinks } = candidates;
-  const [linkSelection, setLinkSelection] = useKeyedState<readonly SurveyLink[]>(
-    newLinks,
-    newLinks.length <= capacity ? newLinks : [],
-  );
+  const defaultLinks = newLinks.length <= capacity ? newLinks : [];
+  // A selection applies only to the list that it was made in.
+  const [pickedLinks, setPickedLinks] = useState<{
+    source: SurveyLink[];
+    links: readonly SurveyLink[];
+  }>();
   return {
     ...candidates,
     siteSelection,
     setSiteSelection,
-    linkSelection,
-    setLinkSelection,
+    linkSelection: pickedLinks?.source === newLinks ? pickedLinks.links : defaultLinks,
+    setLinkSelection: (links) => setPickedLinks({ source: newLinks, links }),
     capacity,
   };
 }

@@ -37,6 +37,7 @@ import type { Report } from './report';
 
 const TARGET_COLORS: Record<TargetStatus, StatusColor> = {
   met: 'success',
+  metIfClear: 'warning',
   missed: 'warning',
   unconfirmed: 'warning',
 };

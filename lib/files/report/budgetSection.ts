@@ -1,5 +1,6 @@
 import { formatFigure } from '@/lib/format/figures';
 import { formatCompactNumber } from '@/lib/format/numbers';
+import { formatObstructionLoss } from '@/lib/format/obstructionLoss';
 import { getApplicableDatasheetGain } from '@/lib/link/antennaGain';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
@@ -37,7 +38,7 @@ export function renderBudgetSection(report: Report): Markup {
       renderRow('Extra losses', formatFigure(link.extraLossDb, 'dB')),
       renderBoldRow('Received power in free space', formatFigure(results.rxDbm, 'dBm')),
       renderRow('Gases', formatFigure(budget.gasLossDb, 'dB')),
-      renderRow('Obstruction', formatFigure(budget.diffractionLossDb, 'dB')),
+      renderRow('Obstruction', formatObstructionLoss(budget)),
       renderBoldRow(getExpectedLevelLabel(report), formatFigure(budget.expectedRxDbm, 'dBm')),
       renderRow('EIRP at A / B', eirpTexts.join(' / ')),
     ]),

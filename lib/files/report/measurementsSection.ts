@@ -1,7 +1,9 @@
 import { format } from 'date-fns/format';
 import sumBy from 'lodash/sumBy';
 
+import { describeDifference } from '@/lib/align/diagnosis';
 import { formatFigure } from '@/lib/format/figures';
+import { UNKNOWN_TEXT } from '@/lib/format/numbers';
 import type { Measurement } from '@/lib/link/schema';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
@@ -22,13 +24,14 @@ const MAX_LISTED_COUNT = 4;
 
 function renderMeasurement(measurement: Measurement, siteId: SiteId): Markup {
   const { measuredAt, rxDbm, expectedRxDbm, note } = measurement;
-  const differenceDb = expectedRxDbm === null ? null : rxDbm - expectedRxDbm;
+  const difference =
+    expectedRxDbm === null ? UNKNOWN_TEXT : describeDifference(rxDbm, expectedRxDbm);
   return renderRow(
     renderSiteBadge(siteId),
     format(measuredAt, 'd MMM yyyy, HH:mm'),
     formatFigure(rxDbm, 'dBm', 1),
     formatFigure(expectedRxDbm, 'dBm', 1),
-    html`<strong>${(differenceDb ?? 0) > 0 && '+'}${formatFigure(differenceDb, 'dB', 1)}</strong>`,
+    html`<strong>${difference}</strong>`,
     note,
   );
 }

@@ -14,7 +14,7 @@ import { html, type Markup } from './markup';
 
 const colors = PALETTES.light;
 const WIDTH = 688;
-const HEIGHT = 250;
+const HEIGHT = 210;
 const PADDING = { left: 52, right: 18, top: 24, bottom: 20 };
 
 function renderAxes(

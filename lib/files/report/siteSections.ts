@@ -1,3 +1,7 @@
+import uniq from 'lodash/uniq';
+
+import { listMagneticWarnings } from '@/lib/align/describeAlignment';
+import { describeLandmark } from '@/lib/align/landmark';
 import { POLARIZATION_LABELS } from '@/lib/availability/describeAvailability';
 import { formatCoordinate } from '@/lib/format/coordinates';
 import {
@@ -8,7 +12,7 @@ import {
   formatTilt,
 } from '@/lib/format/figures';
 import { UNKNOWN_TEXT } from '@/lib/format/numbers';
-import { computeMagneticAzimuthDeg } from '@/lib/geo/magneticAzimuth';
+import { computeMagneticAzimuthDeg, computeMagneticField } from '@/lib/geo/magneticAzimuth';
 import { PLAN_DEFAULTS } from '@/lib/link/defaults';
 import type { SiteResults } from '@/lib/link/results';
 import type { Site } from '@/lib/link/schema';
@@ -18,10 +22,12 @@ import { computeBeamwidthDeg } from '@/lib/propagation/antenna';
 import {
   renderBoldRow,
   renderHeaderRow,
+  renderNote,
   renderRow,
   renderSection,
   renderSiteBadge,
   renderTable,
+  renderWarning,
 } from './elements';
 import type { Markup } from './markup';
 import type { Report } from './report';
@@ -34,9 +40,9 @@ function formatBothSites({ link, analysis }: Report, formatSite: SiteFormatter):
   return SITE_IDS.map((id) => formatSite(link[`site${id}`], analysis.results[`site${id}`]));
 }
 
-function renderSiteTable(title: string, rows: Markup[]): Markup {
+function renderSiteTable(title: string, rows: Markup[], notes: Markup[] = []): Markup {
   const headerRow = renderHeaderRow('', ...SITE_IDS.map(renderSiteBadge));
-  return renderSection(title, renderTable('ends', [headerRow, rows]));
+  return renderSection(title, [renderTable('ends', [headerRow, rows]), notes]);
 }
 
 export function renderSitesSection(report: Report): Markup {
@@ -59,6 +65,20 @@ export function renderSitesSection(report: Report): Markup {
   );
 }
 
+function renderAimingNotes({ link, analysis, time }: Report): Markup[] {
+  const landmarkTexts = SITE_IDS.flatMap((siteId) => {
+    const site = link[`site${siteId}`];
+    const { azimuthDeg } = analysis.results[`site${siteId}`];
+    const text =
+      site.landmark && azimuthDeg !== null && describeLandmark(site.landmark, site, azimuthDeg);
+    return text ? [`At ${siteId}: ${text}.`] : [];
+  });
+  const warnings = [link.siteA, link.siteB].flatMap((site) =>
+    listMagneticWarnings(computeMagneticField(site, time)),
+  );
+  return [...landmarkTexts.map(renderNote), ...uniq(warnings).map(renderWarning)];
+}
+
 export function renderAimingSection(report: Report): Markup {
   const { link, time } = report;
   const formatBoth = (formatSite: SiteFormatter): string[] => formatBothSites(report, formatSite);
@@ -70,18 +90,22 @@ export function renderAimingSection(report: Report): Markup {
   const formatBeamwidth: SiteFormatter = (site) =>
     formatAngle(computeBeamwidthDeg(site.antennaDiameterM, link.freqGHz));
   const polarization = POLARIZATION_LABELS[link.polarization ?? PLAN_DEFAULTS.polarization];
-  return renderSiteTable('Aiming', [
-    renderBoldRow(
-      'Azimuth, true',
-      ...formatBoth((_, results) => formatAzimuth(results.azimuthDeg)),
-    ),
-    renderRow('Azimuth, magnetic', ...formatBoth(formatMagneticAzimuth)),
-    renderBoldRow('Tilt', ...formatBoth((_, results) => formatTilt(results.tiltDeg))),
-    renderRow('Polarisation', polarization, polarization),
-    renderRow(
-      'Antenna diameter',
-      ...formatBoth((site) => formatFigure(site.antennaDiameterM, 'm')),
-    ),
-    renderRow('Beamwidth', ...formatBoth(formatBeamwidth)),
-  ]);
+  return renderSiteTable(
+    'Aiming',
+    [
+      renderBoldRow(
+        'Azimuth, true',
+        ...formatBoth((_, results) => formatAzimuth(results.azimuthDeg)),
+      ),
+      renderRow('Azimuth, magnetic', ...formatBoth(formatMagneticAzimuth)),
+      renderBoldRow('Tilt', ...formatBoth((_, results) => formatTilt(results.tiltDeg))),
+      renderRow('Polarisation', polarization, polarization),
+      renderRow(
+        'Antenna diameter',
+        ...formatBoth((site) => formatFigure(site.antennaDiameterM, 'm')),
+      ),
+      renderRow('Beamwidth', ...formatBoth(formatBeamwidth)),
+    ],
+    renderAimingNotes(report),
+  );
 }

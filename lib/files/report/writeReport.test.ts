@@ -35,6 +35,11 @@ it('adds a westerly declination to the true azimuth', () => {
   expect(writeText(link)).toContain('Azimuth, magnetic 17.5°');
 });
 
+it('gives the offset from a landmark due north of a site', () => {
+  const link = changeSite(LINK, 'A', { landmark: { name: 'Church', lat: 0.01, lng: 0 } });
+  expect(writeText(link)).toContain('At A: Aim 90.0° right of Church.');
+});
+
 it('follows the display units', () => {
   expect(writeText(LINK, null, { ...DEFAULT_SETTINGS, distUnit: 'mi' })).toContain(
     'Distance 6.91 mi',
@@ -63,7 +68,7 @@ it('credits the terrain source that was used', () => {
 it('compares the latest readings with their expected level, and counts the others', () => {
   const measurements = times(6, () => createMeasurement({ rxDbm: -47.5, expectedRxDbm: -44 }));
   const text = writeText(changeSite(LINK, 'B', { measurements }));
-  expect(text).toContain('−47.5 dBm −44.0 dBm −3.5 dB');
+  expect(text).toContain('−47.5 dBm −44.0 dBm 3.5 dB low');
   expect(text).toContain('Not shown: 2 earlier readings.');
 });
 

@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 
+import { formatFrequency } from '@/lib/align/describeAlignment';
 import { formatAvailability } from '@/lib/availability/formatAvailability';
 import { formatDistance, formatFigure } from '@/lib/format/figures';
-import { formatCompactNumber } from '@/lib/format/numbers';
 import { getSiteLabel, SITE_IDS } from '@/lib/link/sites';
 
 import { renderAvailabilitySection, renderCapacitySection } from './availabilitySections';
@@ -20,7 +20,7 @@ function renderHeader(report: Report): Markup {
   const { link, analysis, settings, time } = report;
   const figures = [
     ['Distance', formatDistance(analysis.results.distanceKm, settings)],
-    ['Frequency', `${formatCompactNumber(link.freqGHz, 6)} GHz`],
+    ['Frequency', formatFrequency(link.freqGHz)],
     [getExpectedLevelLabel(report), formatFigure(analysis.budget.expectedRxDbm, 'dBm')],
     ['Fade margin', formatFigure(analysis.budget.fadeMarginDb, 'dB', 1)],
     ['Availability', formatAvailability(analysis.availability.annual, 'symbol')],
