@@ -18,7 +18,7 @@ import { computeAlignment } from '@/lib/align/alignment';
 import { getExpectedLevel } from '@/lib/align/expectedLevel';
 import { getDraftTitle } from '@/lib/draft/draft';
 import type { DraftPlan } from '@/lib/link/draftPlan';
-import { getOtherSiteId, getSiteLabel, type Path, SITE_IDS } from '@/lib/link/sites';
+import { getOtherSiteId, getSiteLabel, type Path, SITE_IDS, type SiteId } from '@/lib/link/sites';
 
 import { AimingFigures } from './AimingFigures';
 import { LevelCard } from './LevelCard';
