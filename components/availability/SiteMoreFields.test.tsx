@@ -24,3 +24,11 @@ test('another diameter returns to the estimate and says why', async () => {
   expect(screen.getByLabelText('Antenna gain at A: 44.50 dBi')).toBeVisible();
   expect(screen.getByText('Not used: it was typed for 0.6 m at 18 GHz.')).toBeVisible();
 });
+
+test('another band is reported in the link budget, outside the collapsed section', async () => {
+  await enterDatasheetGain();
+
+  await fillFields({ Frequency: '23' });
+
+  expect(screen.getByText(/^Gain at A is estimated/)).toBeVisible();
+});

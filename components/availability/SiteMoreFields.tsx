@@ -10,6 +10,7 @@ import { getEntryValue, isInvalidEntry } from '@/lib/input/numberEntry';
 import {
   estimateSiteGainDbi,
   getApplicableDatasheetGain,
+  hasUnusedDatasheetGain,
   setDatasheetGain,
 } from '@/lib/link/antennaGain';
 import type { DraftPlan, DraftSite } from '@/lib/link/draftPlan';
@@ -24,7 +25,7 @@ function summarizeGain(plan: DraftPlan, siteId: SiteId): string {
 
 function GainStatus({ site, freqGHz }: { site: DraftSite; freqGHz: number | null }): ReactElement {
   const { datasheetGain } = site;
-  if (!datasheetGain || getApplicableDatasheetGain(site, freqGHz) !== null) {
+  if (!datasheetGain || !hasUnusedDatasheetGain(site, freqGHz)) {
     return (
       <InlineMessage tone="neutral" message="Replaces the estimate for this diameter and band." />
     );

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AvailabilityRow } from '@/components/availability/AvailabilityRow';
+import { UnusedGainWarning } from '@/components/availability/UnusedGainWarning';
 import { Card } from '@/components/ui/Card';
 import { RowList } from '@/components/ui/Row';
 import { useLinkAnalysis } from '@/context/analysis';
 import { useDraft } from '@/context/draft';
 import { formatFigure } from '@/lib/format/figures';
+import { formatObstructionLoss } from '@/lib/format/obstructionLoss';
 import { getEntryValue } from '@/lib/input/numberEntry';
 
 import { LevelCaveats } from './LevelCaveats';
@@ -14,22 +16,22 @@ import { ResultRow, ResultsHeader, SiteResultRow } from './ResultRow';
 
 export function BudgetCard(): ReactElement {
   const { results, budget } = useLinkAnalysis();
+  const txPowerDbm = useDraft(({ plan }) => getEntryValue(plan.txPowerDbm));
   const extraLossDb = useDraft(({ plan }) => getEntryValue(plan.extraLossDb));
   const receivedPower = formatFigure(results.rxDbm, 'dBm');
   return (
     <Card variant="rows">
       <RowList>
         <ResultsHeader title="Link budget" />
-        <SiteResultRow
-          label="Antenna gain"
-          textA={formatFigure(results.siteA.gainDbi, 'dBi')}
-          textB={formatFigure(results.siteB.gainDbi, 'dBi')}
-        />
-        <SiteResultRow
-          label="EIRP"
-          textA={formatFigure(budget.eirpADbm, 'dBm')}
-          textB={formatFigure(budget.eirpBDbm, 'dBm')}
-        />
+        <ResultRow label="Transmit power" text={formatFigure(txPowerDbm, 'dBm')} />
+        <View>
+          <SiteResultRow
+            label="Antenna gain"
+            textA={formatFigure(results.siteA.gainDbi, 'dBi')}
+            textB={formatFigure(results.siteB.gainDbi, 'dBi')}
+          />
+          <UnusedGainWarning className="pb-2" />
+        </View>
         <ResultRow label="Free-space path loss" text={formatFigure(results.fsplDb, 'dB')} />
         <ResultRow label="Extra losses" text={formatFigure(extraLossDb, 'dB')} />
         <SiteResultRow
@@ -39,10 +41,7 @@ export function BudgetCard(): ReactElement {
           textB={receivedPower}
         />
         <ResultRow label="Gases" text={formatFigure(budget.gasLossDb, 'dB')} />
-        <ResultRow
-          label="Obstruction"
-          text={formatFigure(budget.isTerrainChecked ? budget.diffractionLossDb : null, 'dB')}
-        />
+        <ResultRow label="Obstruction" text={formatObstructionLoss(budget)} />
         <View>
           <ResultRow
             isEmphasized
@@ -52,6 +51,11 @@ export function BudgetCard(): ReactElement {
           <LevelCaveats className="pb-2" />
         </View>
         <ResultRow label="Fade margin" text={formatFigure(budget.fadeMarginDb, 'dB')} />
+        <SiteResultRow
+          label="EIRP"
+          textA={formatFigure(budget.eirpADbm, 'dBm')}
+          textB={formatFigure(budget.eirpBDbm, 'dBm')}
+        />
         <AvailabilityRow />
       </RowList>
     </Card>

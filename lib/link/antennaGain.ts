@@ -16,6 +16,12 @@ export function getApplicableDatasheetGain(site: DraftSite, freqGHz: number | nu
   return isApplicable ? datasheetGain.gainDbi : null;
 }
 
+/** Whether a valid diameter and frequency differ from those of the datasheet gain of `site`. */
+export function hasUnusedDatasheetGain(site: DraftSite, freqGHz: number | null): boolean {
+  if (freqGHz === null || getEntryValue(site.antennaDiameterM) === null) return false;
+  return site.datasheetGain !== undefined && getApplicableDatasheetGain(site, freqGHz) === null;
+}
+
 /** The gain from diameter and efficiency. Null when an input is empty or invalid. */
 export function estimateSiteGainDbi(site: DraftSite, freqGHz: number | null): number | null {
   const diameterM = getEntryValue(site.antennaDiameterM);
