@@ -4,8 +4,11 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text, type TextVariant } from '@/components/ui/Text';
-import type { AnnualAvailability } from '@/lib/availability/annualAvailability';
-import { formatAvailability } from '@/lib/availability/formatAvailability';
+import {
+  type AnnualAvailability,
+  hasSufficientMargin,
+} from '@/lib/availability/annualAvailability';
+import { formatAvailability, formatTargetStatus } from '@/lib/availability/formatAvailability';
 
 interface CellValues {
   annual: AnnualAvailability | null;
@@ -20,19 +23,20 @@ function formatCell({ annual, fadeMarginDb }: CellValues): string {
 
 /** The cell's part of its row's accessibility label. */
 export function describeCell(values: CellValues): string {
-  const isMet = values.annual?.target?.status === 'met';
-  return isMet ? `${formatCell(values)}, meets the target` : formatCell(values);
+  const target = values.annual?.target;
+  return target ? `${formatCell(values)}, ${formatTargetStatus(target)}` : formatCell(values);
 }
 
-/** An availability in a table, with a tick where it meets the target. */
+/** An availability in a table, with a tick where it meets the target: muted if only provisionally. */
 export function AvailabilityCell({
   variant,
   ...values
 }: CellValues & { variant?: TextVariant }): ReactElement {
   const { annual } = values;
+  const tickColor = annual?.target?.status === 'met' ? 'success' : 'muted';
   return (
     <View className="flex-row items-center justify-end gap-0.5">
-      {annual?.target?.status === 'met' && <Icon icon={Check} color="success" size={14} />}
+      {hasSufficientMargin(annual) && <Icon icon={Check} color={tickColor} size={14} />}
       <Text isTabular variant={variant} weight="semibold" color={annual ? 'foreground' : 'muted'}>
         {formatCell(values)}
       </Text>

@@ -5,9 +5,9 @@ import { createFakeServices } from '@/test/fakes/services';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 // The 10 km link expects −41.14 dBm: −40.60 dBm in free space, less 0.54 dB of gases.
-async function openAvailability(services = createFakeServices()) {
+async function openAvailability(services = createFakeServices(), textsByLabel = {}) {
   const { user } = await renderApp({ services });
-  await fillFields(TEN_KILOMETER_SITES);
+  await fillFields({ ...TEN_KILOMETER_SITES, ...textsByLabel });
   await waitForTerrain();
   await user.press(screen.getByRole('button', { name: /^Availability/ }));
   return user;
@@ -106,4 +106,74 @@ test('without the climate service, a figure appears only once the climate is typ
 
   // ITU-R Working Party 3M example: 21.04 dB is exceeded for 0.1 % of the year.
   expect(screen.getByLabelText('Rain: 526 min/yr')).toBeVisible();
+});
+
+test('with a gap in the terrain, the target is met only if the path is clear', async () => {
+  const services = createFakeServices();
+  services.api.server.terrain.computeElevationM = ({ lng }) =>
+    lng > 0.04 && lng < 0.05 ? null : 100;
+  await openAvailability(services);
+
+  await enterThreshold('-80');
+
+  expect(screen.getByText('Meets 99.99% if clear')).toBeVisible();
+});
+
+test.each([
+  ['Loading the climate…', ['getClimate']],
+  ['Loading terrain…', ['getElevation', 'getProfile']],
+] as const)('shows "%s" until the response arrives', async (expectedTitle, methods) => {
+  const services = createFakeServices();
+  for (const method of methods) services.api.addFault({ method, delayMs: 3000 });
+  await openAvailability(services);
+  await enterThreshold('-80');
+  expect(screen.getByText(expectedTitle)).toBeVisible();
+
+  await advanceTime(3000);
+
+  expect(await screen.findByText('Meets 99.99%')).toBeVisible();
+});
+
+test('without the terrain service it asks for the ground elevations', async () => {
+  const services = createFakeServices();
+  services.api.addFault({ method: 'getElevation', problem: { kind: 'unreachable' } });
+  services.api.addFault({ method: 'getProfile', problem: { kind: 'unreachable' } });
+  await openAvailability(services);
+
+  await enterThreshold('-80');
+
+  expect(screen.getByText('Ground elevations missing')).toBeVisible();
+  expect(screen.getByLabelText('Annual availability: —')).toBeVisible();
+});
+
+test('an invalid Calculator field is reported in place of a figure', async () => {
+  await openAvailability(createFakeServices(), { 'Transmit power': '99' });
+
+  expect(screen.getByText('A field is empty or not valid')).toBeVisible();
+  expect(screen.getByLabelText('Annual availability: —')).toBeVisible();
+});
+
+test.each([
+  ['The target is not valid', /^Threshold and target/, { 'Target availability': '100' }],
+  ['A climate figure is not valid', /^Climate/, { 'Rain rate R0.01': '-1' }],
+])('shows "%s" after its sheet is closed', async (expectedTitle, rowName, textsByLabel) => {
+  const user = await openAvailability();
+  await enterThreshold('-80');
+
+  await user.press(screen.getByRole('button', { name: rowName }));
+  await fillFields(textsByLabel);
+  await user.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(screen.getByText(expectedTitle)).toBeVisible();
+});
+
+test('Try again loads a climate whose first request failed', async () => {
+  const services = createFakeServices();
+  services.api.addFault({ method: 'getClimate', times: 1, problem: { kind: 'unreachable' } });
+  const user = await openAvailability(services);
+  await enterThreshold('-80');
+
+  await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Meets 99.99%')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Action } from '@/components/ui/Button';
+import { type Action, Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useDraft } from '@/context/draft';
 import { useClimateRequest, useProfileRequest } from '@/context/draftTerrain';
@@ -20,7 +20,7 @@ export const CALCULATOR_ACTION: Action = {
 
 function ClimateNotice(): ReactElement {
   const showInputSheet = useShowInputSheet();
-  const { status } = useClimateRequest();
+  const { status, retry } = useClimateRequest();
   const isFetched = useDraft(({ plan }) => plan.climate !== undefined);
   const action = { label: 'Enter the climate', onPress: () => showInputSheet('climate') };
 
@@ -38,13 +38,16 @@ function ClimateNotice(): ReactElement {
     return <Notice tone="neutral" icon={CloudDownload} title="Loading the climate…" />;
   }
   return (
-    <Notice
-      tone="warning"
-      icon={CloudOff}
-      title="Climate unavailable"
-      message="It loads by itself when you are back online, or you can type it."
-      action={action}
-    />
+    <>
+      <Notice
+        tone="warning"
+        icon={CloudOff}
+        title="Climate unavailable"
+        message="Check your connection, or type the figures."
+        action={{ label: 'Try again', onPress: retry }}
+      />
+      <Button variant="secondary" {...action} />
+    </>
   );
 }
 
@@ -60,6 +63,18 @@ function ElevationNotice(): ReactElement {
       title="Ground elevations missing"
       message="Multipath depends on the height above sea level. Enter the ground elevation of both sites."
       action={CALCULATOR_ACTION}
+    />
+  );
+}
+
+export function InvalidTargetNotice(): ReactElement {
+  const showInputSheet = useShowInputSheet();
+  return (
+    <Notice
+      tone="warning"
+      icon={TriangleAlert}
+      title="The target is not valid"
+      action={{ label: 'Correct the target', onPress: () => showInputSheet('target') }}
     />
   );
 }

@@ -19,9 +19,10 @@ import {
 import { formatFigure } from '@/lib/format/figures';
 
 import { RadioChoiceRow } from './RadioChoiceRow';
-import { StatusNotice } from './StatusNotice';
+import { InvalidTargetNotice, StatusNotice } from './StatusNotice';
 import { TARGET_BADGES } from './targetBadges';
 import { ThresholdField } from './TargetFields';
+import { UnusedGainWarning } from './UnusedGainWarning';
 
 function Headline({ annual }: { annual: AnnualAvailability | null }): ReactElement {
   const text = formatAvailability(annual);
@@ -79,7 +80,7 @@ function ThresholdPrompt(): ReactNode {
 
 export function SummaryCard(): ReactElement {
   const analysis = useLinkAnalysis();
-  const { annual, status } = analysis.availability;
+  const { annual, status, targetPct } = analysis.availability;
   return (
     <Card>
       <Headline annual={annual} />
@@ -92,6 +93,8 @@ export function SummaryCard(): ReactElement {
       />
       {status !== 'blocked' && status !== 'incomplete' && <ThresholdPrompt />}
       <StatusNotice status={status} />
+      {targetPct === null && <InvalidTargetNotice />}
+      <UnusedGainWarning />
       {listAvailabilityNotes(analysis).map((note) => (
         <InlineMessage key={note} tone="neutral" icon={Info} message={note} />
       ))}

@@ -7,6 +7,7 @@ import type { TargetStatus } from '@/lib/availability/annualAvailability';
 
 export const TARGET_BADGES: Record<TargetStatus, { tone: Tone; icon: LucideIcon }> = {
   met: { tone: 'success', icon: CircleCheck },
+  metIfClear: { tone: 'warning', icon: TriangleAlert },
   missed: { tone: 'warning', icon: TriangleAlert },
   unconfirmed: { tone: 'warning', icon: TriangleAlert },
 };

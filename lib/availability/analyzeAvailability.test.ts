@@ -1,4 +1,10 @@
-import { analyzeClimateScenario, INVALID_ENTRY, TEST_RADIO } from '@/test/availabilityFixtures';
+import {
+  analyzeClimateScenario,
+  createAnalyzer,
+  createClimatePlan,
+  INVALID_ENTRY,
+  TEST_RADIO,
+} from '@/test/availabilityFixtures';
 import { createSpikes, type PathScenario } from '@/test/pathFixtures';
 
 function analyzeWithRadio(scenario: PathScenario) {
@@ -68,4 +74,23 @@ test('an upper bound on availability never meets a target', () => {
     targetAvailabilityPct: 90,
   });
   expect(annual).toMatchObject({ pct: 99, bound: 'atMost', target: { status: 'unconfirmed' } });
+});
+
+describe('a figure that reaches the target', () => {
+  test('is only conditionally met without a profile, for the link and its modes', () => {
+    const plan = createClimatePlan({ radio: TEST_RADIO });
+    const { annual, modes } = createAnalyzer(null)(plan).availability;
+    expect(annual?.target?.status).toBe('metIfClear');
+    expect(modes.map((mode) => mode.annual?.target?.status)).toEqual(['metIfClear', 'missed']);
+  });
+
+  test('is only conditionally met when the profile has a gap', () => {
+    const { annual } = analyzeWithRadio({ computeElevationM: createSpikes({ 5: null }) });
+    expect(annual?.target?.status).toBe('metIfClear');
+  });
+
+  // The far field of a 0.6 m antenna at 18 GHz starts at 2·D²/λ = 43 m.
+  test('is unconfirmed in the near field', () => {
+    expect(analyzeWithRadio({ distanceKm: 0.02 }).annual?.target?.status).toBe('unconfirmed');
+  });
 });

@@ -39,6 +39,17 @@ function findBudgetProblem(budget: LinkBudget, isBlocked: boolean): Availability
   return budget.fadeMarginDb > 0 ? null : 'noMargin';
 }
 
+/** A target counts as met only if the level behind the margin is itself established. */
+function qualifyTarget(
+  annual: AnnualAvailability | null,
+  { isNearField }: LinkResults,
+  { isTerrainChecked }: LinkBudget,
+): AnnualAvailability | null {
+  if (annual?.target?.status !== 'met' || (isTerrainChecked && !isNearField)) return annual;
+  const status = isNearField ? 'unconfirmed' : 'metIfClear';
+  return { ...annual, target: { ...annual.target, status } };
+}
+
 export function analyzeAvailability(
   plan: DraftPlan,
   results: LinkResults,
@@ -51,7 +62,12 @@ export function analyzeAvailability(
   const fading = getFadingParameters(plan, results);
   const fadingParameters = fading.status === 'ready' && !isBlocked ? fading.parameters : null;
   const computeAnnual = (fadeMarginDb: number | null): AnnualAvailability | null =>
-    fadingParameters && computeAnnualAvailability(fadingParameters, fadeMarginDb, targetPct);
+    fadingParameters &&
+    qualifyTarget(
+      computeAnnualAvailability(fadingParameters, fadeMarginDb, targetPct),
+      results,
+      budget,
+    );
 
   return {
     status: findBudgetProblem(budget, isBlocked) ?? fading.status,

@@ -11,8 +11,12 @@ export interface FadingParameters {
   multipath: MultipathParameters | null;
 }
 
-/** `unconfirmed` means that the availability is a bound that neither meets nor excludes the target. */
-export type TargetStatus = 'met' | 'missed' | 'unconfirmed';
+/**
+ * `metIfClear`: the figure meets the target, but the terrain is not checked.
+ * `unconfirmed`: the figure is a bound that neither meets nor excludes the target, or its margin
+ * comes from a near-field level.
+ */
+export type TargetStatus = 'met' | 'metIfClear' | 'missed' | 'unconfirmed';
 
 /** The percentage of an average year in which fading stays within the margin. */
 export interface AnnualAvailability extends TimePercentage {
@@ -39,6 +43,12 @@ function getTargetStatus(outages: TimePercentage[], targetPct: number): TargetSt
   if (bestCasePct < targetPct) return 'missed';
   const worstCasePct = getAvailabilityBound(outages) === 'atMost' ? 0 : subtractOutages(outages);
   return worstCasePct >= targetPct ? 'met' : 'unconfirmed';
+}
+
+/** Whether the target is met on the assumption that any unchecked terrain is clear. */
+export function hasSufficientMargin(annual: AnnualAvailability | null): boolean {
+  const status = annual?.target?.status;
+  return status === 'met' || status === 'metIfClear';
 }
 
 /** Null unless `fadeMarginDb` is positive: such a link fails in clear air. */

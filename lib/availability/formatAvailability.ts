@@ -4,7 +4,11 @@ import { formatCompactNumber, formatNumber, UNKNOWN_TEXT } from '@/lib/format/nu
 import { RANGES } from '@/lib/link/limits';
 import type { TimePercentage } from '@/lib/propagation/timePercentage';
 
-import type { AnnualAvailability, TargetStatus } from './annualAvailability';
+import {
+  type AnnualAvailability,
+  hasSufficientMargin,
+  type TargetStatus,
+} from './annualAvailability';
 
 /** How a bound is written: "at least 99.998%" in prose, "≥99.998%" in a table. */
 type BoundStyle = 'words' | 'symbol';
@@ -14,12 +18,6 @@ const BOUND_PREFIXES: Record<BoundStyle, Record<TimePercentage['bound'], string>
   symbol: { exact: '', atLeast: '≥', atMost: '≤' },
 };
 
-const TARGET_STATUS_PREFIXES: Record<TargetStatus, string> = {
-  met: 'Meets',
-  missed: 'Below',
-  unconfirmed: 'May miss',
-};
-
 /** A higher availability is shown as a bound, so that no link reads 100 %. */
 const MAX_DISPLAY_PCT = RANGES.targetAvailabilityPct.max;
 
@@ -27,8 +25,10 @@ const MAX_DISPLAY_PCT = RANGES.targetAvailabilityPct.max;
 const MINUTES_PER_YEAR = 525_960;
 
 /** Three decimals, or four where three would hide that `pct` exceeds 99.999 or meets its target. */
-function getDecimalCount({ pct, target }: AnnualAvailability): number {
-  const hidesMetTarget = target?.status === 'met' && floor(pct, 3) < target.pct;
+function getDecimalCount(annual: AnnualAvailability): number {
+  const { pct, target } = annual;
+  const hidesMetTarget =
+    target !== null && hasSufficientMargin(annual) && floor(pct, 3) < target.pct;
   return pct > 99.999 || hidesMetTarget ? 4 : 3;
 }
 
@@ -62,9 +62,15 @@ export function formatTarget(targetPct: number | null): string {
   return targetPct === null ? UNKNOWN_TEXT : `${formatCompactNumber(targetPct, 6)}%`;
 }
 
-/** "Meets 99.99%", "Below 99.99%" or "May miss 99.9995%". */
 export function formatTargetStatus(target: NonNullable<AnnualAvailability['target']>): string {
-  return `${TARGET_STATUS_PREFIXES[target.status]} ${formatTarget(target.pct)}`;
+  const targetText = formatTarget(target.pct);
+  const labels: Record<TargetStatus, string> = {
+    met: `Meets ${targetText}`,
+    metIfClear: `Meets ${targetText} if clear`,
+    missed: `Below ${targetText}`,
+    unconfirmed: `May miss ${targetText}`,
+  };
+  return labels[target.status];
 }
 
 /** "72.9 Mbit/s". */

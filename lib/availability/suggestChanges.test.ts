@@ -37,6 +37,12 @@ test('omits a lower band whose wider Fresnel zone would make a clear path margin
   ]);
 });
 
+test('offers changes when the profile has a gap', () => {
+  expect(listSuggestions({ computeElevationM: createSpikes({ 5: null }) })).toContain(
+    'Vertical polarisation',
+  );
+});
+
 test('combines changes when none suffices alone', () => {
   expect(listSuggestions({ rxThresholdDbm: -55, manualClimate: { rainRateMmH: 140 } })).toEqual([
     expect.stringMatching(/^\d+ GHz band, [\d.]+ m antennas at both ends$/),
@@ -51,6 +57,11 @@ test('offers larger antennas to a link that has no margin at all', () => {
 
 test.each<[string, PathScenario]>([
   ['the target is met', { rxThresholdDbm: -80 }],
+  [
+    'only the terrain check is missing',
+    { rxThresholdDbm: -80, computeElevationM: createSpikes({ 5: null }) },
+  ],
+  ['the antennas are in the near field', { distanceKm: 0.02 }],
   ['the path is blocked', { computeElevationM: createSpikes({ 5: 30 }) }],
 ])('does not search when %s', (_, scenario) => {
   expect(listSuggestions(scenario)).toBeUndefined();

@@ -5,6 +5,7 @@ import type { DraftPlan } from '@/lib/link/draftPlan';
 import { SITE_IDS } from '@/lib/link/sites';
 import { listLowerBandsGHz } from '@/lib/radios/bands';
 
+import { hasSufficientMargin } from './annualAvailability';
 import { type AnalyzePlan, listUsableDiametersM } from './compareAntennas';
 import { applyPlanChange, type PlanChange } from './planChange';
 
@@ -30,18 +31,17 @@ function listAntennaChanges(plan: DraftPlan, freqGHz: number): PlanChange[] {
 
 function isAcceptable(candidate: LinkAnalysis, current: LinkAnalysis): boolean {
   return (
-    candidate.availability.annual?.target?.status === 'met' &&
-    !candidate.results.isNearField &&
+    hasSufficientMargin(candidate.availability.annual) &&
     // A lower band widens the Fresnel zone, which can turn a clear path marginal.
     candidate.pathAnalysis?.clearanceStatus === current.pathAnalysis?.clearanceStatus
   );
 }
 
-/** Whether the link lacks margin, as opposed to an input or a line of sight. */
-function isBelowTarget({ availability }: LinkAnalysis): boolean {
+/** Whether the link lacks margin, as opposed to an input, a line of sight or a far field. */
+function isBelowTarget({ availability, results }: LinkAnalysis): boolean {
   const { status, annual, fadingParameters } = availability;
-  if (!fadingParameters) return false;
-  return status === 'noMargin' || (annual !== null && annual.target?.status !== 'met');
+  if (!fadingParameters || results.isNearField) return false;
+  return status === 'noMargin' || (annual !== null && !hasSufficientMargin(annual));
 }
 
 /**

@@ -1,11 +1,18 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { fillFields, openSampleLink } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
 import { expect, test } from '@/test/browser/fixtures';
 
+const TERRAIN_URL_PATTERN = /\/(elevation|profile)\?/;
+
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
+
+async function openSampleLinkWithoutTerrain(page: Page) {
+  await page.goto('/');
+  await pressButton(page, 'Open a sample link');
+}
 
 async function setThreshold(page: Page, text: string) {
   await pressButton(page, /^Threshold and target/);
@@ -60,6 +67,43 @@ test('no climate, then no threshold', async ({ page }) => {
   await capture(page, 'availability-no-threshold');
 });
 
+for (const [name, urlPattern, title] of [
+  ['climate', /\/climate\?/, 'Loading the climate…'],
+  ['terrain', TERRAIN_URL_PATTERN, 'Loading terrain…'],
+] as const) {
+  test(`${name} loading`, async ({ page }) => {
+    // A 202 keeps the app polling, whereas an unanswered request would time out during the capture.
+    await page.route(urlPattern, (route) =>
+      route.fulfill({ status: 202, json: { retryAfterS: 1 } }),
+    );
+    await openSampleLinkWithoutTerrain(page);
+    await pressButton(page, /^Availability/);
+    await expect(page.getByText(title).last()).toBeVisible();
+    await capture(page, `availability-${name}-loading`);
+  });
+}
+
+test('no elevations, then typed elevations without a profile', async ({ page }) => {
+  await page.route(TERRAIN_URL_PATTERN, (route) => route.abort());
+  await openSampleLinkWithoutTerrain(page);
+  await pressButton(page, /^Availability/);
+  await expect(page.getByText('Ground elevations missing')).toBeVisible();
+  await capture(page, 'availability-no-elevation');
+
+  await pressButton(page, 'Open the Calculator');
+  await fillFields(page, { 'Site A ground elevation': '460', 'Site B ground elevation': '410' });
+  await pressButton(page, /^Availability/);
+  await capture(page, 'availability-terrain-unchecked');
+});
+
+test('an invalid field and an invalid target', async ({ page }) => {
+  await openSampleLink(page);
+  await pressButton(page, 'More for the radio');
+  await fillFields(page, { 'Transmit power': '99', 'Target availability': '100' });
+  await pressButton(page, /^Availability/);
+  await capture(page, 'availability-invalid');
+});
+
 test('the fields behind More', async ({ page }) => {
   await openSampleLink(page);
   await pressButton(page, 'More for site B');
@@ -67,6 +111,9 @@ test('the fields behind More', async ({ page }) => {
   await fillFields(page, { 'Site B datasheet gain': '39.4', 'Site B antenna diameter': '0.9' });
   await page.getByLabel('More for site B').evaluate((button) => button.scrollIntoView());
   await capture(page, 'availability-fields', { height: 1850 });
+
+  await pressButton(page, /^Availability/);
+  await capture(page, 'availability-unused-gain');
 });
 
 test('radio library and editor', async ({ page }) => {
