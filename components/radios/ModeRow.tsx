@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/ui/Row';
 import { formatCapacity } from '@/lib/availability/formatAvailability';
+import { bindUnitsToNumbers } from '@/lib/format/figures';
 import type { RadioMode } from '@/lib/link/schema';
 import { describeModeLevels } from '@/lib/radios/describeRadio';
 
@@ -15,7 +16,7 @@ export function ModeRow({
   return (
     <Row
       label={`${mode.modulation} · ${formatCapacity(mode.capacityMbps)}`}
-      detail={describeModeLevels(mode)}
+      detail={bindUnitsToNumbers(describeModeLevels(mode))}
       onPress={onPress}
     />
   );

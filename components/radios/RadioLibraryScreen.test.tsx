@@ -110,3 +110,16 @@ test('an unreadable record is reported above the readable radios', async () => {
   expect(screen.getByText('Some radios couldn’t be read')).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Test radio' })).toBeVisible();
 });
+
+test('replacing a radio that only the link holds needs a confirmation', async () => {
+  const { user, pressButtons, restartApp } = await openLibrary();
+  await restartApp('/');
+  await pressButtons('Open a sample link', 'More for the radio', /^Example radio/);
+
+  await user.press(screen.getByRole('radio', { name: 'Test radio' }));
+  await pressButtons('Cancel');
+  await user.press(screen.getByRole('radio', { name: 'Test radio', checked: false }));
+  await pressButtons('Replace radio');
+
+  expect(screen.getByRole('button', { name: /^Test radio, 2 modes/ })).toBeVisible();
+});

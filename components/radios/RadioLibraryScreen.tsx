@@ -18,6 +18,7 @@ import { navigateBack, StackScreen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useConfirm } from '@/components/ui/useConfirm';
 import { useDraft, useDraftActions } from '@/context/draft';
 import { useHasUnreadableRadios, useRadios } from '@/context/radios';
 import { getDraftTitle } from '@/lib/draft/draft';
@@ -32,11 +33,21 @@ function openEditor(id?: string): void {
 
 function LibraryRow({ radio }: { radio: SavedRadio }): ReactElement {
   const { updatePlan } = useDraftActions();
-  const isSelected = useDraft(
-    ({ plan }) => plan.radio !== undefined && isSameRadio(plan.radio, radio),
-  );
+  const confirm = useConfirm();
+  const linkRadio = useDraft(({ plan }) => plan.radio);
+  const isLinkRadioSaved = useRadios().some(({ name }) => name === linkRadio?.name);
+  const isSelected = linkRadio !== undefined && isSameRadio(linkRadio, radio);
 
-  function selectRadio(): void {
+  async function selectRadio(): Promise<void> {
+    if (linkRadio && !isLinkRadioSaved) {
+      const isConfirmed = await confirm({
+        title: 'Replace this link’s radio?',
+        message: `“${linkRadio.name}” is not among your saved radios, so you can’t choose it again.`,
+        confirmLabel: 'Replace radio',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+    }
     updatePlan((plan) => ({ ...plan, radio: copyRadio(radio) }));
     navigateBack();
   }

@@ -5,7 +5,10 @@ interface Band {
   maxGHz: number;
 }
 
-/** The common licensed point-to-point bands, highest first. The exact edges vary by country. */
+/**
+ * The common licensed point-to-point bands, highest first, after the channel arrangements of the
+ * ITU-R F series and CEPT. The exact edges vary by country.
+ */
 const LICENSED_BANDS: readonly Band[] = [
   { nominalGHz: 80, minGHz: 71, maxGHz: 86 },
   { nominalGHz: 42, minGHz: 40.5, maxGHz: 43.5 },
@@ -22,11 +25,19 @@ const LICENSED_BANDS: readonly Band[] = [
   { nominalGHz: 6, minGHz: 5.925, maxGHz: 7.125 },
 ];
 
+/** One antenna covers each of these. They are never suggested, since their power limits differ. */
+const UNLICENSED_BANDS: readonly Band[] = [
+  { nominalGHz: 60, minGHz: 57, maxGHz: 71 },
+  { nominalGHz: 5, minGHz: 5.15, maxGHz: 5.925 },
+];
+
+const BANDS = [...LICENSED_BANDS, ...UNLICENSED_BANDS];
+
 /** Outside the listed bands, frequencies within this ratio count as one band: 0.4 dB of gain. */
 const MAX_UNLISTED_BAND_RATIO = 1.05;
 
 function findBand(freqGHz: number): Band | undefined {
-  return LICENSED_BANDS.find((band) => freqGHz >= band.minGHz && freqGHz <= band.maxGHz);
+  return BANDS.find((band) => freqGHz >= band.minGHz && freqGHz <= band.maxGHz);
 }
 
 export function isSameBand(firstGHz: number, secondGHz: number): boolean {

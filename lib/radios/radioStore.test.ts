@@ -59,3 +59,18 @@ test('restoring twice adds a different radio of the same name once, under a numb
   expect(await store.restoreRadios(backup)).toEqual({ ok: true, value: 0 });
   expect(listNames(store)).toEqual(['Test radio', 'Test radio (2)']);
 });
+
+test('restores a radio whose name is a prefix of a saved radio with the same modes', async () => {
+  const { store } = await createStoreWithRadio();
+  await store.restoreRadios([{ ...TEST_RADIO, name: 'Test' }]);
+  expect(listNames(store)).toEqual(['Test', 'Test radio']);
+});
+
+test('restoring twice adds no second copy of a name that was truncated for its number', async () => {
+  const { store } = await createStoreWithRadio();
+  const name = 'x'.repeat(60);
+  await store.saveRadio({ ...TEST_RADIO, name });
+  const backup = [{ name, modes: TEST_RADIO.modes.slice(1) }];
+  await store.restoreRadios(backup);
+  expect(await store.restoreRadios(backup)).toEqual({ ok: true, value: 0 });
+});

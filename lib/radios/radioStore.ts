@@ -61,7 +61,10 @@ async function readLibrary(storage: KeyValueStorage): Promise<RadioLibrary> {
 
 /** Whether `saved` is `radio`, possibly under the numbered name that an earlier restore gave it. */
 function isRestoredCopy(saved: Radio, radio: Radio): boolean {
-  return isEqual(saved.modes, radio.modes) && saved.name.startsWith(radio.name);
+  // Numbering may have truncated the name.
+  const nameStem = /^(.+) \(\d+\)$/.exec(saved.name)?.[1];
+  const isNumberedCopy = nameStem !== undefined && radio.name.startsWith(nameStem);
+  return (saved.name === radio.name || isNumberedCopy) && isEqual(saved.modes, radio.modes);
 }
 
 /** The library changes only after the storage has accepted the write. */
