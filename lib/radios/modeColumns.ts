@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
@@ -7,17 +8,18 @@ import { RANGES } from '@/lib/link/limits';
 import type { ModeTable } from './splitModeTable';
 import {
   CAPACITY_UNIT_SCALES,
-  findUnit,
   isBlankCell,
   isModulationCell,
   isNumericCell,
   isThresholdCell,
+  listUnits,
   parseNumericCell,
 } from './tableCells';
 
 type ColumnRole = 'modulation' | 'capacity' | 'threshold' | 'power' | 'other';
 
 export interface Column {
+  heading: string;
   cells: string[];
   /** The unit in the heading or, without one, in the first cell that has a unit. */
   unit: string | undefined;
@@ -36,13 +38,16 @@ const HEADING_PATTERNS: [ColumnRole, RegExp][] = [
   ['threshold', /thresh|sensitiv|\brs[sl]|\brx|receiv/i],
   [
     'other',
-    /cod(e|ing)|\bfec\b|si?nr|c\/n|\bmse\b|gain|symbol|consum|latency|efficien|^(#|no\.?)$/i,
+    /cod(e|ing)|\bfec\b|si?nr|c\/n|\bmse\b|gain|eirp|\bmin.*power|symbol|consum|latency|efficien|^(#|no\.?)$/i,
   ],
   ['capacity', /capacity|throughput|rate|speed/i],
   ['power', /power|\btx|\bpout|transmit/i],
   ['modulation', /modulation|\bmode\b|\bmcs\b|\bacm\b|profile/i],
   ['other', /channel|width|spacing/i],
 ];
+
+/** Units of level other than dBm. */
+const UNSUPPORTED_UNIT_PATTERN = /\b(mw|dbw|watts?)\b|[([]w[)\]]/i;
 
 function getRole(heading: string, unit: string | undefined, cells: string[]): Column['role'] {
   if (unit && CAPACITY_UNIT_SCALES[unit]) return 'capacity';
@@ -79,8 +84,8 @@ function listColumns({ headings, rows }: ModeTable): Column[] {
     .map((cells, index) => {
       const heading = alignedHeadings[index] ?? '';
       const unit =
-        findUnit(heading) ?? cells.map((cell) => parseNumericCell(cell)?.unit).find(Boolean);
-      return { cells, unit, role: getRole(heading, unit, cells) };
+        listUnits(heading)[0] ?? cells.map((cell) => parseNumericCell(cell)?.unit).find(Boolean);
+      return { heading, cells, unit, role: getRole(heading, unit, cells) };
     })
     .filter((column) => !column.cells.every(isBlankCell));
 }
@@ -128,6 +133,25 @@ function findModulationColumn(columns: Column[]): Column | undefined {
   );
 }
 
+/** Why the roles of `columns` are ambiguous or their levels unusable, in the user's words. */
+function findColumnProblem(columns: Column[]): string | null {
+  for (const role of ['threshold', 'capacity', 'power'] as const) {
+    const matches = columns.filter((column) => column.role === role);
+    if (matches.length > 1) {
+      return `${matches.length} columns could be the ${role}. Check that the rows line up, and keep only one or head the columns Capacity, Threshold and Power.`;
+    }
+    if (matches.some((column) => UNSUPPORTED_UNIT_PATTERN.test(column.heading))) {
+      return `Convert the ${role} column to dBm.`;
+    }
+  }
+  return null;
+}
+
+/** For a capacity column whose own heading is lost or has no unit. */
+function findCapacityUnit(headerText: string): string | undefined {
+  return findLast(listUnits(headerText), (unit) => unit in CAPACITY_UNIT_SCALES);
+}
+
 /** Identifies the columns of `table` by their headings, their units and then their values. */
 export function identifyModeColumns(table: ModeTable): ParseResult<ModeColumns> {
   const labeledColumns = listColumns(table);
@@ -140,23 +164,18 @@ export function identifyModeColumns(table: ModeTable): ParseResult<ModeColumns> 
   }
 
   const columns = inferRoles(labeledColumns, threshold);
-  const listByRole = (role: ColumnRole): Column[] =>
-    columns.filter((column) => column.role === role);
-  for (const role of ['threshold', 'capacity', 'power'] as const) {
-    const columnCount = listByRole(role).length;
-    if (columnCount > 1) {
-      return {
-        ok: false,
-        error: `${columnCount} columns could be the ${role}. Keep only one, or head the columns Capacity, Threshold and Power.`,
-      };
-    }
-  }
+  const problem = findColumnProblem(columns);
+  if (problem !== null) return { ok: false, error: problem };
 
-  const [capacity] = listByRole('capacity');
+  const capacity = columns.find((column) => column.role === 'capacity');
   if (!capacity) return { ok: false, error: 'No capacities found. Add a column in Mbit/s.' };
-  const [power] = listByRole('power');
   return {
     ok: true,
-    value: { modulation: findModulationColumn(columns), capacity, threshold, power },
+    value: {
+      modulation: findModulationColumn(columns),
+      capacity: { ...capacity, unit: capacity.unit ?? findCapacityUnit(table.headerText) },
+      threshold,
+      power: columns.find((column) => column.role === 'power'),
+    },
   };
 }

@@ -31,6 +31,7 @@ test.each([
   ],
   ['each cell on its own line', 'Mode\nCapacity\nThreshold\nQPSK\n80.5\n-85\n16 QAM\n160\n-78.5'],
   ['a title and no header', 'Model 18 56 MHz\nQPSK 80.5 -85\n16 QAM 160 -78.5'],
+  ['a capacity in the title', 'Up to 1 Gbps, Gbit Ethernet\nQPSK 80.5 -85\n16 QAM 160 -78.5'],
   ['a space after the minus', 'QPSK 80.5 - 85\n16 QAM 160 - 78.5'],
   ['units in the cells', 'QPSK 80.5 Mbps -85 dBm\n16 QAM 0.16 Gbit/s -78.5dBm*'],
   ['another column order and no header', '-85\tQPSK\t80.5\n-78.5\t16 QAM\t160'],
@@ -87,10 +88,26 @@ test('leaves out the power of a mode whose cell is a dash', () => {
   ]);
 });
 
-test('converts a capacity column headed Gbps', () => {
-  expect(parseRows('Mode\tThroughput at 2000 MHz (Gbps)\tThreshold\nQPSK\t2.5\t-70')).toEqual([
-    ['QPSK', 2500, -70],
-  ]);
+test.each([
+  ['its heading', 'Mode\tThroughput at 2000 MHz (Gbps)\tThreshold\nQPSK\t2.5\t-70'],
+  ['a heading that says Gbits/s', 'Mode\tCapacity L1 Gbits/s\tThreshold\nQPSK\t2.5\t-70'],
+  ['the first of two header lines', 'Mode\tRate (Gbps)\tThreshold\n\tL1\tBER 1e-6\nQPSK\t2.5\t-70'],
+  ['a PDF header in another language', 'Modulation Débit (Gbit/s) Seuil (dBm)\nQPSK 2,5 -70'],
+  ['a cell that says Gbit', 'QPSK 2.5 Gbit -70'],
+])('converts a capacity that is in gigabits according to %s', (_, text) => {
+  expect(parseRows(text)).toEqual([['QPSK', 2500, -70]]);
+});
+
+test('reads a PDF row in which every number has a decimal comma', () => {
+  expect(parseRows('QPSK 80,5 -85,5 23,5')).toEqual([['QPSK', 80.5, -85.5, 23.5]]);
+});
+
+test('reads "1 020" from a PDF as one capacity, not a capacity and a power', () => {
+  expect(parseRows('256 QAM -60 1 020')).toEqual([['256 QAM', 1020, -60]]);
+});
+
+test.each(['Min Tx power', 'EIRP (dBm)'])('does not take "%s" for the maximum power', (heading) => {
+  expect(parseRows(`Mode;Rate;Threshold;${heading}\nQPSK;80;-85;5`)).toEqual([['QPSK', 80, -85]]);
 });
 
 test('numbers the modes of a table that has no modulation column', () => {
@@ -111,6 +128,10 @@ test.each([
   ['Capacity of 64QAM: Unclear point: type 1200 or 1.2', 'QPSK\t400\t-75\n64QAM\t1.200\t-62'],
   ['Threshold of 16QAM: Enter a number in dBm', 'QPSK\t80\t-85\n16QAM\t160'],
   ['Threshold of QPSK: Must be −120 to −20 dBm', 'Mode\tRate\tThreshold\nQPSK\t80\t85'],
+  ['Convert the power column to dBm', 'Mode;Rate;Threshold;Tx power (mW)\nQPSK;80;-85;32'],
+  ['Convert the power column to dBm', 'Mode;Rate;Threshold;Tx power [W]\nQPSK;80;-85;1'],
+  ['Convert the threshold column to dBm', 'Mode;Rate;Threshold (dBW)\nQPSK;80;-107'],
+  ['Check that the rows line up', 'QPSK 88 -77 23\n16 QAM -71 21'],
   ['at most 32 modes', 'QPSK\t80\t-85\n'.repeat(33)],
   ['too long', 'x'.repeat(10_001)],
 ])('refuses with "%s" (%#)', (expectedMessage, text) => {

@@ -17,6 +17,8 @@ type Row = string[];
 export interface ModeTable {
   /** Empty when the table has no header. */
   headings: Row;
+  /** All the text above the first mode, since a header may span several lines. */
+  headerText: string;
   /** One row for each mode. */
   rows: Row[];
 }
@@ -38,16 +40,21 @@ function groupAtModulations(cells: string[]): Row[] {
   return rows;
 }
 
+function splitAtDelimiter(lines: string[], delimiter: string): Row[] {
+  const { data } = Papa.parse<Row>(lines.join('\n'), { delimiter });
+  return data.map((row) => row.map(normalizePunctuation));
+}
+
 function splitRows(text: string): Row[] {
   const lines = text.split(/\r\n?|\n/);
-  for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<Row>(lines.join('\n'), { delimiter });
-    const rows = data.map((row) => row.map(normalizePunctuation));
-    if (rows.some(isValueRow)) return rows;
-  }
   const textLines = lines.map(normalizePunctuation).filter(Boolean);
-  const rows = textLines.map(splitAtSpaces);
-  return rows.some(isValueRow) ? rows : groupAtModulations(textLines);
+  const candidates = [
+    ...DELIMITERS.map((delimiter) => splitAtDelimiter(lines, delimiter)),
+    textLines.map(splitAtSpaces),
+  ].filter((rows) => rows.some(isValueRow));
+  // Splitting "80,5 -85,5 23,5" at its decimal commas gives numbers, but no threshold.
+  const thresholdRows = candidates.find((rows) => rows.flat().some(isThresholdCell));
+  return thresholdRows ?? candidates[0] ?? groupAtModulations(textLines);
 }
 
 /** Whether `row` heads a table that has one column for each mode. */
@@ -75,9 +82,13 @@ function isModeRow(row: Row): boolean {
 export function splitModeTable(text: string): ModeTable {
   const rows = orientRows(splitRows(text).filter((row) => !row.every(isBlankCell)));
   const firstIndex = rows.findIndex(isModeRow);
-  if (firstIndex < 0) return { headings: [], rows: [] };
+  if (firstIndex < 0) return { headings: [], headerText: '', rows: [] };
   return {
     headings: rows[firstIndex - 1] ?? [],
+    headerText: rows
+      .slice(0, firstIndex)
+      .map((row) => row.join(' '))
+      .join('\n'),
     rows: rows
       .slice(firstIndex, findLastIndex(rows, isModeRow) + 1)
       .filter((row) => row.some(isNumericCell)),

@@ -1,19 +1,16 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 
-/** Megabits per second in one of each unit, by lower-case spelling. */
-export const CAPACITY_UNIT_SCALES: Record<string, number | undefined> = {
-  'kbit/s': 0.001,
-  'kb/s': 0.001,
-  kbps: 0.001,
-  'mbit/s': 1,
-  'mb/s': 1,
-  mbps: 1,
-  'gbit/s': 1000,
-  'gb/s': 1000,
-  gbps: 1000,
-};
+const CAPACITY_PREFIX_SCALES = { k: 0.001, m: 1, g: 1000 };
+const BIT_RATE_SPELLINGS = ['bits/s', 'bit/s', 'bit', 'b/s', 'bps'];
 
-const UNIT_SOURCE = [...Object.keys(CAPACITY_UNIT_SCALES), 'dbm', 'db', 'mhz', 'ghz']
+/** Megabits per second in one of each unit, by lower-case spelling. */
+export const CAPACITY_UNIT_SCALES: Record<string, number | undefined> = Object.fromEntries(
+  Object.entries(CAPACITY_PREFIX_SCALES).flatMap(([prefix, scale]) =>
+    BIT_RATE_SPELLINGS.map((spelling) => [prefix + spelling, scale]),
+  ),
+);
+
+const UNIT_SOURCE = [...Object.keys(CAPACITY_UNIT_SCALES), 'dbm', 'dbw', 'db', 'mw', 'mhz', 'ghz']
   .map(escapeRegExp)
   .join('|');
 const MODULATION_SOURCE = String.raw`\d+[ -]?(?:qam|a?psk)(?!\d)|(?:qam|mcs)[ -]?\d+|[bq]psk`;
@@ -22,11 +19,12 @@ const NUMERIC_CELL_PATTERN = new RegExp(
   String.raw`^([+-]? ?\d(?:[\d., ]*\d)?) ?(${UNIT_SOURCE})?\**$`,
   'i',
 );
-const UNIT_PATTERN = new RegExp(`(?:^|[^a-z])(${UNIT_SOURCE})(?![a-z])`, 'i');
+const UNIT_PATTERN = new RegExp(`(?:^|[^a-z])(${UNIT_SOURCE})(?![a-z])`, 'gi');
+const QUANTITY_PATTERN = new RegExp(String.raw`\b\d+ ?(?:${UNIT_SOURCE})|gbit.eth`, 'gi');
 const MODULATION_PATTERN = new RegExp(MODULATION_SOURCE, 'i');
-/** A modulation such as "16 QAM", a number with its unit, or any other word. */
+/** A modulation such as "16 QAM", a grouped "1 020", a number with its unit, or any other word. */
 const TOKEN_PATTERN = new RegExp(
-  String.raw`(?:${MODULATION_SOURCE})\S*|[+-]?\d[\d.,]* (?:${UNIT_SOURCE})\**(?!\S)|\S+`,
+  String.raw`(?:${MODULATION_SOURCE})\S*|\d\d? 0\d\d(?!\S)|[+-]?\d[\d.,]* (?:${UNIT_SOURCE})\**(?!\S)|\S+`,
   'gi',
 );
 
@@ -60,9 +58,10 @@ export function isBlankCell(cell: string): boolean {
   return /^(-*|n\/?a)$/i.test(cell);
 }
 
-/** The first unit in `heading`, in lower case. A condition such as "at 56 MHz" is not its unit. */
-export function findUnit(heading: string): string | undefined {
-  return UNIT_PATTERN.exec(heading.replace(/\d ?[mg]hz/gi, ''))?.[1].toLowerCase();
+/** The units in `heading`, in lower case, without those in "at 56 MHz" or "Gbit Ethernet". */
+export function listUnits(heading: string): string[] {
+  const matches = heading.replace(QUANTITY_PATTERN, '').matchAll(UNIT_PATTERN);
+  return Array.from(matches, (match) => match[1].toLowerCase());
 }
 
 /** Splits a line copied from a PDF, in which a space separates both cells and the words in a cell. */
