@@ -27,11 +27,6 @@ export function useLinks(): readonly Link[] {
   return useStore(store, store.getLinks);
 }
 
-export function useLink(id: string | null): Link | null {
-  const store = useLinkStore();
-  return useStore(store, () => (id === null ? null : store.getLink(id)));
-}
-
 export function useUnreadableLinkCount(): number {
   return useStore(useLinkStore(), (state) => state.unreadableCount);
 }

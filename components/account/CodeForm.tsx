@@ -21,6 +21,8 @@ import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
 import { SignInHeader } from './SignInHeader';
 
+const RESEND_DELAY_MS = 30_000;
+
 interface CodeFormProps {
   email: string;
   onSignedIn: () => void;
@@ -30,6 +32,7 @@ interface CodeFormProps {
 export function CodeForm({ email, onSignedIn, onChangeEmail }: CodeFormProps): ReactElement {
   const sessionStore = useSessionStore();
   const [mail, setMail] = useState(() => ({ sentAtMs: Date.now(), isResent: false }));
+  const [resendAtMs, setResendAtMs] = useState(mail.sentAtMs + RESEND_DELAY_MS);
   const [problem, setProblem] = useState<AccountProblem | null>(null);
   const [codeError, setCodeError] = useState<string>();
 
@@ -38,6 +41,8 @@ export function CodeForm({ email, onSignedIn, onChangeEmail }: CodeFormProps): R
     onSubmit: async ({ value, formApi }) => {
       const newProblem = await sessionStore.signIn(email, value.code);
       if (!newProblem) return onSignedIn();
+      if (newProblem.kind === 'tooManyAttempts')
+        setResendAtMs(Date.now() + newProblem.retryAfterMs);
       if (!hasErrorCode(newProblem, 'invalid_code')) return setProblem(newProblem);
       formApi.reset();
       setProblem(null);
@@ -61,6 +66,7 @@ export function CodeForm({ email, onSignedIn, onChangeEmail }: CodeFormProps): R
     form.reset();
     setCodeError(undefined);
     setMail({ sentAtMs: Date.now(), isResent: true });
+    setResendAtMs(Date.now() + RESEND_DELAY_MS);
   }
 
   return (
@@ -87,7 +93,7 @@ export function CodeForm({ email, onSignedIn, onChangeEmail }: CodeFormProps): R
         />
       </Card>
       <View>
-        <ResendButton sentAtMs={mail.sentAtMs} onResend={resendCode} />
+        <ResendButton key={resendAtMs} availableAtMs={resendAtMs} onResend={resendCode} />
         <Button variant="link" label="Use another address" onPress={onChangeEmail} />
       </View>
     </>

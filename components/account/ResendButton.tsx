@@ -3,18 +3,20 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 
-const RESEND_DELAY_S = 30;
-
 interface ResendButtonProps {
-  sentAtMs: number;
+  availableAtMs: number;
   onResend: () => Promise<void>;
 }
 
-/** Counts down from `sentAtMs` by the clock, since timers pause while the mail app is open. */
-export function ResendButton({ sentAtMs, onResend }: ResendButtonProps): ReactElement {
-  const [nowMs, setNowMs] = useState(sentAtMs);
+function formatCountdown(durationS: number): string {
+  return `${Math.floor(durationS / 60)}:${String(durationS % 60).padStart(2, '0')}`;
+}
+
+/** Counts down to `availableAtMs` by the clock, since timers pause while the mail app is open. */
+export function ResendButton({ availableAtMs, onResend }: ResendButtonProps): ReactElement {
+  const [nowMs, setNowMs] = useState(() => Date.now());
   const [isSending, setIsSending] = useState(false);
-  const remainingS = RESEND_DELAY_S - Math.floor(Math.max(0, nowMs - sentAtMs) / 1000);
+  const remainingS = Math.ceil((availableAtMs - nowMs) / 1000);
   const isWaiting = remainingS > 0;
 
   useEffect(() => {
@@ -32,7 +34,7 @@ export function ResendButton({ sentAtMs, onResend }: ResendButtonProps): ReactEl
   if (isWaiting) {
     return (
       <Text color="muted" isTabular className="min-h-11 py-[11px] text-center">
-        Send a new code in {remainingS} s
+        Send a new code in {formatCountdown(remainingS)}
       </Text>
     );
   }

@@ -115,11 +115,11 @@ test('a new code can be sent every 30 seconds', async () => {
   await submitEmail();
 
   await advanceTime(29_000);
-  expect(screen.getByText('Send a new code in 1 s')).toBeOnTheScreen();
+  expect(screen.getByText('Send a new code in 0:01')).toBeOnTheScreen();
 
   await advanceTime(1000);
   await pressControl('button', 'Send a new code');
-  expect(screen.getByText('Send a new code in 30 s')).toBeOnTheScreen();
+  expect(screen.getByText('Send a new code in 0:30')).toBeOnTheScreen();
   expect(screen.getByText(/^We sent a new code/)).toBeOnTheScreen();
 });
 
@@ -131,6 +131,7 @@ test('after five wrong codes, the screen says how long to wait', async () => {
 
   expect(screen.getByText('Too many wrong codes')).toBeOnTheScreen();
   expect(screen.getByText('Wait 10 minutes, then send a new code.')).toBeOnTheScreen();
+  expect(screen.getByText('Send a new code in 10:00')).toBeOnTheScreen();
 });
 
 test('local links are uploaded only with consent, which can also be given later', async () => {

@@ -17,7 +17,7 @@ export function useOfferUpload(): () => Promise<void> {
     const isConfirmed = await confirm({
       title: `Upload ${formatCount(unownedCount, 'local link')}?`,
       message:
-        'Local links are on this device only. If you keep one local, it is uploaded when you next change it.',
+        'Local links are on this device only. One that you keep local is uploaded only when you next save it.',
       confirmLabel: 'Upload to my account',
       cancelLabel: 'Keep local',
     });

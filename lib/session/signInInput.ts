@@ -28,5 +28,5 @@ export function extractCodeDigits(text: string): string {
 export function describeRefusedCode(codeAgeMs: number): string {
   return codeAgeMs >= CODE_LIFETIME_MIN * 60_000
     ? 'That code has expired. Send a new one.'
-    : 'That code isn’t right. Check the latest email and try again.';
+    : 'That code isn’t right. Check your latest email.';
 }

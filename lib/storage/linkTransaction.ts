@@ -27,7 +27,7 @@ export function getLiveRecord(transaction: LinkTransaction, id: string): LinkRec
   return record;
 }
 
-export function findRecord(
+function findRecord(
   transaction: LinkTransaction,
   ownerId: string | null,
   remoteId: string,

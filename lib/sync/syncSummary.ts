@@ -20,7 +20,7 @@ export function formatSyncStatus(progress: SyncProgress, nowMs: number): string 
     ? `Synced ${formatRelativeTime(lastSyncAt, nowMs)}`
     : 'Not synced yet';
   const stateText = isSyncing ? 'Syncing…' : idleText;
-  return pendingCount > 0 ? `${stateText} · ${pendingCount} pending` : stateText;
+  return pendingCount > 0 ? `${stateText} · ${pendingCount}\u00A0pending` : stateText;
 }
 
 export function describeSyncProblem(problem: SyncProblem): ProblemText {

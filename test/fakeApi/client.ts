@@ -24,8 +24,6 @@ export interface Fault {
   losesResponse?: boolean;
 }
 
-export type FakeApi = ReturnType<typeof createFakeApi>;
-
 function cloneAsJson<T>(value: T): T {
   return JSON.parse(JSON.stringify(value));
 }

@@ -1,2 +1,2 @@
-export { createFakeApi, type FakeApi, type Fault } from './client';
-export { createFakeServer, type FakeServer } from './server';
+export { createFakeApi, type Fault } from './client';
+export { createFakeServer } from './server';

@@ -9,8 +9,6 @@ import { createFakeLinkTable, type FakeLinkTable } from './links';
 import { createFailure, createRejection, createSuccess } from './results';
 import { createFakeTerrain } from './terrain';
 
-export type FakeServer = ReturnType<typeof createFakeServer>;
-
 /** The server's state and rules, in memory. `config.cloudEnabledRemote` is the cloud switch. */
 export function createFakeServer({ getTimeMs = () => Date.now() } = {}) {
   const config = { cloudEnabledRemote: true };
