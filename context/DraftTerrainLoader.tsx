@@ -1,9 +1,9 @@
-import isEqual from 'lodash/isEqual';
 import { type ReactElement, useEffect } from 'react';
 
-import { anchorManualElevation, setAutomaticElevation } from '@/lib/link/editPlan';
+import { anchorManualElevation } from '@/lib/link/editPlan';
+import { addFetchedClimate, addFetchedElevation } from '@/lib/link/fetchedValues';
 import { needsAutomaticElevation } from '@/lib/link/groundElevation';
-import { getPath, type SiteId } from '@/lib/link/sites';
+import type { SiteId } from '@/lib/link/sites';
 
 import {
   useDraft,
@@ -28,7 +28,7 @@ function useGroundElevation(siteId: SiteId, profileElevationM: number | null = n
 
   useEffect(() => {
     if (!isMissing || position === null || elevationM === null) return;
-    updatePlan((plan) => setAutomaticElevation(plan, siteId, position, elevationM));
+    updatePlan((plan) => addFetchedElevation(plan, siteId, position, elevationM));
   }, [elevationM, isMissing, position, siteId, updatePlan]);
 
   useEffect(() => {
@@ -43,8 +43,8 @@ function useAutomaticClimate(isPathSettled: boolean): void {
   const { data: climate } = useClimateRequest({ enabled: isMissing && isPathSettled });
 
   useEffect(() => {
-    if (!isMissing || climate === null) return;
-    updatePlan((plan) => (isEqual(getPath(plan), path) ? { ...plan, climate } : plan));
+    if (!isMissing || path === null || climate === null) return;
+    updatePlan((plan) => addFetchedClimate(plan, path, climate));
   }, [climate, isMissing, path, updatePlan]);
 }
 

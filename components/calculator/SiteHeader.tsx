@@ -8,7 +8,7 @@ import { TextInput } from '@/components/ui/TextInput';
 import { useShareText } from '@/components/ui/useShareText';
 import { useDraft, useDraftActions, useSitePosition } from '@/context/draft';
 import { formatSharedPosition } from '@/lib/format/coordinates';
-import { updateSite } from '@/lib/link/editPlan';
+import { renameSite } from '@/lib/link/editPlan';
 import { MAX_NAME_LENGTH } from '@/lib/link/limits';
 import type { SiteId } from '@/lib/link/sites';
 
@@ -31,7 +31,7 @@ export function SiteHeader({ siteId }: { siteId: SiteId }): ReactElement {
         placeholder={`Site ${siteId}`}
         value={name}
         maxLength={MAX_NAME_LENGTH}
-        onChangeText={(text) => updatePlan((plan) => updateSite(plan, siteId, { name: text }))}
+        onChangeText={(text) => updatePlan((plan) => renameSite(plan, siteId, text))}
         className="min-h-11 flex-1 text-ellipsis p-0 font-inter-semibold text-[17px]"
       />
       <IconButton

@@ -2,14 +2,14 @@ import clone from 'lodash/clone';
 import round from 'lodash/round';
 import setWith from 'lodash/setWith';
 
-import { type Axis, type Coordinates, isSamePosition } from '@/lib/geo/coordinates';
+import type { Axis, Coordinates } from '@/lib/geo/coordinates';
 import { NOT_A_PAIR_MESSAGE, parsePosition } from '@/lib/geo/parseCoordinates';
 import { isInvalidEntry, type NumberEntry } from '@/lib/input/numberEntry';
 
 import type { DraftPlan, DraftSite } from './draftPlan';
 import type { FieldPath } from './fieldPaths';
-import { needsAutomaticElevation } from './groundElevation';
-import { getSitePosition, type SiteId } from './sites';
+import { limitNameLength } from './names';
+import { getSitePosition, SITE_IDS, type SiteId } from './sites';
 
 /** About 0.1 m, which is finer than a GPS fix or a touch on the map. */
 const COORDINATE_DECIMAL_COUNT = 6;
@@ -26,6 +26,11 @@ export function updateSite(
 ): DraftPlan {
   const siteKey = `site${siteId}` as const;
   return { ...plan, [siteKey]: { ...plan[siteKey], ...changes } };
+}
+
+/** Cuts a longer name, with which the draft could be neither saved nor read back from storage. */
+export function renameSite(plan: DraftPlan, siteId: SiteId, name: string): DraftPlan {
+  return updateSite(plan, siteId, { name: limitNameLength(name) });
 }
 
 /** Changes one or both coordinates, and clears what belonged to the previous position. */
@@ -54,6 +59,15 @@ export function splitCoordinatePair(plan: DraftPlan, siteId: SiteId, axis: Axis)
   return updateSite(plan, siteId, { [axis]: { ...entry, error: result.error } });
 }
 
+export function splitAllCoordinatePairs(plan: DraftPlan): DraftPlan {
+  let splitPlan = plan;
+  for (const siteId of SITE_IDS) {
+    splitPlan = splitCoordinatePair(splitPlan, siteId, 'lat');
+    splitPlan = splitCoordinatePair(splitPlan, siteId, 'lng');
+  }
+  return splitPlan;
+}
+
 /** Moves a site to a point on the map, or to a GPS fix with its `accuracyM`. */
 export function moveSite(
   plan: DraftPlan,
@@ -66,21 +80,6 @@ export function moveSite(
     lng: round(position.lng, COORDINATE_DECIMAL_COUNT),
   });
   return updateSite(movedPlan, siteId, { accuracyM });
-}
-
-/** Does nothing when the site has an elevation or is no longer at `position`. */
-export function setAutomaticElevation(
-  plan: DraftPlan,
-  siteId: SiteId,
-  position: Coordinates,
-  groundElevM: number,
-): DraftPlan {
-  const site = plan[`site${siteId}`];
-  const sitePosition = getSitePosition(site);
-  const isCurrent = sitePosition !== null && isSamePosition(sitePosition, position);
-  return isCurrent && needsAutomaticElevation(site)
-    ? updateSite(plan, siteId, { groundElevM })
-    : plan;
 }
 
 export function setManualElevation(plan: DraftPlan, siteId: SiteId, entry: NumberEntry): DraftPlan {

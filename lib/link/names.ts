@@ -10,8 +10,13 @@ export function isSameName(first: string, second: string): boolean {
 }
 
 /** Cuts at a code point, the unit in which the link schema and the server count length. */
+export function limitNameLength(name: string, maxLength = MAX_NAME_LENGTH): string {
+  return Array.from(name).slice(0, maxLength).join('');
+}
+
+/** As `limitNameLength`, without spaces at either end. */
 export function truncateName(name: string, maxLength = MAX_NAME_LENGTH): string {
-  return Array.from(name.trim()).slice(0, maxLength).join('').trimEnd();
+  return limitNameLength(name.trim(), maxLength).trimEnd();
 }
 
 function appendSuffix(name: string, suffix: string): string {
