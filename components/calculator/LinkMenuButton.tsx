@@ -9,12 +9,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { useDraftActions } from '@/context/draft';
 import { EMPTY_DRAFT, getDraftTitle } from '@/lib/draft/draft';
-import { swapSites } from '@/lib/link/editPlan';
 
 import { useOpenDraft } from './useOpenDraft';
 
 export function LinkMenuButton(): ReactElement {
-  const { getDraft, updatePlan } = useDraftActions();
+  const { getDraft, swapSites } = useDraftActions();
   const openDraft = useOpenDraft();
   const showMenu = useShowMenu();
   const exportItems = useDraftExportMenuItems();
@@ -25,7 +24,7 @@ export function LinkMenuButton(): ReactElement {
       title: getDraftTitle(getDraft()),
       items: [
         { label: 'New link', icon: Plus, onPress: () => void openDraft(EMPTY_DRAFT) },
-        { label: 'Swap sites', icon: ArrowLeftRight, onPress: () => updatePlan(swapSites) },
+        { label: 'Swap sites', icon: ArrowLeftRight, onPress: swapSites },
         pasteItem,
         ...exportItems,
       ],

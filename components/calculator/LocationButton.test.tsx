@@ -75,6 +75,19 @@ test('a late fix does not replace coordinates typed during the wait', async () =
   expect(screen.getByLabelText('Site A latitude')).toHaveDisplayValue('47.42');
 });
 
+test.each(['New link', 'Swap sites'])(
+  'a fix that arrives after "%s" is discarded',
+  async (name) => {
+    const { user } = await requestLocation(createSlowLocation());
+
+    await user.press(screen.getByRole('button', { name: 'Link actions' }));
+    await user.press(screen.getByRole('menuitem', { name }));
+    await advanceTime(5000);
+
+    expect(screen.getByLabelText('Site A latitude')).toHaveDisplayValue('');
+  },
+);
+
 test('the shared text of a fix has its accuracy', async () => {
   const { user, services } = await requestLocation();
 

@@ -47,12 +47,13 @@ function FixAccuracy({
 /** "Use my location", with the outcome of the last attempt below it. */
 export function LocationButton({ siteId }: { siteId: SiteId }): ReactElement {
   const { location } = useServices();
-  const { getDraft, updatePlan } = useDraftActions();
+  const { getDraft, getDraftKey, updatePlan } = useDraftActions();
   const accuracyM = useDraft(({ plan }) => plan[`site${siteId}`].accuracyM);
   const [isWaiting, setIsWaiting] = useState(false);
   const [result, setResult] = useState<FixResult | null>(null);
 
   async function moveSiteToFix(): Promise<void> {
+    const draftKey = getDraftKey();
     const { lat, lng } = getDraft().plan[`site${siteId}`];
     setResult(null);
     setIsWaiting(true);
@@ -60,9 +61,10 @@ export function LocationButton({ siteId }: { siteId: SiteId }): ReactElement {
     setIsWaiting(false);
     setResult(fix);
 
-    // Coordinates that were typed or loaded during the wait take precedence over the fix.
+    if (fix.status !== 'acquired' || getDraftKey() !== draftKey) return;
+    // Coordinates that were entered during the wait take precedence over the fix.
     const site = getDraft().plan[`site${siteId}`];
-    if (fix.status !== 'acquired' || site.lat !== lat || site.lng !== lng) return;
+    if (site.lat !== lat || site.lng !== lng) return;
     updatePlan((plan) => moveSite(plan, siteId, fix.position, fix.accuracyM ?? undefined));
   }
 

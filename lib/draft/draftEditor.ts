@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DraftPlan } from '@/lib/link/draftPlan';
+import { swapSites } from '@/lib/link/editPlan';
 import type { FieldPath } from '@/lib/link/fieldPaths';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import { loadPersistedStore, type PersistedStore } from '@/lib/storage/persistedStore';
@@ -9,7 +10,10 @@ import { type Draft, draftSchema, EMPTY_DRAFT } from './draft';
 
 /** The state of the draft's fields, which is not persisted. */
 export interface FormState {
-  /** Changes when another link is opened. As a React key, it resets what belonged to the last. */
+  /**
+   * Changes when another link is opened or the sites are swapped. It invalidates whatever referred
+   * to the previous site A or B: field state, a pending GPS fix, an Undo.
+   */
   draftKey: number;
   /** Empty required fields show an error only after a save was refused. */
   isSaveRefused: boolean;
@@ -23,6 +27,7 @@ export interface DraftActions {
   replaceDraft: (draft: Draft) => void;
   updateDraft: (update: (draft: Draft) => Draft) => void;
   updatePlan: (update: (plan: DraftPlan) => DraftPlan) => void;
+  swapSites: () => void;
   revealInvalidField: (fieldPath: FieldPath) => void;
   clearFieldToFocus: () => void;
 }
@@ -50,15 +55,31 @@ export async function loadDraftEditor(storage: KeyValueStorage): Promise<DraftEd
     draftStore.setState(({ value }) => ({ value: update(value) }));
   }
 
+  // An update that changes nothing keeps the draft's identity, and so causes no write.
+  function updatePlan(update: (plan: DraftPlan) => DraftPlan): void {
+    updateDraft((draft) => {
+      const plan = update(draft.plan);
+      return plan === draft.plan ? draft : { ...draft, plan };
+    });
+  }
+
+  function resetFormState(): void {
+    formStore.setState(({ draftKey }) => createFormState(draftKey + 1));
+  }
+
   const actions: DraftActions = {
     getDraft: () => draftStore.getState().value,
     getDraftKey: () => formStore.getState().draftKey,
     replaceDraft: (draft) => {
       draftStore.setState({ value: draft });
-      formStore.setState(({ draftKey }) => createFormState(draftKey + 1));
+      resetFormState();
     },
     updateDraft,
-    updatePlan: (update) => updateDraft((draft) => ({ ...draft, plan: update(draft.plan) })),
+    updatePlan,
+    swapSites: () => {
+      updatePlan(swapSites);
+      resetFormState();
+    },
     revealInvalidField: (fieldToFocus) => formStore.setState({ isSaveRefused: true, fieldToFocus }),
     clearFieldToFocus: () => formStore.setState({ fieldToFocus: null }),
   };

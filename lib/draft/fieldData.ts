@@ -1,0 +1,90 @@
+import { computeDistanceKm } from '@/lib/geo/geodesy';
+import type { DraftPlan, DraftSite } from '@/lib/link/draftPlan';
+import { addFetchedValues, getFetchedValues } from '@/lib/link/fetchedValues';
+import { hasSwappedSites } from '@/lib/link/mergeVersions';
+import type { Link } from '@/lib/link/schema';
+import { getOtherSiteId, getPath, type Path, SITE_IDS, type SiteId } from '@/lib/link/sites';
+import { validatePlan } from '@/lib/link/validatePlan';
+import type { LinkStore } from '@/lib/storage/linkStore';
+import type { WriteResult } from '@/lib/storage/writeResult';
+
+import { reconcileDraft } from './draft';
+import type { DraftActions } from './draftEditor';
+
+/** A site that moved by more is another site, not a corrected position of the saved one. */
+const MAX_POSITION_CORRECTION_KM = 0.2;
+
+/** What a crew adds at one end. */
+type FieldData = Pick<DraftSite, 'landmark' | 'measurements'>;
+
+/** Must be idempotent, because a draft without unsaved edits also follows the stored link. */
+export type FieldDataEdit = (fieldData: FieldData) => FieldData;
+
+/** One end of the open link. */
+export interface FieldDataTarget {
+  linkStore: LinkStore;
+  draftActions: DraftActions;
+  siteId: SiteId;
+}
+
+export function applyEdit<T extends DraftPlan>(plan: T, siteId: SiteId, edit: FieldDataEdit): T {
+  const siteKey = `site${siteId}` as const;
+  return { ...plan, [siteKey]: { ...plan[siteKey], ...edit(plan[siteKey]) } };
+}
+
+/** The id in `plan` of the site `siteId` of `path`. They differ after an unsaved swap. */
+function matchSiteId(plan: DraftPlan, path: Path, siteId: SiteId): SiteId {
+  const planPath = getPath(plan);
+  return planPath && hasSwappedSites(path, planPath) ? getOtherSiteId(siteId) : siteId;
+}
+
+function hasSameSites(link: Link, path: Path): boolean {
+  return SITE_IDS.every((siteId) => {
+    const savedSite = link[`site${matchSiteId(link, path, siteId)}`];
+    return computeDistanceKm(savedSite, path[`site${siteId}`]) <= MAX_POSITION_CORRECTION_KM;
+  });
+}
+
+/**
+ * Applies `edit` to the saved link and the draft, whose other edits stay unsaved. Fails with
+ * `notFound` unless the draft has a saved link between the same sites.
+ */
+export async function saveFieldData(
+  { linkStore, draftActions, siteId }: FieldDataTarget,
+  edit: FieldDataEdit,
+): Promise<WriteResult<Link>> {
+  const { plan, baseline } = draftActions.getDraft();
+  const path = getPath(plan);
+  if (!baseline || !path || !hasSameSites(baseline, path)) return { ok: false, error: 'notFound' };
+
+  const editVersion = <T extends DraftPlan>(version: T): T =>
+    applyEdit(version, matchSiteId(version, path, siteId), edit);
+  const validation = validatePlan(plan);
+  // The draft follows the stored link, and could not fetch its elevations again offline.
+  const fetchedValues = getFetchedValues(validation.ok ? validation.plan : baseline);
+  const result = await linkStore.updateLink(baseline.id, (link) =>
+    addFetchedValues(editVersion(link), fetchedValues),
+  );
+  if (!result.ok) return result;
+
+  draftActions.updateDraft((draft) => {
+    // Another link may have been opened during the write.
+    if (draft.baseline?.id !== baseline.id) return draft;
+    return reconcileDraft(
+      { ...draft, plan: editVersion(draft.plan), baseline: editVersion(draft.baseline) },
+      result.value,
+    );
+  });
+  return result;
+}
+
+/** As `saveFieldData`, but without a saved link `edit` becomes an unsaved edit of the draft. */
+export async function updateFieldData(
+  target: FieldDataTarget,
+  edit: FieldDataEdit,
+): Promise<WriteResult<unknown>> {
+  const result = await saveFieldData(target, edit);
+  if (result.ok || result.error !== 'notFound') return result;
+  target.draftActions.updatePlan((plan) => applyEdit(plan, target.siteId, edit));
+  return { ok: true, value: null };
+}
