@@ -37,6 +37,16 @@ test('a typed pair is split when the user leaves the field', async () => {
   expect(getLongitudeField()).toHaveDisplayValue('10.9');
 });
 
+test('Save splits a typed pair that is still in its field', async () => {
+  const { user } = await renderApp();
+  await user.type(getLatitudeField(), '47.4, 10.9', { skipBlur: true });
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(getLatitudeField()).toHaveDisplayValue('47.4');
+  expect(getLongitudeField()).toHaveDisplayValue('10.9');
+});
+
 test('a decimal comma is read as one coordinate, not as a pair', async () => {
   await renderApp();
 

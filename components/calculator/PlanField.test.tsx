@@ -10,13 +10,32 @@ test('untouched empty fields show no error', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-test.each(['-', '10.'])('the half-typed text "%s" shows no error', async (text) => {
+test.each(['-', '10.', 'N', '10:', '47.4, -', '47.4, 10.9'])(
+  'the half-typed text "%s" shows no error',
+  async (text) => {
+    const { user } = await renderApp();
+
+    await user.type(screen.getByLabelText('Site A latitude'), text, { skipBlur: true });
+
+    expect(screen.getByLabelText('Site A latitude')).toHaveDisplayValue(text);
+    expect(screen.queryByRole('alert')).toBeNull();
+  },
+);
+
+test.each(['95', '12abc'])('the text "%s" shows its error while it is typed', async (text) => {
   const { user } = await renderApp();
 
   await user.type(screen.getByLabelText('Site A latitude'), text, { skipBlur: true });
 
-  expect(screen.getByLabelText('Site A latitude')).toHaveDisplayValue(text);
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.getByRole('alert')).toBeVisible();
+});
+
+test('half-typed text shows an error once the user leaves the field', async () => {
+  await renderApp();
+
+  await fillFields({ 'Site A latitude': '47.4, -' });
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Not a latitude');
 });
 
 test('a required field that was emptied asks for a value', async () => {

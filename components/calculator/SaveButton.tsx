@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useDraftActions } from '@/context/draft';
 import { useServices } from '@/context/services';
 import { useShowSheet } from '@/context/sheets';
+import { splitAllCoordinatePairs } from '@/lib/link/editPlan';
 import type { FieldPath } from '@/lib/link/fieldPaths';
 import { validatePlan } from '@/lib/link/validatePlan';
 
@@ -15,10 +16,12 @@ const PROFILE_SCREEN_FIELDS: FieldPath[] = ['clearanceMarginM', 'clutterHeightM'
 
 export function SaveButton(): ReactElement {
   const { haptics } = useServices();
-  const { getDraft, revealInvalidField } = useDraftActions();
+  const { getDraft, updatePlan, revealInvalidField } = useDraftActions();
   const showSheet = useShowSheet();
 
   function startSave(): void {
+    // A press on a button does not blur the focused field, so a typed pair is still in it.
+    updatePlan(splitAllCoordinatePairs);
     const validation = validatePlan(getDraft().plan);
     if (validation.ok) {
       showSheet((close) => <SaveSheet plan={validation.plan} onClose={close} />);

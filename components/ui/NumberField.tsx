@@ -47,7 +47,7 @@ export function NumberField({
   const formattedText = formatEntry(entry, format);
   // An entry or a unit that was changed elsewhere ends the edit.
   const isEditing = edit?.formattedText === formattedText;
-  const isIncomplete = isEditing && isIncompleteNumber(edit.typedText);
+  const isIncomplete = isEditing && (format.isIncomplete ?? isIncompleteNumber)(edit.typedText);
   const text = isEditing ? edit.typedText : formattedText;
 
   function changeText(typedText: string): void {

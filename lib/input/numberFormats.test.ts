@@ -13,6 +13,7 @@ test.each<[Quantity, string, number]>([
   ['antennaDiameterM', ',6m', 0.6],
   ['txPowerDbm', '−5 dBm', -5],
   ['txPowerDbm', '– 5', -5],
+  ['txPowerDbm', '－５．５', -5.5],
   ['antennaHeightM', '0', 0],
   ['antennaHeightM', '-0', 0],
   ['antennaHeightM', '10.', 10],

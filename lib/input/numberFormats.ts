@@ -6,7 +6,7 @@ import { formatCoordinate } from '@/lib/format/coordinates';
 import { formatCompactNumber } from '@/lib/format/numbers';
 import { METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
 import type { Axis } from '@/lib/geo/coordinates';
-import { parseCoordinate } from '@/lib/geo/parseCoordinates';
+import { parseCoordinate, parsePosition } from '@/lib/geo/parseCoordinates';
 import { type Quantity, type Range, RANGES } from '@/lib/link/limits';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
@@ -21,6 +21,8 @@ export interface NumberFormat {
   isUnsignedDecimal: boolean;
   parse: (text: string) => ParseResult<number>;
   format: (value: number) => string;
+  /** Whether invalid text is probably still being typed. By default, only a sign or separator is. */
+  isIncomplete?: (text: string) => boolean;
 }
 
 export const HEIGHT_UNIT_SPELLINGS = {
@@ -69,12 +71,20 @@ export function createScaledFormat(range: Range, units: string[], scale: number)
   };
 }
 
+/** True for a pair, which is split on blur, and for text that lacks only a digit: "W", "47.4, -". */
+function isIncompleteCoordinate(text: string, axis: Axis): boolean {
+  return [text, `${text}0`].some(
+    (candidate) => parseCoordinate(candidate, axis).ok || parsePosition(candidate).ok,
+  );
+}
+
 function createCoordinateFormat(axis: Axis, settings: DisplaySettings): NumberFormat {
   return {
     unit: settings.coordFormat === 'dd' ? '°' : '',
     isUnsignedDecimal: false,
     parse: (text) => parseCoordinate(text, axis),
     format: (value) => formatCoordinate(value, axis, settings),
+    isIncomplete: (text) => isIncompleteCoordinate(text, axis),
   };
 }
 

@@ -13,10 +13,11 @@ const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** "1,200" or "1 200.5". A point is never taken for a group separator: 18.195 GHz is common. */
 const GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}((,\d{3})+(\.\d*)?|( \d{3})+([.,]\d*)?)$/;
 
-/** Replaces the hyphens, dashes and spaces that keyboards and documents produce with ASCII. */
+/** Replaces the dashes, spaces and full-width forms of keyboards and documents with ASCII. */
 export function normalizePunctuation(text: string): string {
   return text
-    .replace(/[\u2010-\u2015\u2212\uFE63\uFF0D]/g, '-')
+    .replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'))
+    .replace(/[\u2010-\u2015\u2212\uFE63]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();
 }
