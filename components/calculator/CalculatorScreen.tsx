@@ -14,12 +14,19 @@ import { SiteCard } from './SiteCard';
 import { SummaryLine } from './SummaryLine';
 import { TopBar } from './TopBar';
 
+/**
+ * Keeps the fields still when the remarks of the profile card, at index 0, change its height. Near
+ * the top of the page, the card stays in view instead.
+ */
+const SCROLL_ANCHORING = { minIndexForVisible: 1, autoscrollToTopThreshold: 24 };
+
 /** Takes the cards as `children`, so that showing the summary line does not re-render them. */
 function SummarizedScrollView({ children }: PropsWithChildren): ReactElement {
   const [isSummaryVisible, setIsSummaryVisible] = useState(false);
   return (
     <View className="flex-1">
       <ScreenScrollView
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
         onScroll={({ nativeEvent }) =>
           setIsSummaryVisible(nativeEvent.contentOffset.y > KEY_FIGURES_OFFSET_PT)
         }

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
+import { useRevealInput } from '@/components/ui/ScreenScrollView';
 import { useDraft, useDraftActions, useDraftFormState } from '@/context/draft';
 import { useSettings } from '@/context/settings';
 import { getNumberFormat } from '@/lib/input/numberFormats';
@@ -35,14 +36,14 @@ export function PlanField({
   const isSaveRefused = useDraftFormState((state) => state.isSaveRefused);
   const needsFocus = useDraftFormState((state) => state.fieldToFocus === fieldPath);
   const [editPhase, setEditPhase] = useState<'untouched' | 'editing' | 'edited'>('untouched');
+  const revealInput = useRevealInput();
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
-    if (!needsFocus) return;
-    // The scroll view brings a focused field into view.
-    inputRef.current?.focus();
+    if (!needsFocus || !inputRef.current) return;
+    revealInput(inputRef.current);
     clearFieldToFocus();
-  }, [needsFocus, clearFieldToFocus]);
+  }, [needsFocus, revealInput, clearFieldToFocus]);
 
   const isMissing = !isOptional && entry === undefined && (isSaveRefused || editPhase === 'edited');
   return (
