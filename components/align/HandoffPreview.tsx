@@ -19,12 +19,12 @@ import { useLinks } from '@/context/links';
 import { useSettings } from '@/context/settings';
 import { useCurrentTime } from '@/context/useCurrentTime';
 import { computeHandoffAlignment } from '@/lib/align/alignment';
-import { describeCalculationSettings, formatFrequency } from '@/lib/align/describeAlignment';
+import { describeCalculationSettings } from '@/lib/align/describeAlignment';
 import type { Handoff } from '@/lib/align/handoff';
 import { createDraftFromHandoff } from '@/lib/align/handoffDraft';
 import { addSenderFigures, getSenderFigures } from '@/lib/align/senderFigures';
 import { type Draft, getSaveStatus } from '@/lib/draft/draft';
-import { formatDistance, formatFigure } from '@/lib/format/figures';
+import { formatDistance, formatFigure, formatFrequency } from '@/lib/format/figures';
 import { computeDistanceKm } from '@/lib/geo/geodesy';
 
 import { AimingFigures } from './AimingFigures';

@@ -5,6 +5,7 @@ import { PlanField } from '@/components/calculator/PlanField';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useDraft, useDraftActions } from '@/context/draft';
+import { formatFrequency } from '@/lib/format/figures';
 import { formatCompactNumber, formatNumber } from '@/lib/format/numbers';
 import { getEntryValue, isInvalidEntry } from '@/lib/input/numberEntry';
 import {
@@ -34,7 +35,7 @@ function GainStatus({ site, freqGHz }: { site: DraftSite; freqGHz: number | null
     <InlineMessage
       tone="warning"
       icon={TriangleAlert}
-      message={`Not used: it was typed for ${datasheetGain.antennaDiameterM} m at ${datasheetGain.freqGHz} GHz.`}
+      message={`Not used: it was typed for ${datasheetGain.antennaDiameterM} m at ${formatFrequency(datasheetGain.freqGHz)}.`}
     />
   );
 }

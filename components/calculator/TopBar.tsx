@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { useDraft, useDraftActions } from '@/context/draft';
 import { getSaveStatus, type SaveStatus, UNNAMED_DRAFT_TITLE } from '@/lib/draft/draft';
-import { formatCompactNumber } from '@/lib/format/numbers';
+import { formatFrequency } from '@/lib/format/figures';
 import { getEntryValue } from '@/lib/input/numberEntry';
 import { MAX_NAME_LENGTH } from '@/lib/link/limits';
 
@@ -40,7 +40,7 @@ function LinkNameInput(): ReactElement {
 function SaveStatusLine(): ReactElement {
   const saveStatus = useDraft(getSaveStatus);
   const freqGHz = useDraft(({ plan }) => getEntryValue(plan.freqGHz));
-  const band = freqGHz === null ? '' : ` · ${formatCompactNumber(freqGHz, 3)} GHz`;
+  const band = freqGHz === null ? '' : ` · ${formatFrequency(freqGHz)}`;
   return (
     <Text variant="label" color={saveStatus === 'modified' ? 'warning' : 'muted'} numberOfLines={1}>
       {SAVE_STATUS_LABELS[saveStatus] + band}

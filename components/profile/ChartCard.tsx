@@ -9,7 +9,7 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useSettings } from '@/context/settings';
-import { formatCompactNumber } from '@/lib/format/numbers';
+import { formatFrequency } from '@/lib/format/figures';
 import { formatKFactor } from '@/lib/input/kFactor';
 import { describeClearance } from '@/lib/path/describeClearance';
 import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
@@ -83,7 +83,7 @@ function ChartContent({ pathAnalysis, selectedKm, onSelect }: ChartContentProps)
 }
 
 function formatConditions({ kFactor, freqGHz }: ClearanceAnalysis): string {
-  const frequency = freqGHz === null ? '' : ` · ${formatCompactNumber(freqGHz, 3)} GHz`;
+  const frequency = freqGHz === null ? '' : ` · ${formatFrequency(freqGHz)}`;
   return `k = ${formatKFactor(kFactor)}${frequency}`;
 }
 

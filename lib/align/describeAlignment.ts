@@ -6,7 +6,6 @@ import {
   formatHeight,
   formatTilt,
 } from '@/lib/format/figures';
-import { formatCompactNumber } from '@/lib/format/numbers';
 import type { MagneticField } from '@/lib/geo/magneticAzimuth';
 import { formatKFactor } from '@/lib/input/kFactor';
 import type { CalculationSettings, DisplaySettings } from '@/lib/settings/settings';
@@ -34,10 +33,6 @@ export function formatAlignment(alignment: Alignment, settings: DisplaySettings)
     beamwidth: formatAngle(alignment.beamwidthDeg),
     expectedLevel: formatFigure(alignment.expectedLevel.rxDbm, 'dBm'),
   };
-}
-
-export function formatFrequency(freqGHz: number): string {
-  return `${formatCompactNumber(freqGHz, 6)} GHz`;
 }
 
 /** "k = 4/3" or "k = 1, tilt without earth curvature". */

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
 import { formatSharedPosition } from '@/lib/format/coordinates';
+import { formatFrequency } from '@/lib/format/figures';
 import { toAsciiMinus } from '@/lib/format/numbers';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
@@ -8,7 +9,6 @@ import { computeHandoffAlignment } from './alignment';
 import {
   describeCalculationSettings,
   formatAlignment,
-  formatFrequency,
   listMagneticWarnings,
 } from './describeAlignment';
 import { CAVEAT_TEXTS } from './expectedLevel';

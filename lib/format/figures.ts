@@ -1,7 +1,7 @@
 import { normalizeAzimuthDeg } from '@/lib/geo/angles';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
-import { formatNumber, UNKNOWN_TEXT } from './numbers';
+import { formatCompactNumber, formatNumber, UNKNOWN_TEXT } from './numbers';
 import { KILOMETERS_PER_DISTANCE_UNIT, METERS_PER_HEIGHT_UNIT } from './units';
 
 /** A value and its unit, separated by one space: "−43.32 dBm". */
@@ -25,6 +25,11 @@ export function formatHeight(
 ): string {
   if (heightM === null) return UNKNOWN_TEXT;
   return formatFigure(heightM / METERS_PER_HEIGHT_UNIT[heightUnit], heightUnit, decimalCount);
+}
+
+/** To the kilohertz, without trailing zeros: "18 GHz" or "6.09345 GHz". */
+export function formatFrequency(freqGHz: number): string {
+  return `${formatCompactNumber(freqGHz, 6)} GHz`;
 }
 
 export function formatAngle(angleDeg: number | null, decimalCount = 2): string {

@@ -1,8 +1,7 @@
 import { format } from 'date-fns/format';
 
-import { formatFrequency } from '@/lib/align/describeAlignment';
 import { formatAvailability } from '@/lib/availability/formatAvailability';
-import { formatDistance, formatFigure } from '@/lib/format/figures';
+import { formatDistance, formatFigure, formatFrequency } from '@/lib/format/figures';
 import { getSiteLabel, SITE_IDS } from '@/lib/link/sites';
 
 import { renderAvailabilitySection, renderCapacitySection } from './availabilitySections';
