@@ -11,6 +11,8 @@ export default async function prepareServers() {
   const client = await request.newContext({ baseURL: PREVIEW_URL });
   await expect(async () => {
     await expect(await client.get(`${API_URL}/health`)).toBeOK();
+    // Responds only when the API has loaded its climate maps.
+    await expect(await client.get(`${API_URL}/climate?lat=0&lng=0`)).toBeOK();
   }).toPass({ timeout: API_START_TIMEOUT_MS });
 
   // An interrupted run can leave cloud saving switched off in the test database.
