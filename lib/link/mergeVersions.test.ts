@@ -32,14 +32,30 @@ test('measurements of one end merge newest first, without a conflict', () => {
   expect(merge).toEqual({ value, hasConflict: false });
 });
 
-test('of more than 100 merged measurements, the oldest is dropped', () => {
-  const measurements = Array.from({ length: 101 }, (_, index) => createMeasurementAt(101 - index));
-  const local = changeSite(BASE, 'A', { measurements: measurements.slice(50) });
-  const remote = changeSite(BASE, 'A', { measurements: measurements.slice(0, 50) });
+describe('the limit of 100 measurements at an end', () => {
+  /** The later side has the 50 oldest measurements. */
+  function mergeMeasurementLists(count: number) {
+    const measurements = Array.from({ length: count }, (_, index) =>
+      createMeasurementAt(count - index),
+    );
+    const local = changeSite(BASE, 'A', { measurements: measurements.slice(-50) });
+    const remote = changeSite(BASE, 'A', { measurements: measurements.slice(0, -50) });
+    return { measurements, merge: mergeWithLaterLocal(local, remote) };
+  }
 
-  const { value } = mergeWithLaterLocal(local, remote);
+  test('is reached without a conflict', () => {
+    const { measurements, merge } = mergeMeasurementLists(100);
 
-  expect(value.siteA.measurements).toEqual(measurements.slice(0, 100));
+    expect(merge).toEqual({ value: changeSite(BASE, 'A', { measurements }), hasConflict: false });
+  });
+
+  test('is exceeded with a conflict, which omits the earlier side’s oldest', () => {
+    const { measurements, merge } = mergeMeasurementLists(101);
+
+    const expected = [...measurements.slice(0, 50), ...measurements.slice(51)];
+    const value = changeSite(BASE, 'A', { measurements: expected });
+    expect(merge).toEqual({ value, hasConflict: true });
+  });
 });
 
 test('a measurement that one side removed stays removed', () => {

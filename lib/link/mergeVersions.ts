@@ -1,6 +1,8 @@
+import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import orderBy from 'lodash/orderBy';
+import takeRight from 'lodash/takeRight';
 import union from 'lodash/union';
 
 import { computeDistanceKm } from '@/lib/geo/geodesy';
@@ -60,14 +62,24 @@ function mergeOptionalValue<T>(versions: Versions<T | undefined>): Merge<T | und
   return merge.hasConflict && isOneSided ? { value: local ?? remote, hasConflict: false } : merge;
 }
 
-function mergeMeasurements(lists: Versions<Measurement[]>): Measurement[] {
+function sortNewestFirst(measurements: Measurement[]): Measurement[] {
+  return orderBy(measurements, [(each) => Date.parse(each.measuredAt), 'id'], 'desc');
+}
+
+/** Exceeding `MAX_MEASUREMENT_COUNT` is a conflict, which omits only the earlier side's own. */
+function mergeMeasurements(lists: Versions<Measurement[]>): Merge<Measurement[]> {
   const ids = union(...[lists.local, lists.remote].map((list) => list.map(({ id }) => id)));
   const measurements = ids.flatMap((id) => {
     const versions = mapVersions(lists, (list) => list.find((each) => each.id === id));
     return mergeOptionalValue(versions).value ?? [];
   });
-  const newestFirst = orderBy(measurements, [(each) => Date.parse(each.measuredAt), 'id'], 'desc');
-  return newestFirst.slice(0, MAX_MEASUREMENT_COUNT);
+  const earlierSideOnly = differenceBy(measurements, lists[lists.laterSide], 'id');
+  const overflowCount = Math.max(0, measurements.length - MAX_MEASUREMENT_COUNT);
+  const overflow = takeRight(sortNewestFirst(earlierSideOnly), overflowCount);
+  return {
+    value: sortNewestFirst(differenceBy(measurements, overflow, 'id')),
+    hasConflict: overflowCount > 0,
+  };
 }
 
 /** Field data is what a crew adds at one end: the landmark and the measurements. */
@@ -112,9 +124,9 @@ function mergeSite(
     value: {
       ...plan[`site${siteId}`],
       ...(landmark.value && { landmark: landmark.value }),
-      ...(measurements.length > 0 && { measurements }),
+      ...(measurements.value.length > 0 && { measurements: measurements.value }),
     },
-    hasConflict: landmark.hasConflict,
+    hasConflict: landmark.hasConflict || measurements.hasConflict,
   };
 }
 
