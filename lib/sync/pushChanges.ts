@@ -119,13 +119,17 @@ async function pushRecord(run: SyncRun, id: string, canRestamp = true): Promise<
   return false;
 }
 
-/** Deletes come first, because they make room under the link limit. */
+/**
+ * Deletes come first, because they make room under the link limit. New links follow, so that a
+ * conflict copy reaches the server before the edit that replaces its version there.
+ */
 function listPendingIds(run: SyncRun): Promise<string[]> {
   return run.runTransaction(async (transaction) => {
     const records = transaction
       .getRecords()
       .filter((each) => needsUpload(each, run.session.userId));
-    return sortBy(records, isLive).map(({ link }) => link.id);
+    const sortedRecords = sortBy(records, isLive, (record) => record.baseUpdatedAt !== null);
+    return sortedRecords.map(({ link }) => link.id);
   });
 }
 

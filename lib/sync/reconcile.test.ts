@@ -1,3 +1,5 @@
+import times from 'lodash/times';
+
 import type { SiteId } from '@/lib/link/sites';
 import { addMeasurement, changeSite, createMeasurement } from '@/test/linkFixtures';
 import {
@@ -55,6 +57,17 @@ describe('two devices edit one link', () => {
       'Hill–Tower: 11',
       'Hill–Tower (conflict): 23',
     ]);
+  });
+
+  test('the earlier edit stays on the server when the connection fails between two uploads', async () => {
+    const { cloud, phone, tablet, id } = await createSyncedDevices();
+    await tablet.editLink(id, { freqGHz: 23 });
+    await phone.editLink(id, { freqGHz: 11 });
+    phone.api.addFault({ method: 'putLink', beforeRequest: () => phone.api.setOnline(false) });
+
+    await syncDevices(tablet, phone);
+
+    expect(summarizeLinks(cloud.getLinks())).toContain('Hill–Tower (conflict): 23');
   });
 
   test('the same edit on both causes no copy', async () => {
@@ -120,6 +133,22 @@ describe('field data', () => {
 
     expect(cloud.getLinks()).toMatchObject([{ freqGHz: 23, siteA }]);
   });
+
+  test.each(['earlier', 'later'])(
+    'measurements past the limit of an end survive in a copy when the %s crew syncs first',
+    async (firstToSync) => {
+      const { cloud, phone, tablet, id } = await createSyncedDevices();
+      for (const { linkStore } of [phone, tablet]) {
+        const measurements = times(60, () => createMeasurement());
+        await linkStore.updateLink(id, (link) => changeSite(link, 'A', { measurements }));
+      }
+
+      await syncDevices(...(firstToSync === 'earlier' ? [phone, tablet] : [tablet, phone]));
+
+      const measurements = cloud.getLinks().flatMap((link) => link.siteA.measurements ?? []);
+      expect(new Set(measurements.map((measurement) => measurement.id)).size).toBe(120);
+    },
+  );
 
   test('a measurement on a link that was deleted later survives in a copy', async () => {
     const { cloud, phone, tablet, id } = await createSyncedDevices();
