@@ -8,6 +8,7 @@ from typing import ClassVar
 class ErrorCode(StrEnum):
     VALIDATION_FAILED = auto()
     UNAUTHORIZED = auto()
+    ACCOUNT_DELETED = auto()
     NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
     CLOUD_DISABLED = auto()

@@ -11,6 +11,14 @@ class UnauthorizedError(ApiError):
         super().__init__("The access token is missing, invalid, expired or revoked.")
 
 
+class AccountDeletedError(ApiError):
+    code = ErrorCode.ACCOUNT_DELETED
+    status = HTTPStatus.UNAUTHORIZED
+
+    def __init__(self) -> None:
+        super().__init__("The account of the access token has been deleted.")
+
+
 class InvalidCodeError(ApiError):
     code = ErrorCode.INVALID_CODE
     status = HTTPStatus.BAD_REQUEST

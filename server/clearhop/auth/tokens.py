@@ -10,10 +10,11 @@ from flask_jwt_extended import JWTManager, create_access_token, get_jti, get_jwt
 from jwt import Key
 from sqlalchemy import ColumnElement, delete, select
 
-from clearhop.auth.errors import UnauthorizedError
+from clearhop.auth.errors import AccountDeletedError, UnauthorizedError
 from clearhop.auth.models import AccessToken, User
 from clearhop.database import db
 from clearhop.error_handlers import handle_api_error
+from clearhop.errors import ApiError
 from clearhop.timestamps import get_current_time
 
 TOKEN_LIFETIME = timedelta(days=90)
@@ -61,10 +62,19 @@ def load_user(_header: dict[str, Any], claims: dict[str, Any]) -> User | None:
     return db.session.scalar(select(User).join(AccessToken).where(AccessToken.id == claims["jti"]))
 
 
-def reject_token(*_details: object) -> Response:
-    response = handle_api_error(UnauthorizedError())
+def create_challenge_response(error: ApiError) -> Response:
+    response = handle_api_error(error)
     response.headers["WWW-Authenticate"] = "Bearer"
     return response
+
+
+def reject_token(*_details: object) -> Response:
+    return create_challenge_response(UnauthorizedError())
+
+
+def reject_revoked_token(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
+    user = db.session.get(User, UUID(claims["sub"]))
+    return create_challenge_response(UnauthorizedError() if user else AccountDeletedError())
 
 
 def init_tokens(app: Flask) -> None:
@@ -78,4 +88,4 @@ def init_tokens(app: Flask) -> None:
     manager.unauthorized_loader(reject_token)
     manager.invalid_token_loader(reject_token)
     manager.expired_token_loader(reject_token)
-    manager.user_lookup_error_loader(reject_token)
+    manager.user_lookup_error_loader(reject_revoked_token)

@@ -9,6 +9,7 @@ from tests.support.links import create_link
 from tests.support.responses import get_error
 
 UNAUTHORIZED = (401, "unauthorized")
+ACCOUNT_DELETED = (401, "account_deleted")
 LINK_PATH = f"/links/{create_link()['id']}"
 
 
@@ -74,8 +75,8 @@ def test_account_deletion_revokes_every_token_for_good(sign_in):
     assert first_client.delete("/account").status_code == 204
     sign_in()
 
-    assert get_error(first_client.get("/links")) == UNAUTHORIZED
-    assert get_error(second_client.get("/links")) == UNAUTHORIZED
+    assert get_error(first_client.get("/links")) == ACCOUNT_DELETED
+    assert get_error(second_client.get("/links")) == ACCOUNT_DELETED
 
 
 def test_account_deletion_leaves_no_rows(app, user_client):
