@@ -7,6 +7,14 @@ function getRecordsByOwner(transaction: LinkTransaction, ownerId: string | null)
   return transaction.getRecords().filter(({ link }) => link.ownerId === ownerId);
 }
 
+/** False while signed out, when `userId` is null. */
+export function belongsToOtherAccount(
+  { ownerId }: Pick<Link, 'ownerId'>,
+  userId: string | null,
+): boolean {
+  return ownerId !== null && userId !== null && ownerId !== userId;
+}
+
 export function countUnownedLinks(links: readonly Link[]): number {
   return links.filter((link) => link.ownerId === null).length;
 }

@@ -1,5 +1,5 @@
 import { createLinkContents } from '@/test/linkFixtures';
-import { createDevice, createSyncedDevices, summarizeLinks } from '@/test/sync/device';
+import { createDevice, createSyncedDevices, OTHER_EMAIL, summarizeLinks } from '@/test/sync/device';
 import { unwrapResult } from '@/test/unwrapResult';
 
 test('a missing link is restored with its id and times', async () => {
@@ -37,6 +37,28 @@ test('a link whose delete is still pending returns', async () => {
 
   expect(phone.getLinks()).toMatchObject([{ id, name: 'Hill–Tower', syncState: 'synced' }]);
 });
+
+test.each(['synced', 'deleted'])(
+  'a version of another account’s %s link is added as a local copy, and uploaded to neither',
+  async (syncState) => {
+    const { phone, id } = await createSyncedDevices();
+    const backup = [{ ...phone.getLinks()[0], freqGHz: 23 }];
+    if (syncState === 'deleted') await phone.linkStore.deleteLink(id);
+    await phone.sessionStore.signOut();
+    await phone.signIn(OTHER_EMAIL);
+
+    await phone.linkStore.restoreLinks(backup);
+    await phone.syncLinks();
+    await phone.sessionStore.signOut();
+    await phone.signIn();
+    await phone.syncLinks();
+
+    expect(phone.api.countCalls('putLink')).toBe(0);
+    expect(phone.getLinks()).toContainEqual(
+      expect.objectContaining({ freqGHz: 23, ownerId: null }),
+    );
+  },
+);
 
 test('the link limit counts only the links that would be added', async () => {
   const { linkStore } = await createDevice();

@@ -1,5 +1,6 @@
 import { hasSameContent } from '@/lib/link/content';
 
+import { belongsToOtherAccount } from './linkOwnership';
 import {
   createRecord,
   getTimestampAfter,
@@ -40,16 +41,20 @@ function planRestoreStep(transaction: LinkTransaction, version: LinkVersion): Re
     const newRecord = createRecord(version, transaction.ownerId);
     return { counter: 'restoredCount', write: () => insertRecord(transaction, newRecord) };
   }
-  if (!isLive(record)) {
+  const isForeign = belongsToOtherAccount(record.link, transaction.ownerId);
+  if (!isLive(record) && !isForeign) {
     const updatedAt = getTimestampAfter(record.link.updatedAt, transaction.timeMs);
     const liveRecord = setRecordContent(record, version, updatedAt);
     return { counter: 'restoredCount', write: () => transaction.writeRecord(liveRecord) };
   }
   const hasCopy = findRecordById(transaction, getConflictCopyId(record, version)) !== undefined;
-  if (hasCopy || hasSameContent(record.link, version)) return { counter: 'unchangedCount' };
+  const hasVersion = isLive(record) && hasSameContent(record.link, version);
+  if (hasCopy || hasVersion) return { counter: 'unchangedCount' };
+  // A backup names no owner, so its version may be either account's and goes to neither.
+  const ownerId = isForeign ? null : transaction.ownerId;
   return {
     counter: 'conflictCount',
-    write: () => insertConflictCopy(transaction, record, version),
+    write: () => insertConflictCopy(transaction, record, version, ownerId),
   };
 }
 

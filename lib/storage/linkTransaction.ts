@@ -73,9 +73,9 @@ export async function insertConflictCopy(
   transaction: LinkTransaction,
   original: LinkRecord,
   version: LinkVersion,
+  ownerId = original.link.ownerId ?? transaction.ownerId,
 ): Promise<Link> {
   const id = getConflictCopyId(original, version);
-  const ownerId = original.link.ownerId ?? transaction.ownerId;
   const existingCopy = findRecord(transaction, ownerId, id);
   if (existingCopy) return existingCopy.link;
 

@@ -1,6 +1,7 @@
 import { MAX_LINK_COUNT } from '@/lib/link/limits';
 import type { Link } from '@/lib/link/schema';
 import type { CloudStatus } from '@/lib/session/cloudSwitch';
+import { belongsToOtherAccount } from '@/lib/storage/linkOwnership';
 import type { Rejection } from '@/lib/storage/linkRecord';
 
 export const REJECTION_MESSAGES: Record<Rejection, string> = {
@@ -27,7 +28,7 @@ export function getLinkSyncStatus(
   { rejection, userId, cloudStatus }: SyncConditions,
 ): LinkSyncStatus {
   if (ownerId === null || cloudStatus === 'disabled') return { badge: 'local', note: null };
-  if (userId !== null && ownerId !== userId) {
+  if (belongsToOtherAccount({ ownerId }, userId)) {
     return { badge: 'local', note: 'Belongs to another account' };
   }
   if (syncState === 'synced') return { badge: 'synced', note: null };
