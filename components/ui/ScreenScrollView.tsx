@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, useCallback, useRef } from 'react';
+import { createContext, type ReactElement, useCallback, useContext, useRef } from 'react';
 import { StyleSheet, type TextInput, type View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -6,8 +6,6 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { useRequiredContext } from '@/context/useRequiredContext';
 
 /** Leaves room for a two-line error between the focused field and the keyboard. */
 const KEYBOARD_GAP_PT = 64;
@@ -24,7 +22,8 @@ type ScrollViewInstance = KeyboardAwareScrollViewRef & { getInnerViewRef: () => 
 
 type RevealInput = (input: TextInput) => void;
 
-const RevealInputContext = createContext<RevealInput | null>(null);
+/** The default serves an input in a sheet, which renders outside every `ScreenScrollView`. */
+const RevealInputContext = createContext<RevealInput>((input) => input.focus());
 
 /** The scrolling body of a screen: cards with the standard margin and gap. */
 export function ScreenScrollView(props: KeyboardAwareScrollViewProps): ReactElement {
@@ -57,5 +56,5 @@ export function ScreenScrollView(props: KeyboardAwareScrollViewProps): ReactElem
 
 /** Returns a function that focuses an input and scrolls it near the top of the screen. */
 export function useRevealInput(): RevealInput {
-  return useRequiredContext(RevealInputContext, 'ScreenScrollView');
+  return useContext(RevealInputContext);
 }
