@@ -28,8 +28,9 @@ function createSheetXml(rows: (string | number)[][]): string {
   const rowsXml = rows.map((values, rowIndex) => {
     const cellsXml = values.map((value, columnIndex) => {
       const address = `${String.fromCharCode(65 + columnIndex)}${rowIndex + 1}`;
-      return typeof value === 'number'
-        ? `<c r="${address}"><v>${value}</v></c>`
+      if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
+      return value.startsWith('#')
+        ? `<c r="${address}" t="e"><v>${value}</v></c>`
         : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
     });
     return `<row r="${rowIndex + 1}">${cellsXml.join('')}</row>`;
@@ -37,7 +38,7 @@ function createSheetXml(rows: (string | number)[][]): string {
   return `<worksheet><sheetData>${rowsXml.join('')}</sheetData></worksheet>`;
 }
 
-/** A minimal XLSX file (ECMA-376) with up to 26 columns in each sheet. */
+/** A minimal XLSX file (ECMA-376) with up to 26 columns in each sheet. "#…" is an error cell. */
 export function createWorkbook(sheets: Record<string, (string | number)[][]>): Uint8Array {
   const namespace = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const names = Object.keys(sheets);

@@ -32,6 +32,14 @@ describe('layouts', () => {
     ['one named end', `Latitude,Longitude,Remote latitude,Remote longitude\n${ROW}`],
     ['one cell for each position', 'From coordinates,To coordinates\n"47.5, -3.25",47.6N 3.125W'],
     ['a hemisphere in the header', 'Lat A,Long A (°W),Lat B,Long B (°W)\n47.5,3.25,47.6,3.125'],
+    [
+      'hemispheres before the coordinates',
+      'N/S,Lat,E/W,Long,N/S,Lat,E/W,Long\nN,47.5,W,3.25,N,47.6,W,3.125',
+    ],
+    [
+      'hemispheres in the last columns',
+      `${HEADER},Notes,Long dir A,Long dir B\n47.5,3.25,47.6,3.125,,West,West`,
+    ],
     ['exponents', `${HEADER}\n4.75E+01,-3.25e+0,47.6,-3.125`],
     [
       'a column for each part of a coordinate',
@@ -61,6 +69,18 @@ describe('layouts', () => {
     expect(links[0].siteA.antennaHeightM).toBe(42);
   });
 
+  it('prefers an antenna height for both ends to their tower heights', () => {
+    const { links } = parseExtraColumns('Tower height A,Tower height B,Antenna height', '90,80,25');
+    expect(links).toMatchObject([{ siteA: { antennaHeightM: 25 }, siteB: { antennaHeightM: 25 } }]);
+  });
+
+  it.each([
+    ['beside an azimuth', 'Azimuth A,Elevation A', '16.7,-0.29'],
+    ['that is zero in every row', 'Elevation A (m)', '0'],
+  ])('does not take an elevation %s for the ground', (_, headers, cells) => {
+    expect(parseExtraColumns(headers, cells).links[0].siteA.groundElevM).toBeNull();
+  });
+
   it.each([
     'Height A (AMSL)',
     'Elevation A (°)',
@@ -88,6 +108,8 @@ describe('values', () => {
     ['Frequency', '18195', { freqGHz: 18.195 }],
     ['Frequency', '18.195', { freqGHz: 18.195 }],
     ['Efficiency (%)', '0.65', { siteA: { efficiencyPct: 65 } }],
+    ['Target availability', '0.999999', { targetAvailabilityPct: 99.9999 }],
+    ['Ground A (m)', '0', { siteA: { groundElevM: 0, elevSource: 'manual' } }],
     ['Pol', 'V', { polarization: 'vertical' }],
   ])('reads "%s" = %s', (header, cell, expected) => {
     expect(parseExtraColumns(header, cell).links).toMatchObject([expected]);
@@ -102,8 +124,21 @@ describe('values', () => {
     expect(parseLines(HEADER, 'South', ROW).links).toMatchObject([PATH]);
   });
 
-  it('reads a point as a thousands separator in a file with decimal commas', () => {
-    expect(parseLines('Lat;Long;Elevation', '47,5;10,25;1.234').sites[0].groundElevM).toBe(1234);
+  it('does not take a first site called "M" for a row of units', () => {
+    expect(parseLines('Name,Lat,Long', 'M,N47.5,W3.25', 'Quay,N47.6,W3.1').sites).toHaveLength(2);
+  });
+
+  it.each(['47,5;10,25', '47,125;10,375'])(
+    'reads a point as a thousands separator after the decimal commas of %s',
+    (position) => {
+      expect(parseLines('Lat;Long;Elevation', `${position};1.234`).sites[0].groundElevM).toBe(1234);
+    },
+  );
+
+  it('notes a link that a missing sign makes over 300 km long', () => {
+    expect(parseLines(HEADER, '47.5,-3.25,47.6,3.125').links[0].provenance.notes).toEqual([
+      expect.stringContaining('over 300 km apart'),
+    ]);
   });
 
   it('uses the first of several frequencies, with a note', () => {
@@ -129,6 +164,27 @@ describe('values', () => {
 });
 
 describe('rejected rows', () => {
+  it('does not take the seconds for minutes that are missing', () => {
+    expect(parseLines('Lat,Min,Sec,Long', '47,15,0,3', '47,,30,3').rejectedRows).toMatchObject([
+      { rowNumber: 3, reason: 'Latitude is “47 ? 30”. Not a latitude.' },
+    ]);
+  });
+
+  it('rejects the rows below a second header with another unit', () => {
+    const lines = [`${HEADER},Height (m)`, `${ROW},30`, `${HEADER},Height (ft)`, `${ROW},100`];
+    expect(parseLines(...lines)).toMatchObject({
+      links: [PATH],
+      rejectedRows: [
+        { rowNumber: 3 },
+        { rowNumber: 4, reason: expect.stringContaining('second table') },
+      ],
+    });
+  });
+
+  it('keeps the rows below a repeated header', () => {
+    expect(parseLines(HEADER, ROW, HEADER, ROW).links).toHaveLength(2);
+  });
+
   it('does not take a row of totals for a site', () => {
     expect(parseLines('Name,Lat,Long', 'Mill,1,2', 'Quay,3,4', 'Total,4,6').rejectedRows).toEqual([
       { rowNumber: 4, name: 'Total', reason: 'This is a row of totals.' },

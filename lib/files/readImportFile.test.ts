@@ -41,6 +41,16 @@ it('reads each sheet of a workbook that has data, with its row numbers', async (
   });
 });
 
+it('keeps the formula error of a workbook cell, so that no default replaces it', async () => {
+  const workbook = createWorkbook({
+    Sites: [
+      [...HEADER, 'Height'],
+      ['Mill', 47.5, -3.25, '#N/A'],
+    ],
+  });
+  expect(getValue(await readFile(workbook))).toHaveProperty('tables.0.rows.0.cells.3', '#N/A');
+});
+
 it('reads a sheet of over 512 kB without a Worker', async () => {
   const rows = times(5000, (index) => [`Site ${index}`, 47.5, -3.25]);
   const content = getValue(await readFile(createWorkbook({ Sites: [HEADER, ...rows] })));

@@ -34,6 +34,27 @@ it('takes an altitude above ground as the antenna height', () => {
   expect(sites[0].antennaHeightM).toBe(42);
 });
 
+it('gives a line on the ground the antenna heights of the points at its ends', () => {
+  const { links } = readBody(
+    createPlacemark('Trunk', 'LineString', '1,2,0 1.1,2,0'),
+    createPlacemark('Mill', 'Point', '1,2,12', 'relativeToGround'),
+    createPlacemark('Quay', 'Point', '1.1,2,9', 'relativeToGround'),
+  );
+  expect(links).toMatchObject([{ siteA: { antennaHeightM: 12 }, siteB: { antennaHeightM: 9 } }]);
+});
+
+it('prefers the altitude of a line to that of the point at its end', () => {
+  const { links } = readBody(
+    createPlacemark('Mill', 'Point', '1,2,60', 'relativeToGround'),
+    createPlacemark('Trunk', 'LineString', '1,2,25 1.1,2,25', 'relativeToGround'),
+  );
+  expect(links[0].siteA.antennaHeightM).toBe(25);
+});
+
+it.each(['Untitled Path', 'Line Measure'])('treats a line called "%s" as unnamed', (name) => {
+  expect(readBody(createPlacemark(name, 'LineString', '1,2 1.1,2')).links[0].name).toBe('');
+});
+
 it('says that an altitude above sea level is not used', () => {
   expect(readBody(createPlacemark('', 'Point', '1,2,142', 'absolute')).sites).toMatchObject([
     {

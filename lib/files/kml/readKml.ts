@@ -1,12 +1,12 @@
 import attempt from 'lodash/attempt';
+import groupBy from 'lodash/groupBy';
 import isError from 'lodash/isError';
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
-import uniqBy from 'lodash/uniqBy';
 
+import type { Axis } from '@/lib/geo/coordinates';
 import type { ParseResult } from '@/lib/input/parseResult';
-import type { Site } from '@/lib/link/schema';
-import type { SiteId } from '@/lib/link/sites';
+import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
 import { LIMIT_MESSAGES, MAX_ROW_COUNT } from '../limits';
 import { type Geometry, parsePlacemarks, type Placemark } from './parsePlacemarks';
@@ -16,8 +16,11 @@ import type { Cell } from '../survey/parseCell';
 import { readRecords, type SurveyRecord } from '../survey/readRecords';
 import { recognizeHeader } from '../survey/recognizeHeader';
 import type { Survey } from '../survey/survey';
+import { PERCENT_UNITS } from '../survey/units';
 
 const ABSOLUTE_ALTITUDE_NOTE = 'An altitude above sea level is not used as an antenna height.';
+/** The names that Google Earth gives to a line that the user did not name. */
+const DEFAULT_LINE_NAME_PATTERN = /^(Untitled (path|measurement)|(Line|Path) Measure)$/i;
 
 function createCell(fieldId: FieldId, siteId: SiteId | null, text = ''): Cell {
   return { fieldId, siteId, unit: null, text };
@@ -49,7 +52,8 @@ function findGeometryError({ type, vertices }: Geometry): string | undefined {
 }
 
 function createRecords(placemark: Placemark, rowNumber: number, dataCells: Cell[]): SurveyRecord[] {
-  const linkNameCell = createCell('linkName', null, placemark.name);
+  const linkName = placemark.name.replace(DEFAULT_LINE_NAME_PATTERN, '');
+  const linkNameCell = createCell('linkName', null, linkName);
   if (placemark.geometries.length === 0) {
     return [{ kind: 'link', rowNumber, cells: [linkNameCell], error: 'Not a point or a line.' }];
   }
@@ -73,39 +77,44 @@ function createRecords(placemark: Placemark, rowNumber: number, dataCells: Cell[
 }
 
 /** A KML file has no mapping that the user can correct, so a value without a unit is not used. */
-function isUsableData(cell: Cell): boolean {
-  const needsUnit =
-    (FIELDS[cell.fieldId].units?.length ?? 0) > 1 && cell.fieldId !== 'efficiencyPct';
-  return !isCoordinateField(cell.fieldId) && (cell.unit !== null || !needsUnit);
+function isUsableData({ fieldId, unit }: Cell): boolean {
+  if (isCoordinateField(fieldId) || fieldId.endsWith('Hemisphere')) return false;
+  const { units = [] } = FIELDS[fieldId];
+  return unit !== null || units.length <= 1 || units === PERCENT_UNITS;
+}
+
+function getCellPositionKey(cells: Cell[], siteId: SiteId | null): string {
+  const getDegrees = (axis: Axis): number =>
+    Number(cells.find((cell) => cell.fieldId === axis && cell.siteId === siteId)?.text);
+  return getPositionKey({ lat: getDegrees('lat'), lng: getDegrees('lng') });
+}
+
+/** Each end of a line takes the name and values that it lacks from the first point at its position. */
+function completeLinkEnds(records: SurveyRecord[]): SurveyRecord[] {
+  const pointsByPosition = groupBy(
+    records.filter((record) => record.kind === 'site'),
+    (record) => getCellPositionKey(record.cells, null),
+  );
+  return records.map((record) => {
+    if (record.kind === 'site') return record;
+    const pointCells = SITE_IDS.flatMap((siteId) => {
+      const point = pointsByPosition[getCellPositionKey(record.cells, siteId)]?.[0];
+      return point?.cells.map((cell) => ({ ...cell, siteId })) ?? [];
+    });
+    return { ...record, cells: [...record.cells, ...pointCells] };
+  });
 }
 
 function readPlacemarks(placemarks: Placemark[]): Survey {
   const recognizeName = memoize(recognizeHeader);
-  return readRecords(
-    placemarks.flatMap((placemark, index) => {
-      const dataCells = placemark.extendedData.flatMap(({ name, text }) => {
-        const assignment = recognizeName(name);
-        return assignment ? [{ ...assignment, text }] : [];
-      });
-      return createRecords(placemark, index + 1, dataCells.filter(isUsableData));
-    }),
-  );
-}
-
-/** Names each unnamed end of a line after the first point at its position. */
-function nameLinkEnds(survey: Survey): Survey {
-  const sites = uniqBy(survey.sites, getPositionKey);
-  const siteNames = new Map(sites.map((site) => [getPositionKey(site), site.name]));
-  const nameEnd = (site: Site): Site => ({
-    ...site,
-    name: site.name || (siteNames.get(getPositionKey(site)) ?? ''),
+  const records = placemarks.flatMap((placemark, index) => {
+    const dataCells = placemark.extendedData.flatMap(({ name, text }) => {
+      const assignment = recognizeName(name);
+      return assignment ? [{ ...assignment, text }] : [];
+    });
+    return createRecords(placemark, index + 1, dataCells.filter(isUsableData));
   });
-  const links = survey.links.map((link) => ({
-    ...link,
-    siteA: nameEnd(link.siteA),
-    siteB: nameEnd(link.siteB),
-  }));
-  return { ...survey, links };
+  return readRecords(completeLinkEnds(records));
 }
 
 /** Reads the points of KML documents as sites, and their two-point lines as links. */
@@ -123,5 +132,5 @@ export function readKml(documents: string[]): ParseResult<Survey> {
   if (sumBy(placemarks, ({ geometries }) => Math.max(1, geometries.length)) > MAX_ROW_COUNT) {
     return { ok: false, error: LIMIT_MESSAGES.placemarkCount };
   }
-  return { ok: true, value: nameLinkEnds(readPlacemarks(placemarks)) };
+  return { ok: true, value: readPlacemarks(placemarks) };
 }

@@ -39,3 +39,8 @@ it('skips the return direction of a link in the same file', () => {
 it('keeps two antenna options for one path in the same file', () => {
   expect(separateDuplicates(parseLinks(`${ROW},0.6`, `${ROW},1.2`), []).newLinks).toHaveLength(2);
 });
+
+it('skips every option for a path when the file is imported again', () => {
+  const links = parseLinks(`${ROW},0.6`, `${ROW},1.2`, ROW.replace('Trunk', 'Spare'));
+  expect(separateDuplicates(links, links).newLinks).toEqual([]);
+});

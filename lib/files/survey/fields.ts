@@ -74,6 +74,14 @@ const SITE_FIELDS = {
     headerPatterns: ['(datasheet|antenna|ant)?gain'],
     units: createStoredUnit('dBi', 'dB'),
   },
+  latHemisphere: {
+    label: 'North or south',
+    headerPatterns: ['ns|lat(itude)?(hemisphere|hemi?|dir(ection)?|ref)'],
+  },
+  lngHemisphere: {
+    label: 'East or west',
+    headerPatterns: ['ew|(lng|lon|long|longitude)(hemisphere|hemi?|dir(ection)?|ref)'],
+  },
 } satisfies Record<string, FieldDefinition>;
 
 const LINK_FIELDS = {
@@ -105,7 +113,7 @@ const LINK_FIELDS = {
   targetAvailabilityPct: {
     label: 'Target availability',
     headerPatterns: ['(target|required)availability|availabilitytarget'],
-    units: createStoredUnit('%'),
+    units: PERCENT_UNITS,
   },
   clearanceMarginM: {
     label: 'Height margin',

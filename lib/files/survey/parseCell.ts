@@ -1,4 +1,5 @@
 import attempt from 'lodash/attempt';
+import round from 'lodash/round';
 import type { z } from 'zod';
 
 import type { Axis } from '@/lib/geo/coordinates';
@@ -6,11 +7,11 @@ import { parseCoordinate } from '@/lib/geo/parseCoordinates';
 import { createScaledFormat } from '@/lib/input/numberFormats';
 import { parseNumber } from '@/lib/input/parseNumber';
 import type { ParseResult } from '@/lib/input/parseResult';
-import { type Quantity, RANGES } from '@/lib/link/limits';
+import { type Quantity, type Range, RANGES } from '@/lib/link/limits';
 import type { Polarization } from '@/lib/link/schema';
 
 import { type Assignment, type FieldId, FIELDS } from './fields';
-import type { Unit } from './units';
+import { FRACTION_UNIT, type Unit } from './units';
 
 /** The text of a cell with the meaning of its column. */
 export interface Cell extends Assignment {
@@ -26,6 +27,11 @@ const POINT_GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}(\.\d{3})+(,\d+)?\D*$/;
 const SPACE_GROUPED_PATTERN = /^\d{1,3}(\s\d{3})+([.,]\d+)?\D*$/;
 const LIST_SEPARATOR_PATTERN = /(?:\s?[/;|&]\s*|,?\s+)(?=\d)/;
 
+const HEMISPHERES = {
+  lat: { pattern: /^([NS]|north|south)$/i, error: 'Must be N or S' },
+  lng: { pattern: /^([EW]|east|west)$/i, error: 'Must be E or W' },
+};
+
 function expandExponent(text: string): string {
   return EXPONENT_PATTERN.test(text) ? Number(text.replace(',', '.')).toFixed(25) : text;
 }
@@ -36,6 +42,11 @@ export function parseCoordinateCell({ text, unit }: Cell, axis: Axis): ParseResu
   return parseCoordinate(expandExponent(text) + suffix, axis);
 }
 
+export function parseHemisphere(text: string, axis: Axis): ParseResult<string> {
+  const { pattern, error } = HEMISPHERES[axis];
+  return pattern.test(text) ? { ok: true, value: text[0] } : { ok: false, error };
+}
+
 export function findUnit(units: Unit[], spelling: string): Unit | undefined {
   const lowerCaseSpelling = spelling.toLowerCase();
   return units.find((unit) =>
@@ -43,8 +54,17 @@ export function findUnit(units: Unit[], spelling: string): Unit | undefined {
   );
 }
 
+/** `createScaledFormat` rounds its limits to two decimals, which would exclude 0.9999. */
+function parseFraction(text: string, rangePct: Range): ParseResult<number> {
+  const { scale, spellings } = FRACTION_UNIT;
+  const range = { min: rangePct.min / scale, max: round(rangePct.max / scale, 9) };
+  const result = parseNumber(text, { range, units: spellings });
+  return result.ok ? { ok: true, value: round(result.value * scale, 9) } : result;
+}
+
 function parseInUnit(text: string, fieldId: NumericFieldId, unit: Unit): ParseResult<number> {
   const range = RANGES[fieldId];
+  if (unit === FRACTION_UNIT) return parseFraction(text, range);
   return unit.scale === 1
     ? parseNumber(text, { range, units: unit.spellings })
     : createScaledFormat(range, unit.spellings, unit.scale).parse(text);

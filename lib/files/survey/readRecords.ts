@@ -2,13 +2,21 @@ import isEmpty from 'lodash/isEmpty';
 import isUndefined from 'lodash/isUndefined';
 import omitBy from 'lodash/omitBy';
 
-import type { Coordinates } from '@/lib/geo/coordinates';
+import type { Axis, Coordinates } from '@/lib/geo/coordinates';
+import { computeDistanceKm } from '@/lib/geo/geodesy';
 import { parsePosition } from '@/lib/geo/parseCoordinates';
+import { MAX_PROFILE_LENGTH_KM } from '@/lib/link/limits';
 import { type LinkPlan, linkPlanSchema, radioSchema, type Site } from '@/lib/link/schema';
 import { hasMinimumLength, type SiteId, SITES_TOO_CLOSE_MESSAGE } from '@/lib/link/sites';
 
 import { getAssignmentLabel } from './fields';
-import { type Cell, parseCoordinateCell, parseJsonCell, parsePolarization } from './parseCell';
+import {
+  type Cell,
+  parseCoordinateCell,
+  parseHemisphere,
+  parseJsonCell,
+  parsePolarization,
+} from './parseCell';
 import { RowReader } from './rowReader';
 import type { Survey, SurveyLink } from './survey';
 
@@ -23,12 +31,22 @@ export interface SurveyRecord {
 }
 
 const MANUAL_ELEVATION_NOTE = 'The file’s ground elevation is used instead of the terrain value.';
+const LONG_PATH_NOTE = `Sites are over ${MAX_PROFILE_LENGTH_KM} km apart: check for a missing sign or swapped coordinates.`;
+
+function readCoordinate(reader: RowReader, axis: Axis, siteId: SiteId | null): number | undefined {
+  const hemisphere = reader.readField(`${axis}Hemisphere`, siteId, (cell) =>
+    parseHemisphere(cell.text, axis),
+  );
+  return reader.readField(axis, siteId, (cell) =>
+    parseCoordinateCell(hemisphere ? { ...cell, text: `${cell.text} ${hemisphere}` } : cell, axis),
+  );
+}
 
 function readPosition(reader: RowReader, siteId: SiteId | null): Coordinates | null {
   const pair = reader.readField('position', siteId, (cell) => parsePosition(cell.text));
   if (pair) return pair;
-  const lat = reader.readField('lat', siteId, (cell) => parseCoordinateCell(cell, 'lat'));
-  const lng = reader.readField('lng', siteId, (cell) => parseCoordinateCell(cell, 'lng'));
+  const lat = readCoordinate(reader, 'lat', siteId);
+  const lng = readCoordinate(reader, 'lng', siteId);
   if (lat !== undefined && lng !== undefined) return { lat, lng };
   const fieldId = lat === undefined ? 'lat' : 'lng';
   reader.errors.push(`${getAssignmentLabel({ fieldId, siteId })} is missing.`);
@@ -89,6 +107,9 @@ function readLink(reader: RowReader): SurveyLink | null {
   const siteB = readLinkEnd(reader, 'B', freqGHz);
   if (!siteA || !siteB) return null;
   if (!hasMinimumLength({ siteA, siteB })) reader.errors.push(`${SITES_TOO_CLOSE_MESSAGE}.`);
+  if (computeDistanceKm(siteA, siteB) > MAX_PROFILE_LENGTH_KM) {
+    reader.provenance.notes.push(LONG_PATH_NOTE);
+  }
   return {
     name: reader.readName('linkName'),
     siteA,

@@ -31,10 +31,9 @@ export const FREQUENCY_UNITS: Unit[] = [
 ];
 
 /** A spreadsheet stores a cell that shows 55% as 0.55. */
-export const PERCENT_UNITS: Unit[] = [
-  { spellings: ['%'], scale: 1 },
-  { spellings: ['fraction'], scale: 100 },
-];
+export const FRACTION_UNIT: Unit = { spellings: ['fraction'], scale: 100 };
+
+export const PERCENT_UNITS: Unit[] = [{ spellings: ['%'], scale: 1 }, FRACTION_UNIT];
 
 export const LATITUDE_UNITS: Unit[] = [
   { spellings: ['North', 'N'], scale: 1 },

@@ -49,24 +49,28 @@ export function assignColumn(
   });
 }
 
-function hasAssumedUnit(column: Assignment | null): boolean {
+function isUnitlessLength(column: Assignment | null): boolean {
   return column?.unit === null && FIELDS[column.fieldId].units?.[0] === HEIGHT_UNITS[0];
 }
 
 /** The labels of the columns that the user should check. */
 export interface MappingCaveats {
-  /** Lengths whose unit neither a header nor the user has stated. */
+  /** Lengths whose unit neither the file nor the user has stated. */
   unitlessColumns: string[];
   unusedColumns: string[];
 }
 
 export function listMappingCaveats(table: Table, mapping: ColumnMapping): MappingCaveats {
-  const listLabels = (predicate: (column: Assignment | null) => boolean): string[] =>
+  const listLabels = (predicate: (columnIndex: number) => boolean): string[] =>
     table.columns.flatMap(({ samples }, index) =>
-      samples.length > 0 && predicate(mapping[index]) ? [getColumnLabel(table, index)] : [],
+      samples.length > 0 && predicate(index) ? [getColumnLabel(table, index)] : [],
     );
+  const hasBareNumber = (columnIndex: number): boolean =>
+    table.rows.some(({ cells }) => /\d[.,]?$/.test(cells[columnIndex] ?? ''));
   return {
-    unitlessColumns: listLabels(hasAssumedUnit),
-    unusedColumns: listLabels((column) => !column),
+    unitlessColumns: listLabels(
+      (index) => isUnitlessLength(mapping[index]) && hasBareNumber(index),
+    ),
+    unusedColumns: listLabels((index) => !mapping[index]),
   };
 }

@@ -1,71 +1,90 @@
+import findLast from 'lodash/findLast';
 import minBy from 'lodash/minBy';
 
 import { parsePosition } from '@/lib/geo/parseCoordinates';
-import { getOtherSiteId, SITE_IDS } from '@/lib/link/sites';
 
 import { type ColumnMapping, isLinkMapping } from './columnMapping';
+import { type ColumnMatch, inferSites } from './inferSites';
 import type { Table, TableColumn } from './table';
 import { type Assignment, FIELDS, isCoordinateField, isSiteField } from '../survey/fields';
-import { parseNumberCell, splitNumberList } from '../survey/parseCell';
+import { parseHemisphere, parseNumberCell, splitNumberList } from '../survey/parseCell';
 import { type HeaderMatch, recognizeHeader } from '../survey/recognizeHeader';
-import type { Unit } from '../survey/units';
+import { FREQUENCY_UNITS, PERCENT_UNITS, type Unit } from '../survey/units';
 
-type ColumnMatch = HeaderMatch & TableColumn & { columnIndex: number };
-
-const HEMISPHERE_PATTERN = /^([NSEW]|north|south|east|west)$/i;
 const INTEGER_PATTERN = /^[-−]?\d+$/;
 /** An empty header is the rest of a merged cell. */
 const SUBDIVISION_HEADER_PATTERN = /^[ms'"′″]?$|(^|[^a-z]|lat|long?|lng)(min|sec)/i;
+/** What Excel tables, pandas and QGIS append to a repeated header: "Lat2", "Lat.1", "Lat_1". */
+const REPETITION_SUFFIX_PATTERN = /[._]?\d+$/;
+
+function removeRepetitionSuffixes(columns: TableColumn[]): TableColumn[] {
+  return columns.map((column, index) => {
+    const header = column.header.replace(REPETITION_SUFFIX_PATTERN, '');
+    const isRepeated = columns.slice(0, index).some((other) => other.header === header);
+    return isRepeated ? { ...column, header } : column;
+  });
+}
 
 /** Whether `column` holds the minutes, seconds or hemisphere of the coordinate to its left. */
-function isCoordinatePart(column: TableColumn, previous: ColumnMatch | undefined): boolean {
-  if (!previous || !['lat', 'lng', 'coordinatePart'].includes(previous.fieldId)) return false;
-  if (column.samples.length === 0) return false;
+function isCoordinatePart(
+  column: TableColumn,
+  columnIndex: number,
+  matches: ColumnMatch[],
+): boolean {
+  const previous = matches.at(-1);
+  if (previous?.columnIndex !== columnIndex - 1 || column.samples.length === 0) return false;
+  const axis = findLast(matches, (match) => match.fieldId !== 'coordinatePart')?.fieldId;
+  if (axis !== 'lat' && axis !== 'lng') return false;
   return (
-    column.samples.every((text) => HEMISPHERE_PATTERN.test(text)) ||
+    column.samples.every((text) => parseHemisphere(text, axis).ok) ||
     (SUBDIVISION_HEADER_PATTERN.test(column.header) && INTEGER_PATTERN.test(previous.samples[0]))
   );
 }
 
+/**
+ * A "Location" often holds an address. An "Elevation" is an angle beside an azimuth, and is zero
+ * throughout in a sheet converted from KML.
+ */
+function hasOtherMeaning(match: ColumnMatch, columns: TableColumn[]): boolean {
+  const { fieldId, header, unit, samples } = match;
+  if (fieldId === 'position') return !samples.some((text) => parsePosition(text).ok);
+  if (fieldId !== 'groundElevM' || /ground/i.test(header)) return false;
+  const isAngle = !unit && columns.some((column) => /azimuth|bearing/i.test(column.header));
+  return isAngle || samples.every((text) => Number(text) === 0);
+}
+
 function matchColumns(columns: TableColumn[]): ColumnMatch[] {
   const matches: ColumnMatch[] = [];
-  columns.forEach((column, columnIndex) => {
-    const previous = matches.find((match) => match.columnIndex === columnIndex - 1);
-    const match: HeaderMatch | null = isCoordinatePart(column, previous)
+  removeRepetitionSuffixes(columns).forEach((column, columnIndex) => {
+    const match: HeaderMatch | null = isCoordinatePart(column, columnIndex, matches)
       ? { fieldId: 'coordinatePart', siteId: null, unit: null, rank: 0 }
       : recognizeHeader(column.header);
-    // A "Location" column often holds an address.
-    const isAddress =
-      match?.fieldId === 'position' && !column.samples.some((text) => parsePosition(text).ok);
-    if (match && !isAddress) matches.push({ ...match, ...column, columnIndex });
+    if (match) matches.push({ ...match, ...column, columnIndex });
   });
-  return matches;
+  return matches.filter((match) => !hasOtherMeaning(match, columns));
 }
 
-/** A repeated header means A and then B. "Latitude" beside "Remote latitude" means A. */
-function inferSite(match: ColumnMatch, matches: ColumnMatch[]): ColumnMatch {
-  if (match.siteId || !isSiteField(match.fieldId)) return match;
+/**
+ * In a table of links, a column without a site applies to both ends. Where the ends also have their
+ * own, the more specific header is used: "Antenna height" rather than "Tower height A".
+ */
+function isOverridden(match: ColumnMatch, matches: ColumnMatch[]): boolean {
   const siblings = matches.filter((other) => other.fieldId === match.fieldId);
-  const namedSiteIds = SITE_IDS.filter((id) => siblings.some((other) => other.siteId === id));
-  if (namedSiteIds.length === 1) return { ...match, siteId: getOtherSiteId(namedSiteIds[0]) };
-
-  const header = match.header.toLowerCase();
-  const repeats = siblings.filter((other) => other.header.toLowerCase() === header).slice(-2);
-  const isRepeated = namedSiteIds.length === 0 && repeats.length === 2;
-  return isRepeated ? { ...match, siteId: SITE_IDS[repeats.indexOf(match)] ?? null } : match;
+  return match.siteId
+    ? siblings.some((other) => !other.siteId && !isOverridden(other, matches))
+    : siblings.some((other) => other.siteId && other.rank <= match.rank);
 }
 
-/** In a table of links, a column without a site applies to both unless the sites have their own. */
 function selectLinkColumns(matches: ColumnMatch[]): ColumnMatch[] {
-  return matches.flatMap((match): ColumnMatch[] => {
-    if (match.siteId || !isSiteField(match.fieldId)) return [match];
+  const candidates = matches.flatMap((match): ColumnMatch[] => {
+    if (match.siteId) return [match];
     if (match.fieldId === 'siteName') {
       const rank = match.rank + FIELDS.linkName.headerPatterns.length;
       return [{ ...match, fieldId: 'linkName', rank }];
     }
-    const isOverridden = matches.some((other) => other.fieldId === match.fieldId && other.siteId);
-    return isOverridden || isCoordinateField(match.fieldId) ? [] : [match];
+    return isCoordinateField(match.fieldId) ? [] : [match];
   });
+  return candidates.filter((match) => !isOverridden(match, candidates));
 }
 
 /** A datasheet gain needs a frequency, which a site does not have. */
@@ -85,11 +104,12 @@ function isBestMatch(match: ColumnMatch, matches: ColumnMatch[]): boolean {
 
 /** Infers a unit only for the fields whose valid values in different units do not overlap. */
 function inferUnit({ fieldId, siteId, samples }: ColumnMatch): Unit | null {
-  if (fieldId !== 'freqGHz' && fieldId !== 'efficiencyPct') return null;
+  const { units } = FIELDS[fieldId];
+  if (units !== FREQUENCY_UNITS && units !== PERCENT_UNITS) return null;
   const texts = samples.map((sample) => splitNumberList(sample)[0]);
   const countErrors = (unit: Unit): number =>
     texts.filter((text) => !parseNumberCell({ fieldId, siteId, unit, text }, fieldId).ok).length;
-  return minBy(FIELDS[fieldId].units, countErrors) ?? null;
+  return minBy(units, countErrors) ?? null;
 }
 
 function createAssignment(match: ColumnMatch): Assignment {
@@ -99,7 +119,7 @@ function createAssignment(match: ColumnMatch): Assignment {
 /** The meaning of each column, from its header and its first values. */
 export function detectMapping({ columns }: Table): ColumnMapping {
   const headerMatches = matchColumns(columns);
-  const linkMatches = headerMatches.map((match) => inferSite(match, headerMatches));
+  const linkMatches = inferSites(headerMatches);
   const matches = isLinkMapping(linkMatches)
     ? selectLinkColumns(linkMatches)
     : selectSiteColumns(headerMatches);

@@ -4,14 +4,8 @@ import Papa from 'papaparse';
 import type { ParseResult } from '@/lib/input/parseResult';
 
 import { LIMIT_MESSAGES, MAX_ROW_COUNT } from '../limits';
-import {
-  countRecognizedHeaders,
-  createRow,
-  createTable,
-  SAMPLE_ROW_COUNT,
-  type Table,
-  type TableRow,
-} from './table';
+import { countRecognizedHeaders, MIN_RECOGNIZED_HEADER_COUNT } from './header';
+import { createRow, createTable, SAMPLE_ROW_COUNT, type Table, type TableRow } from './table';
 
 /** The comma is last, because it can also be a decimal separator. */
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -35,7 +29,7 @@ function selectDelimiter(text: string): string {
     };
   });
   const best = maxBy(candidates, 'headerCount');
-  if (best && best.headerCount >= 2) return best.delimiter;
+  if (best && best.headerCount >= MIN_RECOGNIZED_HEADER_COUNT) return best.delimiter;
   return candidates.find((candidate) => candidate.splitsMostRows)?.delimiter ?? ',';
 }
 

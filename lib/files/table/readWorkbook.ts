@@ -1,4 +1,5 @@
-import { strFromU8, type Unzipped, zipSync } from 'fflate';
+import { strFromU8, strToU8, type Unzipped, zipSync } from 'fflate';
+import mapValues from 'lodash/mapValues';
 import readXlsxFile from 'read-excel-file/universal';
 
 import type { ParseResult } from '@/lib/input/parseResult';
@@ -9,6 +10,9 @@ import { createRow, createTable, SAMPLE_ROW_COUNT, type Table, type TableRow } f
 
 const DIMENSION_PATTERN = /<dimension ref="(?:\w+:)?([A-Z]+)(\d+)"/;
 const DIMENSION_SEARCH_LENGTH = 2048;
+/** Excel shows this many significant digits. The rest is binary error, as in 0.6000000000000001. */
+const EXCEL_DIGIT_COUNT = 15;
+const ERROR_CELL_PATTERN = /(<c [^<>]*) t="e"/g;
 
 /**
  * Checks the range that a sheet declares, before the slow parse. The reader also fills that whole
@@ -21,14 +25,23 @@ function findDimensionError(entry: Uint8Array): string | null {
   return columnLetters.length > 2 ? LIMIT_MESSAGES.columnCount : null;
 }
 
-/** Excel turns "10:46:35" into a time. As ISO text it is rejected and not read as a number. */
+/** Excel turns "10:46:35" into a time and "1.2" into a date. The text shows the user that cause. */
 function formatCell(value: unknown): string {
-  return value instanceof Date ? value.toISOString() : String(value ?? '');
+  if (typeof value === 'number') return String(Number(value.toPrecision(EXCEL_DIGIT_COUNT)));
+  if (!(value instanceof Date)) return String(value ?? '');
+  return `Excel date or time ${value.toISOString().slice(0, 10)}`;
+}
+
+/** The reader returns "#REF!" as an empty cell, which would take a default. As text it is rejected. */
+function convertErrorCellsToText(entry: Uint8Array): Uint8Array {
+  const xml = strFromU8(entry);
+  return xml.includes(' t="e"') ? strToU8(xml.replace(ERROR_CELL_PATTERN, '$1 t="str"')) : entry;
 }
 
 async function readSheets(entries: Unzipped): Promise<{ name: string; rows: TableRow[] }[]> {
   // The reader inflates large entries in a Worker, which Hermes lacks, so it gets them stored.
-  const sheets = await readXlsxFile(zipSync(entries, { level: 0 }));
+  const archive = zipSync(mapValues(entries, convertErrorCellsToText), { level: 0 });
+  const sheets = await readXlsxFile(archive);
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     rows: data.flatMap((values, index) => createRow(index + 1, values.map(formatCell)) ?? []),
