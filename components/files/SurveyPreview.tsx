@@ -23,6 +23,8 @@ type Tab = keyof typeof TAB_LABELS;
 interface SurveyPreviewProps {
   survey: Survey;
   rowNoun: RowNoun;
+  /** The rows are being read again, and `survey` is still the previous result. */
+  isStale?: boolean;
   /** Present for a sheet. */
   columns?: MappingCaveats & { editor: ReactElement; isComplete: boolean };
 }
@@ -38,7 +40,12 @@ function listTabs(currentTab: Tab, hasContent: Record<Tab, boolean>): Tab[] {
   return ['sites', currentTab === 'links' ? 'links' : 'skipped', 'columns'];
 }
 
-export function SurveyPreview({ survey, rowNoun, columns }: SurveyPreviewProps): ReactElement {
+export function SurveyPreview({
+  survey,
+  rowNoun,
+  isStale,
+  columns,
+}: SurveyPreviewProps): ReactElement {
   const selection = useSurveySelection(survey);
   const { newLinks, rejectedRows, duplicates } = selection;
   const isReadable = columns?.isComplete ?? true;
@@ -87,6 +94,7 @@ export function SurveyPreview({ survey, rowNoun, columns }: SurveyPreviewProps):
           label={
             newLinks.length > 0 ? `Review ${formatCount(newLinks.length, 'link')}` : 'Continue'
           }
+          isLoading={isStale}
           isDisabled={!isReadable || (needsSites && tab === 'sites')}
           onPress={() => setTab(needsSites ? 'sites' : 'links')}
         />

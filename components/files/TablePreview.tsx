@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -14,24 +14,28 @@ import { readTable } from '@/lib/files/table/readTable';
 import type { Table } from '@/lib/files/table/table';
 
 import { ColumnEditor } from './ColumnEditor';
+import { ReadProgress } from './FileStates';
 import { SurveyPreview } from './SurveyPreview';
 
 const EMPTY_SURVEY: Survey = { links: [], sites: [], rejectedRows: [] };
 
 function SheetPreview({ table }: { table: Table }): ReactElement {
   const [mapping, setMapping] = useState<ColumnMapping>(() => detectMapping(table));
-  const result = useMemo(() => readTable(table, mapping), [table, mapping]);
+  // Reading thousands of rows blocks the thread, so the progress indicator is rendered first.
+  const appliedMapping = useDeferredValue(mapping);
+  const result = useMemo(() => readTable(table, appliedMapping), [table, appliedMapping]);
   const error = result.ok ? null : result.error;
   return (
     <SurveyPreview
       survey={result.ok ? result.value : EMPTY_SURVEY}
       rowNoun="Row"
+      isStale={mapping !== appliedMapping}
       columns={{
         editor: (
           <ColumnEditor table={table} mapping={mapping} error={error} onChange={setMapping} />
         ),
         isComplete: result.ok,
-        ...listMappingCaveats(table, mapping),
+        ...listMappingCaveats(table, appliedMapping),
       }}
     />
   );
@@ -45,6 +49,7 @@ function hasCoordinates(table: Table): boolean {
 export function TablePreview({ tables }: { tables: Table[] }): ReactElement {
   const showMenu = useShowMenu();
   const [table, setTable] = useState(() => tables.find(hasCoordinates) ?? tables[0]);
+  const deferredTable = useDeferredValue(table);
   const items = tables.map((option) => ({
     label: option.name,
     isSelected: option === table,
@@ -61,7 +66,7 @@ export function TablePreview({ tables }: { tables: Table[] }): ReactElement {
           />
         </Card>
       )}
-      <SheetPreview key={table.name} table={table} />
+      {table === deferredTable ? <SheetPreview key={table.name} table={table} /> : <ReadProgress />}
     </>
   );
 }
