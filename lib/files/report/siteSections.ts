@@ -56,8 +56,8 @@ export function renderSitesSection(report: Report): Markup {
       (site) =>
         site.groundElevM === null ? UNKNOWN_TEXT : ELEVATION_SOURCE_LABELS[site.elevSource],
     ],
-    ['Antenna height', (site) => formatHeight(site.antennaHeightM, settings)],
-    ['Antenna centre', (_, results) => formatHeight(results.antennaElevationM, settings)],
+    ['Antenna above ground', (site) => formatHeight(site.antennaHeightM, settings)],
+    ['Antenna above sea level', (_, results) => formatHeight(results.antennaElevationM, settings)],
   ];
   return renderSiteTable(
     'Sites',

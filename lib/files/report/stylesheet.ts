@@ -27,6 +27,7 @@ svg { display: block; width: 100%; }
 strong { color: ${colors.foreground}; }
 
 .masthead { display: flex; justify-content: space-between; color: ${colors.muted}; }
+footer { margin-top: 8px; padding-top: 5px; border-top: 1px solid ${colors.border}; font-size: 9.5px; break-before: avoid; }
 .masthead strong { color: ${colors.primary}; }
 .figures { display: flex; justify-content: space-between; gap: 12px; padding: 9px 14px; border-radius: 8px; background: ${colors.input}; }
 .figures dt { color: ${colors.muted}; font-size: 10px; }
@@ -41,10 +42,12 @@ th { color: ${colors.muted}; font-size: 10px; font-weight: 600; vertical-align: 
 th:first-child, td:first-child { padding-left: 0; text-align: left; }
 .values td:first-child, .ends td:first-child { color: ${colors.muted}; }
 .ends { table-layout: fixed; }
+.ends th:first-child { width: 42%; }
 .modes, .readings { font-size: 10px; line-height: 1.2; }
 .modes td:first-child { width: 100%; max-width: 0; overflow: hidden; text-overflow: ellipsis; }
 .modes:only-child { table-layout: fixed; }
 .modes td, .modes th, .readings td, .readings th { white-space: nowrap; }
+.readings td { vertical-align: baseline; }
 .readings tr > :nth-child(2) { text-align: left; }
 .readings tr > :last-child { width: 55%; padding-left: 18px; text-align: left; white-space: normal; }
 

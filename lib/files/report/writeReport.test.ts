@@ -72,6 +72,10 @@ it('compares the latest readings with their expected level, and counts the other
   expect(text).toContain('Not shown: 2 earlier readings.');
 });
 
+it('ends with the link name and the date', () => {
+  expect(writeText(LINK)).toMatch(/Hill–Tower 2 July 2027 $/);
+});
+
 it('escapes every text that the user wrote', () => {
   const modes = [{ modulation: MARKUP_NAME, capacityMbps: 100, rxThresholdDbm: -70 }];
   const link = changeSite(

@@ -15,6 +15,13 @@ import type { Report } from './report';
 import { renderAimingSection, renderSitesSection } from './siteSections';
 import { STYLESHEET } from './stylesheet';
 
+function renderMasthead(title: string, time: Date): Markup {
+  return html`<div class="masthead">
+    <p><strong>Clearhop</strong> · ${title}</p>
+    <p>${format(time, 'd MMMM yyyy')}</p>
+  </div>`;
+}
+
 function renderHeader(report: Report): Markup {
   const { link, analysis, settings, time } = report;
   const figures = [
@@ -26,10 +33,7 @@ function renderHeader(report: Report): Markup {
   ];
   return html`
     <header>
-      <div class="masthead">
-        <p><strong>Clearhop</strong> · Microwave link report</p>
-        <p>${format(time, 'd MMMM yyyy')}</p>
-      </div>
+      ${renderMasthead('Microwave link report', time)}
       <h1>${link.name}</h1>
       <div class="names">
         ${SITE_IDS.map((id) => html`<p>${renderSiteBadge(id)} ${getSiteLabel(link[`site${id}`], id)}</p>`)}
@@ -59,6 +63,8 @@ export function writeReport(report: Report): string {
     renderCapacitySection(report),
     renderMeasurementsSection(report),
     renderMethodsSection(report),
+    // Identifies the second page.
+    html`<footer>${renderMasthead(report.link.name, report.time)}</footer>`,
   ];
   return html`<!doctype html>
     <html lang="en-GB">
