@@ -95,7 +95,7 @@ export function getResultValues(analysis: LinkAnalysis): ColumnValues {
     'Free-space path loss (dB)': roundResult(results.fsplDb),
     'Free-space received power (dBm)': roundResult(results.rxDbm),
     'Gas loss (dB)': roundResult(budget.gasLossDb),
-    'Obstruction loss (dB)': roundResult(budget.diffractionLossDb),
+    'Obstruction loss (dB)': budget.isTerrainChecked ? roundResult(budget.diffractionLossDb) : null,
     'Expected on site (dBm)': roundResult(budget.expectedRxDbm),
     'Terrain checked': budget.isTerrainChecked ? 'yes' : 'no',
     'Fade margin (dB)': roundResult(budget.fadeMarginDb),

@@ -2,14 +2,16 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import type { LinkContent } from '@/lib/link/content';
+import type { Profile } from '@/lib/terrain/profile';
 import { createAnalyzedLink, createDetailedLink, getValue, MARKUP_NAME } from '@/test/fileFixtures';
 import { changeSite, createLinkContent } from '@/test/linkFixtures';
+import { createProfile } from '@/test/pathFixtures';
 
 import { parseSurveyCsv } from '../parseSurveyCsv';
 import { writeCsv } from './writeCsv';
 
-function exportLink(link: LinkContent) {
-  return writeCsv([createAnalyzedLink(link)]);
+function exportLink(link: LinkContent, profile?: Profile) {
+  return writeCsv([createAnalyzedLink(link, profile)]);
 }
 
 function reimportLink(link: LinkContent) {
@@ -17,8 +19,8 @@ function reimportLink(link: LinkContent) {
   return content;
 }
 
-function readCells(link: LinkContent) {
-  return Papa.parse<Record<string, string>>(exportLink(link), { header: true }).data[0];
+function readCells(link: LinkContent, profile?: Profile) {
+  return Papa.parse<Record<string, string>>(exportLink(link, profile), { header: true }).data[0];
 }
 
 it.each([
@@ -43,6 +45,11 @@ it('writes results, and leaves unknown ones empty', () => {
     'Obstruction loss (dB)': '',
     'Upward tilt A (deg)': '',
   });
+});
+
+it('leaves the obstruction loss empty where the profile has a gap', () => {
+  const profile = createProfile(11.1195, (_, index) => (index === 50 ? null : 0));
+  expect(readCells(createLinkContent(), profile)['Obstruction loss (dB)']).toBe('');
 });
 
 it.each(['=SUM(A1)', '+1', '-2+3', '@A1'])('keeps the name %s from being a formula', (name) => {
