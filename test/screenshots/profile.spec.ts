@@ -35,7 +35,7 @@ test('lower heights, an obstacle off the path and an invalid height', async ({ p
   await fillFields(page, {
     'Site B longitude': '-84.129',
     'Site A ground elevation': '462',
-    'Site B ground elevation': '415',
+    'Site B ground elevation': '395',
   });
   await page.getByRole('button', { name: 'Profile', exact: true }).click();
   await getVisibleText(page, 'Clear').waitFor();
@@ -45,7 +45,11 @@ test('lower heights, an obstacle off the path and an invalid height', async ({ p
 });
 
 test('a ground typed far above the terrain, for another position', async ({ page }) => {
-  await openSampleProfile(page, { 'Site B ground elevation': '1350', ...MOVED_SITE });
+  await openSampleProfile(page, {
+    'Site A ground elevation': '462',
+    'Site B ground elevation': '1350',
+    ...MOVED_SITE,
+  });
   await getVisibleText(page, /^A site has moved/).waitFor();
   await capture(page, 'profile-stale-ground', WHOLE_SCREEN);
 });
