@@ -9,9 +9,11 @@ import { Button } from '@/components/ui/Button';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { useDraft } from '@/context/draft';
 import { useLinkStore } from '@/context/links';
+import { useAccount } from '@/context/session';
 import { type LinkPlan, nameSchema } from '@/lib/link/schema';
 import { createDefaultName } from '@/lib/links/defaultName';
 import { findLinkByName } from '@/lib/links/saveDraft';
+import { belongsToOtherAccount } from '@/lib/storage/linkOwnership';
 import type { WriteError } from '@/lib/storage/writeResult';
 
 interface SaveSheetProps {
@@ -49,6 +51,7 @@ export function SaveSheet({ plan, onClose }: SaveSheetProps): ReactElement {
   const saveDraft = useSaveDraft();
   const draftName = useDraft((draft) => draft.name);
   const openLinkId = useDraft((draft) => draft.baseline?.id ?? null);
+  const userId = useAccount()?.userId ?? null;
   // A snapshot: a save in progress would otherwise find the link that it has just created.
   const [links] = useState(useLinkStore().getLinks);
   const [writeError, setWriteError] = useState<WriteError | null>(null);
@@ -63,7 +66,11 @@ export function SaveSheet({ plan, onClose }: SaveSheetProps): ReactElement {
     },
   });
   const { values, isDefaultValue, isSubmitting } = useSelector(form.store, (state) => state);
-  const existingLink = findLinkByName(links, values.name, openLinkId);
+  // Overwriting another account's link would upload this plan to that account.
+  const targetLinks = links.filter(
+    (link) => link.id === openLinkId || !belongsToOtherAccount(link, userId),
+  );
+  const existingLink = findLinkByName(targetLinks, values.name, openLinkId);
   const isOpenLink = existingLink?.id === openLinkId;
 
   function submitForm(targetId: string | null): void {

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createSignedInServices } from '@/test/accountSteps';
 import { fillFields } from '@/test/calculator';
-import { openLink, saveDraftAs } from '@/test/linkSteps';
+import { createLinkContent } from '@/test/linkFixtures';
+import { openLink, saveDraftAs, seedLinks } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 import { summarizeLinks } from './device';
@@ -55,6 +56,17 @@ test('a conflict in a background sync is reported with the name of the copy', as
   await act(async () => services.network.setOnline(true));
 
   expect(await screen.findByText(/kept as “Hill–Tower \(conflict\)”/)).toBeOnTheScreen();
+});
+
+test('saving under the name of another account’s link creates a link of this account', async () => {
+  const { services, cloud } = await createSignedInServices();
+  const foreignLink = { ...createLinkContent({ name: 'Quarry' }), ownerId: 'other-user' };
+  await renderApp({ services: seedLinks([createLinkContent(), foreignLink], services) });
+  await openLink('Hill–Tower');
+
+  await saveDraftAs('Quarry');
+
+  expect(summarizeLinks(cloud.getLinks())).toEqual(['Quarry (2): 18']);
 });
 
 test('the profile of a pulled link is stored without opening the link', async () => {
