@@ -1,6 +1,7 @@
 import { createContext, type PropsWithChildren, type ReactNode, useCallback } from 'react';
 import { useStore } from 'zustand';
 
+import type { TokenProblem } from '@/lib/api/problem';
 import type { Session } from '@/lib/api/types';
 import { type CloudStatus, type CloudSwitch, loadCloudSwitch } from '@/lib/session/cloudSwitch';
 import { loadSessionStore, type SessionStore } from '@/lib/session/sessionStore';
@@ -43,8 +44,8 @@ export function useAccount(): Omit<Session, 'accessToken'> | null {
   return useStore(useSessionStore(), (state) => state.session);
 }
 
-export function useHasSessionExpired(): boolean {
-  return useStore(useSessionStore(), (state) => state.hasExpired);
+export function useTokenProblem(): TokenProblem | null {
+  return useStore(useSessionStore(), (state) => state.tokenProblem);
 }
 
 export function useCloudStatus(): CloudStatus {

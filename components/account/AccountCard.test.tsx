@@ -79,6 +79,16 @@ test('a 401 says that the user was signed out and that the links are kept', asyn
   expect(screen.getByText(/^Your links are still on this device/)).toBeOnTheScreen();
 });
 
+test('an account that was deleted on another device is reported as deleted', async () => {
+  const { api, session } = await openSettings();
+  api.server.accounts.deleteAccount(session);
+
+  await pressControl('button', 'Sync now');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Your account was deleted');
+  expect(screen.getByText(/no longer in the cloud/)).toBeOnTheScreen();
+});
+
 test('deleting the account shows a failure in its sheet and works on the retry', async () => {
   const { api, session } = await openSettings();
   api.addFault({ method: 'deleteAccount', times: 1, problem: { kind: 'serverError' } });

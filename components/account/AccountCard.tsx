@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useAccount, useCloudStatus, useHasSessionExpired } from '@/context/session';
-import { CLOUD_DISABLED_TEXT, SESSION_EXPIRED_TEXT } from '@/lib/session/describeAccountProblem';
+import { useAccount, useCloudStatus, useTokenProblem } from '@/context/session';
+import { CLOUD_DISABLED_TEXT, describeAccountProblem } from '@/lib/session/describeAccountProblem';
 
 import { AccountMenuButton } from './AccountMenuButton';
 import { AccountSummary } from './AccountSummary';
@@ -30,7 +30,7 @@ function CloudDisabledCard(): ReactElement {
 }
 
 function SignedOutCard(): ReactElement {
-  const hasSessionExpired = useHasSessionExpired();
+  const tokenProblem = useTokenProblem();
   return (
     <Card>
       <AccountSummary
@@ -39,7 +39,9 @@ function SignedOutCard(): ReactElement {
         title="Cloud saving"
         detail="Back up your links and open them on your other devices."
       />
-      {hasSessionExpired && <Notice tone="warning" icon={LogOut} {...SESSION_EXPIRED_TEXT} />}
+      {tokenProblem && (
+        <Notice tone="warning" icon={LogOut} {...describeAccountProblem(tokenProblem)} />
+      )}
       <Button variant="secondary" label="Sign in" onPress={() => router.navigate('/sign-in')} />
     </Card>
   );

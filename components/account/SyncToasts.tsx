@@ -6,7 +6,10 @@ import { useSessionStore } from '@/context/session';
 import { useSyncEngine } from '@/context/sync';
 import { formatCount } from '@/lib/files/formatCount';
 import type { Link } from '@/lib/link/schema';
-import { SESSION_EXPIRED_TEXT } from '@/lib/session/describeAccountProblem';
+import { describeAccountProblem } from '@/lib/session/describeAccountProblem';
+
+const VIEW_ACTION = { label: 'View', onPress: (): void => router.navigate('/links') };
+const SIGN_IN_ACTION = { label: 'Sign in', onPress: (): void => router.navigate('/sign-in') };
 
 function describeConflicts(copies: readonly Link[]): string {
   return copies.length === 1
@@ -24,18 +27,21 @@ export function SyncToasts(): null {
     () =>
       syncEngine.subscribe(({ conflictCopies }, previous) => {
         if (conflictCopies === previous.conflictCopies || conflictCopies.length === 0) return;
-        const action = { label: 'View', onPress: (): void => router.navigate('/links') };
-        showToast({ tone: 'info', message: describeConflicts(conflictCopies), action });
+        showToast({
+          tone: 'info',
+          message: describeConflicts(conflictCopies),
+          action: VIEW_ACTION,
+        });
       }),
     [syncEngine, showToast],
   );
 
   useEffect(
     () =>
-      sessionStore.subscribe(({ hasExpired }, previous) => {
-        if (!hasExpired || previous.hasExpired) return;
-        const action = { label: 'Sign in', onPress: (): void => router.navigate('/sign-in') };
-        showToast({ tone: 'info', message: SESSION_EXPIRED_TEXT.title, action });
+      sessionStore.subscribe(({ tokenProblem }, previous) => {
+        if (!tokenProblem || previous.tokenProblem) return;
+        const action = tokenProblem.kind === 'unauthorized' ? SIGN_IN_ACTION : undefined;
+        showToast({ tone: 'info', message: describeAccountProblem(tokenProblem).title, action });
       }),
     [sessionStore, showToast],
   );

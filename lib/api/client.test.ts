@@ -32,6 +32,7 @@ test.each([
   [200, '<html>Guest Wi-Fi</html>', { kind: 'serverError' }],
   [202, { retryAfterS: 7 }, { kind: 'pending', retryAfterMs: 7000 }],
   [401, { code: 'unauthorized' }, { kind: 'unauthorized' }],
+  [401, { code: 'account_deleted' }, { kind: 'accountDeleted' }],
   [404, { code: 'no_terrain_data' }, { kind: 'rejected', code: 'no_terrain_data' }],
   [404, '<html>Not Found</html>', { kind: 'serverError' }],
   [

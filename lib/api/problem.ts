@@ -1,5 +1,8 @@
 import type { ErrorBody, ErrorCode } from './types';
 
+/** A 401: the token will never be accepted again. */
+export type TokenProblem = { kind: 'unauthorized' } | { kind: 'accountDeleted' };
+
 /** Why a request has no value. */
 export type ApiProblem =
   | { kind: 'unreachable' }
@@ -8,7 +11,7 @@ export type ApiProblem =
   | { kind: 'serverError' }
   /** The caller's `signal` aborted the request. */
   | { kind: 'canceled' }
-  | { kind: 'unauthorized' }
+  | TokenProblem
   /** A 202: the server is downloading terrain. */
   | { kind: 'pending'; retryAfterMs: number }
   | { kind: 'rateLimited'; retryAfterMs: number }
@@ -37,6 +40,7 @@ export function getResponseProblem({ status, body, retryAfterMs }: ErrorResponse
   const { code, serverTime } = body;
   if (code === 'too_many_attempts') return { kind: 'tooManyAttempts', retryAfterMs };
   if (code === 'clock_ahead' && serverTime) return { kind: 'clockAhead', serverTime };
+  if (code === 'account_deleted') return { kind: 'accountDeleted' };
   if (status === 401) return { kind: 'unauthorized' };
   if (status === 413) return { kind: 'rejected', code: 'payload_too_large' };
   if (status === 429) return { kind: 'rateLimited', retryAfterMs };
@@ -57,7 +61,11 @@ export function isConnectionProblem({ kind }: Problem): boolean {
   return kind === 'unreachable' || kind === 'timeout';
 }
 
+export function isTokenProblem(problem: Problem): problem is TokenProblem {
+  return problem.kind === 'unauthorized' || problem.kind === 'accountDeleted';
+}
+
 /** Whether the server may have applied the request despite `problem`. */
-export function isOutcomeUnknown(problem: ApiProblem): boolean {
+export function isOutcomeUnknown(problem: Problem): boolean {
   return isConnectionProblem(problem) || problem.kind === 'serverError';
 }

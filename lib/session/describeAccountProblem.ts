@@ -1,6 +1,11 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-import { hasErrorCode, isConnectionProblem } from '@/lib/api/problem';
+import {
+  hasErrorCode,
+  isConnectionProblem,
+  isTokenProblem,
+  type TokenProblem,
+} from '@/lib/api/problem';
 
 import type { AccountProblem } from './sessionStore';
 
@@ -15,9 +20,15 @@ export const CLOUD_DISABLED_TEXT: ProblemText = {
   message: 'Links are still saved on this device.',
 };
 
-export const SESSION_EXPIRED_TEXT: ProblemText = {
-  title: 'You were signed out',
-  message: 'Your links are still on this device. Sign in again to continue.',
+const TOKEN_PROBLEM_TEXTS: Record<TokenProblem['kind'], ProblemText> = {
+  unauthorized: {
+    title: 'You were signed out',
+    message: 'Your links are still on this device. Sign in again to continue.',
+  },
+  accountDeleted: {
+    title: 'Your account was deleted',
+    message: 'Your links are still on this device, but no longer in the cloud.',
+  },
 };
 
 function formatRetryDelay(delayMs: number): string {
@@ -42,7 +53,7 @@ export function describeAccountProblem(problem: AccountProblem): ProblemText {
       message: 'Free up some storage and try again.',
     };
   }
-  if (problem.kind === 'unauthorized') return SESSION_EXPIRED_TEXT;
+  if (isTokenProblem(problem)) return TOKEN_PROBLEM_TEXTS[problem.kind];
   if (hasErrorCode(problem, 'cloud_disabled')) return CLOUD_DISABLED_TEXT;
   return { title: 'The server had a problem', message: 'Try again in a few minutes.' };
 }

@@ -39,6 +39,11 @@ export async function writeSession(
   await storage.writeItem(ACCOUNT_KEY, encodeRecord({ userId, email }));
 }
 
+/** Keeps the token for its revocation, unless the account cannot be removed. Never rejects. */
+export function removeAccount(sessionStorage: SessionStorage): Promise<void> {
+  return sessionStorage.storage.removeItem(ACCOUNT_KEY).catch(() => removeSession(sessionStorage));
+}
+
 /** Never rejects: removing either part is enough to stay signed out. */
 export async function removeSession({ storage, tokenStore }: SessionStorage): Promise<void> {
   await Promise.allSettled([tokenStore.removeToken(), storage.removeItem(ACCOUNT_KEY)]);

@@ -10,6 +10,9 @@ import {
   type TestDevice,
 } from '@/test/sync/device';
 
+const SIGNED_OUT_STATE = { session: null, tokenProblem: null };
+const EXPIRED_STATE = { session: null, tokenProblem: { kind: 'unauthorized' } };
+
 function getToken({ sessionStore }: TestDevice) {
   return sessionStore.getState().session?.accessToken ?? '';
 }
@@ -30,13 +33,16 @@ describe('the stored session', () => {
     expect([...phone.storage.items.values()].join()).not.toContain(getToken(phone));
   });
 
-  test('a token that survived a reinstall is erased', async () => {
+  test('a token that survived a reinstall is revoked and erased', async () => {
     const phone = await createSignedInDevice();
+    const token = getToken(phone);
     phone.storage.items.clear();
 
     await phone.restartApp();
+    await phone.sessionStore.revokePendingToken();
 
-    expect(phone.sessionStore.getState()).toEqual({ session: null, hasExpired: false });
+    expect(phone.sessionStore.getState()).toEqual(SIGNED_OUT_STATE);
+    expect(phone.api.server.accounts.getSession(token)).toBeUndefined();
     expect(await phone.tokenStore.readToken()).toBeNull();
   });
 
@@ -47,7 +53,7 @@ describe('the stored session', () => {
 
     await phone.restartApp();
 
-    expect(phone.sessionStore.getState()).toEqual({ session: null, hasExpired: true });
+    expect(phone.sessionStore.getState()).toEqual(EXPIRED_STATE);
     expect(phone.getLinks()).toMatchObject([{ ownerId: null, syncState: 'local' }]);
   });
 
@@ -108,6 +114,39 @@ describe('signing out', () => {
     ]);
   });
 
+  test('offline leaves a token that the next sign-in revokes, without erasing its own', async () => {
+    const phone = await createSignedInDevice();
+    const token = getToken(phone);
+    phone.api.addFault({ method: 'signOut', times: 1, problem: { kind: 'unreachable' } });
+
+    await switchAccount(phone, OTHER_EMAIL);
+    await phone.sessionStore.revokePendingToken();
+    await phone.restartApp();
+
+    expect(phone.api.server.accounts.getSession(token)).toBeUndefined();
+    expect(phone.sessionStore.getState().session?.email).toBe(OTHER_EMAIL);
+  });
+
+  test('with a response that arrives after the next sign-in keeps the new token', async () => {
+    const phone = await createSignedInDevice();
+    phone.api.addFault({ method: 'signOut', times: 1, beforeRequest: () => phone.signIn() });
+
+    await phone.sessionStore.signOut();
+
+    expect(await phone.tokenStore.readToken()).toBe(getToken(phone));
+  });
+
+  test('offline lasts past a restart even if the account cannot be removed', async () => {
+    const phone = await createSignedInDevice();
+    phone.api.setOnline(false);
+    phone.storage.failures.write = true;
+
+    await phone.sessionStore.signOut();
+    await phone.restartApp();
+
+    expect(phone.sessionStore.getState().session).toBeNull();
+  });
+
   test('during a pull discards the response', async () => {
     const laptop = await createSignedInDevice((await createSyncedDevices()).cloud);
     laptop.api.addFault({ method: 'signOut', problem: { kind: 'timeout' } });
@@ -128,7 +167,7 @@ describe('a 401', () => {
 
     await phone.syncLinks();
 
-    expect(phone.sessionStore.getState()).toEqual({ session: null, hasExpired: true });
+    expect(phone.sessionStore.getState()).toEqual(EXPIRED_STATE);
     expect(phone.getLinks()).toMatchObject([
       { name: 'Never synced', ownerId: null, syncState: 'local' },
       { freqGHz: 11, ownerId: expect.any(String), syncState: 'pending' },
@@ -184,7 +223,39 @@ describe('deleting the account', () => {
 
     expect(await phone.sessionStore.deleteAccount()).toBeNull();
 
-    expect(phone.sessionStore.getState()).toEqual({ session: null, hasExpired: false });
+    expect(phone.sessionStore.getState()).toEqual(SIGNED_OUT_STATE);
+    expect(phone.getLinks()).toMatchObject([{ ownerId: null, syncState: 'local' }]);
+  });
+
+  test('makes the links on its other devices local at their next sync', async () => {
+    const { phone, tablet, id } = await createSyncedDevices();
+    await tablet.editLink(id, { freqGHz: 23 });
+
+    await phone.sessionStore.deleteAccount();
+    await tablet.syncLinks();
+
+    expect(tablet.sessionStore.getState().tokenProblem).toEqual({ kind: 'accountDeleted' });
+    expect(tablet.getLinks()).toMatchObject([{ freqGHz: 23, ownerId: null, syncState: 'local' }]);
+  });
+
+  test('makes the links on a signed-out device local when the address signs in again', async () => {
+    const { phone, tablet } = await createSyncedDevices();
+    await tablet.sessionStore.signOut();
+    await tablet.restartApp();
+
+    await phone.sessionStore.deleteAccount();
+    await tablet.signIn();
+
+    expect(tablet.getLinks()).toMatchObject([{ ownerId: null, syncState: 'local' }]);
+  });
+
+  test('succeeds on the retry after a lost response', async () => {
+    const { phone } = await createSyncedDevices();
+    phone.api.addFault({ method: 'deleteAccount', times: 1, losesResponse: true });
+    await phone.sessionStore.deleteAccount();
+
+    expect(await phone.sessionStore.deleteAccount()).toBeNull();
+
     expect(phone.getLinks()).toMatchObject([{ ownerId: null, syncState: 'local' }]);
   });
 

@@ -115,6 +115,67 @@ test('a rate-limited run resumes after Retry-After', async () => {
   expect(phone.getLinks()).toMatchObject([{ syncState: 'synced' }]);
 });
 
+describe('a failed run', () => {
+  async function launchWithServerError() {
+    const phone = await createSignedInDevice();
+    phone.api.addFault({ method: 'getLinkChanges', problem: { kind: 'serverError' } });
+    return { phone, ...(await launchApp(phone)) };
+  }
+
+  async function measureRetryDelayS() {
+    const startMs = Date.now();
+    await jest.advanceTimersToNextTimerAsync();
+    return (Date.now() - startMs) / 1000;
+  }
+
+  test.each(['unreachable', 'timeout', 'serverError'] as const)(
+    'with the problem %s is retried without any event',
+    async (kind) => {
+      const phone = await createSignedInDevice();
+      await phone.createLink();
+      phone.api.addFault({ method: 'putLink', times: 2, problem: { kind } });
+      await launchApp(phone);
+
+      await jest.runAllTimersAsync();
+
+      expect(phone.getLinks()).toMatchObject([{ syncState: 'synced' }]);
+    },
+  );
+
+  test('doubles the retry delay from 5 s up to 60 s', async () => {
+    await launchWithServerError();
+
+    for (const expectedDelayS of [5, 10, 20, 40, 60, 60]) {
+      expect(await measureRetryDelayS()).toBe(expectedDelayS);
+    }
+  });
+
+  test('in the background schedules no retry', async () => {
+    const { phone, appState } = await launchWithServerError();
+
+    appState.setForeground(false);
+    await phone.syncLinks();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+});
+
+test('the token of an offline sign-out is revoked when the network returns after a restart', async () => {
+  const phone = await createSignedInDevice();
+  const token = await phone.tokenStore.readToken();
+  phone.api.setOnline(false);
+  await phone.sessionStore.signOut();
+  await phone.restartApp();
+  const { network } = await launchApp(phone);
+
+  phone.api.setOnline(true);
+  network.setOnline(true);
+  await flushPromises();
+
+  expect(phone.api.server.accounts.getSession(token!)).toBeUndefined();
+  expect(await phone.tokenStore.readToken()).toBeNull();
+});
+
 test('stopping closes the socket and ignores later saves', async () => {
   const phone = await createSignedInDevice();
   const { stopSync } = await launchApp(phone);

@@ -1,4 +1,5 @@
 import type { LinkNotifier } from '@/lib/api/linkNotifier';
+import { isOutcomeUnknown } from '@/lib/api/problem';
 import type { AppStateMonitor } from '@/lib/device/appState';
 import type { NetworkMonitor } from '@/lib/device/network';
 import type { Unsubscribe } from '@/lib/device/subscription';
@@ -7,6 +8,10 @@ import type { SessionStore } from '@/lib/session/sessionStore';
 import type { LinkStore } from '@/lib/storage/linkStore';
 
 import type { SyncEngine, SyncState } from './syncEngine';
+import type { SyncProblem } from './syncRun';
+
+const MIN_RETRY_DELAY_MS = 5000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
 interface AutoSyncOptions {
   syncEngine: SyncEngine;
@@ -18,12 +23,20 @@ interface AutoSyncOptions {
   appState: AppStateMonitor;
 }
 
+/** Exponential backoff. Null for a problem that a retry cannot resolve. */
+function getRetryDelayMs(problem: SyncProblem, failureCount: number): number | null {
+  if (problem.kind === 'rateLimited') return problem.retryAfterMs;
+  if (!isOutcomeUnknown(problem)) return null;
+  return Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+}
+
 /** Syncs now and after every event that may leave the device and the server apart. */
 export function startAutoSync(options: AutoSyncOptions): Unsubscribe {
   const { syncEngine, cloudSwitch, sessionStore, linkStore, linkNotifier } = options;
   let isForeground = true;
   let isStopped = false;
   let closeSocket: Unsubscribe | null = null;
+  let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function requestSync(): void {
@@ -42,6 +55,7 @@ export function startAutoSync(options: AutoSyncOptions): Unsubscribe {
     if (isStopped) return;
     resetSocket();
     requestSync();
+    if (cloudSwitch.getState() === 'enabled') void sessionStore.revokePendingToken();
   }
 
   async function resumeSyncAfterConfig(): Promise<void> {
@@ -51,16 +65,19 @@ export function startAutoSync(options: AutoSyncOptions): Unsubscribe {
     if (cloudSwitch.getState() === previousStatus) resumeSync();
   }
 
-  function scheduleRateLimitRetry({ problem }: SyncState, previous: SyncState): void {
-    if (problem === previous.problem) return;
+  function scheduleRetry({ isSyncing, problem }: SyncState, previous: SyncState): void {
+    if (isSyncing === previous.isSyncing) return;
     clearTimeout(retryTimer);
-    if (problem?.kind === 'rateLimited') retryTimer = setTimeout(requestSync, problem.retryAfterMs);
+    if (isSyncing) return;
+    failureCount = problem ? failureCount + 1 : 0;
+    const delayMs = problem && getRetryDelayMs(problem, failureCount);
+    if (delayMs !== null && isForeground) retryTimer = setTimeout(requestSync, delayMs);
   }
 
   const subscriptions = [
     sessionStore.subscribe(resumeSync),
     cloudSwitch.subscribe(resumeSync),
-    syncEngine.subscribe(scheduleRateLimitRetry),
+    syncEngine.subscribe(scheduleRetry),
     linkStore.subscribe((state, previous) => {
       if (state.editCount !== previous.editCount) requestSync();
     }),

@@ -3,18 +3,26 @@ import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 
 import type { LinkContent } from '@/lib/link/content';
+import { MAX_MEASUREMENT_COUNT } from '@/lib/link/limits';
 import { SITE_IDS } from '@/lib/link/sites';
 import { getLinkVersion } from '@/lib/storage/linkRecord';
 import type { Fault } from '@/test/fakeApi';
-import { addMeasurement, createMeasurement } from '@/test/linkFixtures';
+import { changeSite, createMeasurement } from '@/test/linkFixtures';
 import {
   createClock,
   createCloud,
   createSignedInDevice,
   HOUR_MS,
+  OTHER_EMAIL,
   syncDevices,
   type TestDevice,
 } from '@/test/sync/device';
+
+// A low limit makes merges that exceed it, and removed measurements, frequent.
+jest.mock('@/lib/link/limits', () => ({
+  ...jest.requireActual('@/lib/link/limits'),
+  MAX_MEASUREMENT_COUNT: 2,
+}));
 
 const PARAMETERS = { seed: 530, numRuns: Number(process.env.SYNC_SEQUENCE_COUNT ?? 150) };
 
@@ -136,7 +144,10 @@ async function runSyncStep(simulation: Simulation, step: SyncStep) {
   device.api.setOnline(true);
 }
 
-async function signInAgain(device: TestDevice) {
+async function switchAccountAndBack(device: TestDevice) {
+  await device.sessionStore.signOut();
+  await device.signIn(OTHER_EMAIL);
+  await device.syncLinks();
   await device.sessionStore.signOut();
   await device.signIn();
   await device.linkStore.claimUnownedLinks();
@@ -146,7 +157,7 @@ async function runActionStep(simulation: Simulation, step: ActionStep) {
   const { expectedMarkers } = simulation;
   const device = simulation.devices[step.deviceIndex];
   if (step.type === 'restart') return device.restartApp();
-  if (step.type === 'signIn') return signInAgain(device);
+  if (step.type === 'signIn') return switchAccountAndBack(device);
 
   simulation.saveCount += 1;
   const extraLossDb = simulation.saveCount;
@@ -158,8 +169,12 @@ async function runActionStep(simulation: Simulation, step: ActionStep) {
     await device.linkStore.deleteLink(link.id);
     getMarkers(link).forEach((marker) => expectedMarkers.delete(marker));
   } else if (step.type === 'measure') {
-    const content = addMeasurement(link, step.siteId, createMeasurement());
-    await device.editLink(link.id, content);
+    const previous = link[`site${step.siteId}`].measurements ?? [];
+    const measurements = [createMeasurement(), ...previous].slice(0, MAX_MEASUREMENT_COUNT);
+    const content = await device.editLink(link.id, changeSite(link, step.siteId, { measurements }));
+    difference(getMarkers(link), getMarkers(content)).forEach((each) =>
+      expectedMarkers.delete(each),
+    );
     expectedMarkers.add(difference(getMarkers(content), getMarkers(link))[0]);
   } else {
     const sites = step.type === 'swap' ? { siteA: link.siteB, siteB: link.siteA } : {};
@@ -180,6 +195,7 @@ async function runSteps(simulation: Simulation, steps: (SyncStep | ActionStep)[]
 
 function expectConvergence({ cloud, devices }: Simulation) {
   const serverLinks = sortBy(cloud.getLinks().map(getLinkVersion), 'id');
+  expect(cloud.getLinks(OTHER_EMAIL)).toEqual([]);
   for (const device of devices) {
     const { records } = device.linkStore.getState();
     const links = records.map(({ link, remoteId }) => ({ ...getLinkVersion(link), id: remoteId }));

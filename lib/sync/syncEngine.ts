@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/lib/api/client';
-import { hasErrorCode } from '@/lib/api/problem';
+import { hasErrorCode, isTokenProblem } from '@/lib/api/problem';
 import type { Session } from '@/lib/api/types';
 import type { Link } from '@/lib/link/schema';
 import type { CloudSwitch } from '@/lib/session/cloudSwitch';
@@ -88,7 +88,7 @@ export async function loadSyncEngine(options: SyncEngineOptions): Promise<SyncEn
       const problem = await exchangeChanges(run);
       if (sessionStore.getState().session !== session) return;
       setState({ problem });
-      if (problem?.kind === 'unauthorized') await sessionStore.expireSession();
+      if (problem && isTokenProblem(problem)) await sessionStore.expireSession(problem);
       if (problem && hasErrorCode(problem, 'cloud_disabled')) cloudSwitch.setEnabled(false);
     } finally {
       setState({ isSyncing: false, conflictCopies: run.conflictCopies });

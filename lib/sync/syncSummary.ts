@@ -1,4 +1,4 @@
-import { isConnectionProblem } from '@/lib/api/problem';
+import { isOutcomeUnknown } from '@/lib/api/problem';
 import { formatCount } from '@/lib/files/formatCount';
 import { formatRelativeTime } from '@/lib/format/relativeTime';
 import { describeAccountProblem, type ProblemText } from '@/lib/session/describeAccountProblem';
@@ -28,8 +28,8 @@ export function describeSyncProblem(problem: SyncProblem): ProblemText {
     return { title: 'Some links can’t be opened', message: 'Update Clearhop to get them.' };
   }
   const text = describeAccountProblem(problem);
-  return isConnectionProblem(problem)
-    ? { ...text, message: 'Your links are safe on this device. They sync when you’re back online.' }
+  return isOutcomeUnknown(problem)
+    ? { ...text, message: 'Your links are safe on this device. Sync will try again by itself.' }
     : text;
 }
 

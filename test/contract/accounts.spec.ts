@@ -7,6 +7,7 @@ import { unwrapResult } from '@/test/unwrapResult';
 import { describeContract } from './describeContract';
 
 const UNAUTHORIZED = createFailure({ kind: 'unauthorized' });
+const ACCOUNT_DELETED = createFailure({ kind: 'accountDeleted' });
 
 describeContract(({ api, requestCode, signIn, setCloudEnabled }) => {
   test('an address in another letter case and with spaces is the same account', async () => {
@@ -58,7 +59,7 @@ describeContract(({ api, requestCode, signIn, setCloudEnabled }) => {
 
     await unwrapResult(api.deleteAccount(phone.accessToken));
 
-    expect(await api.getLinkChanges(tablet.accessToken, null)).toEqual(UNAUTHORIZED);
+    expect(await api.getLinkChanges(tablet.accessToken, null)).toEqual(ACCOUNT_DELETED);
     expect((await signIn(phone.email)).userId).not.toBe(phone.userId);
   });
 

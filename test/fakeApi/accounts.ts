@@ -14,6 +14,7 @@ function normalizeEmail(email: string) {
 export function createFakeAccounts(getTimeMs: () => number) {
   const userIdsByEmail = new Map<string, string>();
   const sessionsByToken = new Map<string, Session>();
+  const revokedTokens = new Set<string>();
   const codesByEmail = new Map<string, { code: string; expiresAtMs: number }>();
   const failuresByEmail = new Map<string, { count: number; expiresAtMs: number }>();
   let lastCode = 204_816;
@@ -55,20 +56,20 @@ export function createFakeAccounts(getTimeMs: () => number) {
     return createSuccess(createSession(email));
   }
 
-  function deleteAccount({ userId, email }: Session) {
-    userIdsByEmail.delete(email);
-    for (const [token, session] of sessionsByToken) {
-      if (session.userId === userId) sessionsByToken.delete(token);
-    }
+  function isAccountDeleted(token: string) {
+    const session = sessionsByToken.get(token);
+    return session !== undefined && userIdsByEmail.get(session.email) !== session.userId;
   }
 
   return {
     createSession,
     requestCode,
     verifyCode,
-    deleteAccount,
-    getSession: (token: string) => sessionsByToken.get(token),
-    revokeToken: (token: string) => void sessionsByToken.delete(token),
+    deleteAccount: ({ email }: Session) => void userIdsByEmail.delete(email),
+    isAccountDeleted,
+    getSession: (token: string) =>
+      revokedTokens.has(token) || isAccountDeleted(token) ? undefined : sessionsByToken.get(token),
+    revokeToken: (token: string) => void revokedTokens.add(token),
     /** The code of the last mail to `email`. */
     getCode: (email: string) => codesByEmail.get(normalizeEmail(email))?.code ?? '',
   };

@@ -23,6 +23,7 @@ export function createFakeServer({ getTimeMs = () => Date.now() } = {}) {
   }
 
   function requireSession<T>(token: string, handleRequest: (session: Session) => ApiResult<T>) {
+    if (accounts.isAccountDeleted(token)) return createFailure({ kind: 'accountDeleted' });
     const session = accounts.getSession(token);
     return session ? handleRequest(session) : createFailure({ kind: 'unauthorized' });
   }
