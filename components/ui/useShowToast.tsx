@@ -3,7 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { type PropsWithChildren, type ReactElement, useCallback } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Action, Button } from './Button';
@@ -18,6 +19,7 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 
 const TAB_BAR_CLEARANCE_PT = 68;
+const KEYBOARD_GAP_PT = 16;
 const MAX_WIDTH_PT = 420;
 
 interface Toast {
@@ -33,18 +35,24 @@ function PassThroughView({ children }: PropsWithChildren): ReactElement {
   return <View style={styles.passThrough}>{children}</View>;
 }
 
-const useToast = createToastHook(PassThroughView, PassThroughView);
+/** Lifts the toast above the tab bar or keyboard. A margin on the card would intercept touches. */
+function ToastPositioner({ children }: PropsWithChildren): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const offsetPt = Math.max(bottom + TAB_BAR_CLEARANCE_PT, keyboardHeight + KEYBOARD_GAP_PT);
+  // The library wraps each toast in React Native's SafeAreaView, which adds the inset on iOS only.
+  const paddingBottom = Platform.OS === 'ios' ? offsetPt - bottom : offsetPt;
+  return <View style={[styles.passThrough, { paddingBottom }]}>{children}</View>;
+}
+
+const useToast = createToastHook(ToastPositioner, PassThroughView);
 
 function ToastCard({ tone, message, action }: Toast): ReactElement {
   const { width } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
   return (
     <View
       className="min-h-12 flex-row items-center gap-2.5 rounded-[14px] border border-border bg-surface px-3.5"
-      style={[
-        FLOATING_SHADOW,
-        { width: Math.min(width - 32, MAX_WIDTH_PT), marginBottom: bottom + TAB_BAR_CLEARANCE_PT },
-      ]}
+      style={[FLOATING_SHADOW, { width: Math.min(width - 32, MAX_WIDTH_PT) }]}
     >
       <Icon icon={ICONS[tone]} color={TONES[tone].color} />
       <Text role="alert" variant="detail" weight="medium" className="flex-1 py-3">

@@ -1,0 +1,55 @@
+import { OverlayProvider } from '@gluestack-ui/overlay';
+import { ToastProvider } from '@gluestack-ui/toast';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+
+import { SystemThemeProvider } from '@/context/theme';
+import { advanceTime } from '@/test/renderApp';
+
+import type { Action } from './Button';
+import { useShowToast } from './useShowToast';
+
+function renderToastHost() {
+  jest.useFakeTimers();
+  const { result } = renderHook(useShowToast, {
+    wrapper: ({ children }) => (
+      <SystemThemeProvider>
+        <OverlayProvider>
+          <ToastProvider>{children}</ToastProvider>
+        </OverlayProvider>
+      </SystemThemeProvider>
+    ),
+  });
+  return (message: string, action?: Action) =>
+    act(async () => result.current({ tone: 'info', message, action }));
+}
+
+test('a toast disappears after 3 s', async () => {
+  const showToast = renderToastHost();
+  await showToast('Saved');
+
+  await advanceTime(3000);
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a second toast replaces the first and gets its own full duration', async () => {
+  const showToast = renderToastHost();
+  await showToast('First');
+  await advanceTime(2000);
+
+  await showToast('Second');
+  await advanceTime(2000);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Second');
+});
+
+test('the action of a toast runs and closes the toast', async () => {
+  const showToast = renderToastHost();
+  const onPress = jest.fn();
+  await showToast('Moved', { label: 'Undo', onPress });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
