@@ -1,7 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -9,10 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { SystemThemeProvider } from '@/context/theme';
 
-/** Replaces the whole app, providers included, after a render error. */
+/** Replaces the app and its providers after a render error. The router hides the splash screen. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
-  useEffect(() => hideSplashScreen(), []);
-
   return (
     <SystemThemeProvider>
       <ThemeScope>

@@ -75,6 +75,61 @@ test('rough GPS fix', async ({ page, context }) => {
   await capture(page, 'calculator-rough-fix', { height: 900 });
 });
 
+test('waiting for a GPS fix, then its timeout', async ({ page }) => {
+  // The preview asks for permission with a `timeout`, and for the position without one.
+  await page.addInitScript(() => {
+    navigator.geolocation.getCurrentPosition = (onSuccess, _onError, options) => {
+      if (options?.timeout) onSuccess({} as GeolocationPosition);
+    };
+  });
+  await page.goto('/');
+  await pressButton(page, 'Use my location for site A');
+  await expect(page.getByText('Finding your position…')).toBeVisible();
+  await capture(page, 'calculator-waiting-for-fix', { height: 900 });
+
+  await page.getByText('No position after 15 seconds').waitFor();
+  await capture(page, 'calculator-fix-timeout', { height: 900 });
+});
+
+test('a path that is too long, and one in the near field', async ({ page }) => {
+  await openSampleLink(page);
+  await fillFields(page, { 'Site A longitude': '84.2' });
+  await page.getByText('Too long for a profile').scrollIntoViewIfNeeded();
+  await capture(page, 'calculator-too-long');
+
+  await fillFields(page, { 'Site B latitude': '36.2, -84.2', 'Site A latitude': '36.2002, -84.2' });
+  await page.getByRole('img', { name: /^Path profile/ }).waitFor();
+  await page.getByRole('button', { name: 'Profile' }).scrollIntoViewIfNeeded();
+  await capture(page, 'calculator-near-field');
+});
+
+test('degrees, minutes and seconds, miles and feet', async ({ page }) => {
+  await openSampleLink(page);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  for (const name of ['DMS', 'miles', 'feet']) await page.getByRole('radio', { name }).click();
+  await page.getByRole('tab', { name: 'Calculator' }).click();
+  await capture(page, 'calculator-dms-feet', { height: 2400 });
+});
+
+test('a stored form that cannot be read', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('draft', '{'));
+  await page.goto('/');
+  await expect(page.getByText('The form you last had open could not be read')).toBeVisible();
+  await capture(page, 'calculator-storage-notice');
+});
+
+test('unexpected error', async ({ page, consoleProblems }) => {
+  // The preview's network monitor needs an AbortController at launch.
+  await page.addInitScript(() => Reflect.deleteProperty(window, 'AbortController'));
+  await page.goto('/');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  // Hides the error overlay of the development build.
+  await page.addStyleTag({ content: 'body > :not(#root) { display: none }' });
+  await capture(page, 'error');
+  // React logs every error that a boundary catches.
+  consoleProblems.length = 0;
+});
+
 test('unknown address', async ({ page }) => {
   await page.goto('/unknown');
   await expect(page.getByText('There is nothing at this address')).toBeVisible();
