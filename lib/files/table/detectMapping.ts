@@ -9,7 +9,7 @@ import type { Table, TableColumn } from './table';
 import { type Assignment, FIELDS, isCoordinateField, isSiteField } from '../survey/fields';
 import { parseHemisphere, parseNumberCell, splitNumberList } from '../survey/parseCell';
 import { type HeaderMatch, recognizeHeader } from '../survey/recognizeHeader';
-import { FREQUENCY_UNITS, PERCENT_UNITS, type Unit } from '../survey/units';
+import type { Unit } from '../survey/units';
 
 const INTEGER_PATTERN = /^[-−]?\d+$/;
 /** An empty header is the rest of a merged cell. */
@@ -104,12 +104,13 @@ function isBestMatch(match: ColumnMatch, matches: ColumnMatch[]): boolean {
 
 /** Infers a unit only for the fields whose valid values in different units do not overlap. */
 function inferUnit({ fieldId, siteId, samples }: ColumnMatch): Unit | null {
-  const { units } = FIELDS[fieldId];
-  if (units !== FREQUENCY_UNITS && units !== PERCENT_UNITS) return null;
+  if (fieldId !== 'freqGHz' && fieldId !== 'efficiencyPct' && fieldId !== 'targetAvailabilityPct') {
+    return null;
+  }
   const texts = samples.map((sample) => splitNumberList(sample)[0]);
   const countErrors = (unit: Unit): number =>
     texts.filter((text) => !parseNumberCell({ fieldId, siteId, unit, text }, fieldId).ok).length;
-  return minBy(units, countErrors) ?? null;
+  return minBy(FIELDS[fieldId].units, countErrors) ?? null;
 }
 
 function createAssignment(match: ColumnMatch): Assignment {
