@@ -73,6 +73,8 @@ function raiseOne(solver: Solver, siteId: SiteId, required: AntennaHeights): Ant
 /** Both rise by the same amount. Once the higher one is at the limit, the other rises alone. */
 function raiseBoth(solver: Solver): AntennaHeights | null {
   const { current } = solver;
+  if (Math.min(current.A, current.B) - solver.excessClearanceM > MAX_HEIGHT_M) return null;
+
   const heights = shiftHeights(current, solver.roundUp(-solver.excessClearanceM));
   const higherSiteId = current.A >= current.B ? 'A' : 'B';
   if (heights[higherSiteId] <= MAX_HEIGHT_M) return heights;
