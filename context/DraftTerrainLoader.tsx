@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { anchorManualElevation } from '@/lib/link/editPlan';
-import { addFetchedClimate, addFetchedElevation } from '@/lib/link/fetchedValues';
+import { addFetchedClimate, setAutomaticElevation } from '@/lib/link/fetchedValues';
 import { needsAutomaticElevation } from '@/lib/link/groundElevation';
 import type { SiteId } from '@/lib/link/sites';
 
@@ -17,19 +17,22 @@ import { useIsSettled } from './useIsSettled';
 
 const DEBOUNCE_MS = 800;
 
-/** `profileElevationM`, the profile's end at this site, serves when there is no network. */
-function useGroundElevation(siteId: SiteId, profileElevationM: number | null = null): void {
+/**
+ * `profileElevationM` is the profile's end at this site. It replaces an automatic elevation from
+ * other terrain data, which would raise or lower the antenna against the profile.
+ */
+function useGroundElevation(siteId: SiteId, profileElevationM?: number | null): void {
   const { updatePlan } = useDraftActions();
   const position = useSitePosition(siteId);
   const isMissing = useDraft(({ plan }) => needsAutomaticElevation(plan[`site${siteId}`]));
+  const currentEntry = useDraft(({ plan }) => plan[`site${siteId}`].groundElevM);
   const isSettled = useIsSettled(position, DEBOUNCE_MS);
   const { data } = useElevationRequest(siteId, { enabled: isMissing && isSettled });
-  const elevationM = data?.elevationM ?? profileElevationM;
+  const elevationM = profileElevationM ?? data?.elevationM;
 
   useEffect(() => {
-    if (!isMissing || position === null || elevationM === null) return;
-    updatePlan((plan) => addFetchedElevation(plan, siteId, position, elevationM));
-  }, [elevationM, isMissing, position, siteId, updatePlan]);
+    if (position) updatePlan((plan) => setAutomaticElevation(plan, siteId, position, elevationM));
+  }, [currentEntry, elevationM, isMissing, position, siteId, updatePlan]);
 
   useEffect(() => {
     if (isSettled) updatePlan((plan) => anchorManualElevation(plan, siteId));

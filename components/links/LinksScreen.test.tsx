@@ -80,6 +80,21 @@ test('the status follows the k-factor', async () => {
   expect(getLinkRow('Zürich')).toHaveTextContent(/Blocked/);
 });
 
+test('automatic elevations from other terrain data do not lift a link over the trees', async () => {
+  // 125 m would put the antennas 15 m above the 40 m trees on the profile's 100 m of ground.
+  const ground = { groundElevM: 125 };
+  const services = seedLinks([changeSite(changeSite(LINKS[1], 'A', ground), 'B', ground)]);
+  services.api.addFault({ method: 'getProfile', delayMs: 2000 });
+  await renderLinks(services);
+  await openLink('Forest');
+  await advanceTime(3000);
+
+  expect(screen.getAllByText('Path blocked')[0]).toBeOnTheScreen();
+  expect(screen.getByLabelText('Site A ground elevation')).toHaveDisplayValue('100');
+  await pressControl('tab', 'Links');
+  expect(getLinkRow('Forest')).toHaveTextContent(/Blocked/);
+});
+
 test('opening a link asks before it replaces unsaved input', async () => {
   const { getPathname } = await renderApp({ services: seedLinks(LINKS) });
   await fillFields({ 'Site A latitude': '12' });

@@ -1,7 +1,6 @@
 import { type Coordinates, isSamePosition } from '@/lib/geo/coordinates';
 
 import type { DraftPlan, DraftSite } from './draftPlan';
-import { needsAutomaticElevation } from './groundElevation';
 import type { Climate, LinkPlan, Site } from './schema';
 import { getSitePosition, type Path, type SiteId } from './sites';
 
@@ -31,8 +30,8 @@ function isSiteAt(site: DraftSite, position: Coordinates): boolean {
   return sitePosition !== null && isSamePosition(sitePosition, position);
 }
 
-/** Returns `plan` itself when the site has an elevation or is no longer at `position`. */
-export function addFetchedElevation<T extends DraftPlan>(
+/** Returns `plan` itself when the elevation is manual or equal, or the site has left `position`. */
+export function setAutomaticElevation<T extends DraftPlan>(
   plan: T,
   siteId: SiteId,
   position: Coordinates,
@@ -40,7 +39,8 @@ export function addFetchedElevation<T extends DraftPlan>(
 ): T {
   const siteKey = `site${siteId}` as const;
   const site = plan[siteKey];
-  const isApplicable = needsAutomaticElevation(site) && isSiteAt(site, position);
+  if (groundElevM === null || groundElevM === site.groundElevM) return plan;
+  const isApplicable = site.elevSource === 'auto' && isSiteAt(site, position);
   return isApplicable ? { ...plan, [siteKey]: { ...site, groundElevM } } : plan;
 }
 
@@ -50,10 +50,19 @@ export function addFetchedClimate<T extends DraftPlan>(plan: T, path: Path, clim
   return climate && !plan.climate && hasSamePath ? { ...plan, climate } : plan;
 }
 
+/** As `addFetchedValues`, but an automatic elevation that `plan` already has is replaced. */
+export function applyFetchedValues<T extends LinkPlan>(plan: T, values: FetchedValues): T {
+  const { path, siteAElevationM, siteBElevationM, climate } = values;
+  const planWithSiteA = setAutomaticElevation(plan, 'A', path.siteA, siteAElevationM);
+  const planWithSites = setAutomaticElevation(planWithSiteA, 'B', path.siteB, siteBElevationM);
+  return addFetchedClimate(planWithSites, path, climate);
+}
+
 /** Adds those of `values` that `plan` lacks, unless the sites have moved since the fetch. */
 export function addFetchedValues<T extends LinkPlan>(plan: T, values: FetchedValues): T {
-  const { path, siteAElevationM, siteBElevationM, climate } = values;
-  const planWithSiteA = addFetchedElevation(plan, 'A', path.siteA, siteAElevationM);
-  const planWithSites = addFetchedElevation(planWithSiteA, 'B', path.siteB, siteBElevationM);
-  return addFetchedClimate(planWithSites, path, climate);
+  return applyFetchedValues(plan, {
+    ...values,
+    siteAElevationM: plan.siteA.groundElevM ?? values.siteAElevationM,
+    siteBElevationM: plan.siteB.groundElevM ?? values.siteBElevationM,
+  });
 }

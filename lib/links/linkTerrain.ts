@@ -30,16 +30,19 @@ export function isSamePath(first: Path, second: Path): boolean {
   return isSamePosition(first.siteA, second.siteA) && isSamePosition(first.siteB, second.siteB);
 }
 
-function listMissingValues({ siteA, siteB, climate }: Link): boolean[] {
-  return [needsAutomaticElevation(siteA), needsAutomaticElevation(siteB), climate === undefined];
+/** Whether an automatic elevation was cleared, or replaced by one that may not fit the profile. */
+function isElevationInvalidated(previous: Site, current: Site): boolean {
+  if (current.elevSource === 'manual' || needsAutomaticElevation(previous)) return false;
+  return previous.elevSource === 'manual' || previous.groundElevM !== current.groundElevM;
 }
 
 /** Whether `current` may lack terrain data that its `previous` version did not. */
 export function needsNewTerrain(previous: Link, current: Link): boolean {
-  const wasMissing = listMissingValues(previous);
   return (
     !isSamePath(previous, current) ||
-    listMissingValues(current).some((isMissing, index) => isMissing && !wasMissing[index])
+    isElevationInvalidated(previous.siteA, current.siteA) ||
+    isElevationInvalidated(previous.siteB, current.siteB) ||
+    (previous.climate !== undefined && current.climate === undefined)
   );
 }
 
@@ -70,12 +73,14 @@ export async function storeCachedProfile(context: TerrainContext, link: Link): P
   if (profile) await context.profiles.storeProfile(link, profile);
 }
 
-/** Completes `link` from memory and from its profile file. Rejects when a write fails. */
+/**
+ * Completes `link` from memory and from its profile file, whose ends become its automatic
+ * elevations. Rejects when a write fails.
+ */
 export async function applyLocalTerrain(context: TerrainContext, link: Link): Promise<void> {
   await storeCachedProfile(context, link);
-  if (context.profiles.isUpToDate(link) && !lacksElevation(link)) return;
   const profile = await context.profiles.loadProfile(link);
-  if (profile && lacksElevation(link)) await storeValues(context, link, getEndElevations(profile));
+  if (profile) await storeValues(context, link, getEndElevations(profile));
 }
 
 async function downloadProfile(context: TerrainContext, link: Link): Promise<Values> {

@@ -65,6 +65,12 @@ describe('a new link', () => {
     });
   });
 
+  test('exchanges an automatic elevation from other terrain data for the profile’s end', async () => {
+    const { addLinks, linkStore } = await startLoader();
+    await addLinks([changeSite(CONTENT, 'A', { groundElevM: 125 })]);
+    expect(linkStore.getLinks()[0].siteA.groundElevM).toBe(100);
+  });
+
   test('keeps a typed elevation', async () => {
     const { addLinks, linkStore } = await startLoader();
     await addLinks([changeSite(CONTENT, 'A', { elevSource: 'manual', groundElevM: 7 })]);
@@ -125,6 +131,17 @@ describe('a new link', () => {
     await startLoader(app);
     expect(app.api.calls.map((call) => call.method)).toEqual(['getProfile', 'getClimate']);
   });
+});
+
+test('an edit that brings another automatic elevation gets the stored profile’s end', async () => {
+  const { addLinks, linkStore, api } = await startLoader();
+  const [{ id }] = await addLinks();
+  api.setOnline(false);
+  await linkStore.updateLink(id, (link) =>
+    changeSite(link, 'A', { antennaHeightM: 40, groundElevM: 125 }),
+  );
+  await advanceTime();
+  expect(linkStore.getLink(id)?.siteA).toMatchObject({ antennaHeightM: 40, groundElevM: 100 });
 });
 
 describe('a batch', () => {

@@ -2,7 +2,12 @@ import isEqual from 'lodash/isEqual';
 import { v4 as createRandomUuid } from 'uuid';
 
 import { hasSameContent, type LinkContent } from '@/lib/link/content';
-import { addFetchedValues, type FetchedValues, getFetchedValues } from '@/lib/link/fetchedValues';
+import {
+  addFetchedValues,
+  applyFetchedValues,
+  type FetchedValues,
+  getFetchedValues,
+} from '@/lib/link/fetchedValues';
 import { mergeVersions } from '@/lib/link/mergeVersions';
 import type { Link } from '@/lib/link/schema';
 
@@ -93,6 +98,6 @@ export async function fillFetchedValues(
   values: FetchedValues,
 ): Promise<void> {
   const record = getLiveRecord(transaction, id);
-  const link = addFetchedValues(record.link, values);
+  const link = applyFetchedValues(record.link, values);
   if (!isEqual(link, record.link)) await transaction.writeRecord({ ...record, link });
 }

@@ -49,7 +49,7 @@ export interface LinkStore extends Omit<StoreApi<LinkState>, 'setState'> {
   /** Adds backed-up links with their ids and times. Replaces nothing, and is safe to repeat. */
   restoreLinks: (versions: readonly LinkVersion[]) => Write<RestoreSummary>;
   deleteLink: (id: string) => Write<void>;
-  /** Not an edit: `updatedAt` and `syncState` stay. */
+  /** Also replaces automatic elevations. Not an edit: `updatedAt` and `syncState` stay. */
   fillFetchedValues: (id: string, values: FetchedValues) => Write<void>;
 
   /** Queues every Local link for upload to the signed-in account. */
