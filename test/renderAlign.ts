@@ -22,10 +22,16 @@ export function createOfflineServices() {
   return services;
 }
 
+function createServicesWithLevelTerrain() {
+  const services = createFakeServices();
+  services.api.server.terrain.computeElevationM = () => 100;
+  return services;
+}
+
 /** Starts the app on Align, with `link` saved and open. */
 export async function renderAlign({
   link = createLevelLink(),
-  services = createFakeServices(),
+  services = createServicesWithLevelTerrain(),
   initialUrl = '/align?site=A',
   time = MID_2027,
 } = {}) {

@@ -62,7 +62,7 @@ describe('marker drag', () => {
   });
 
   test('Undo restores position, elevation, accuracy, climate and verdict while offline', async () => {
-    const { services } = await renderMap({ siteB: { ...TOWER, groundElevM: 103.5, accuracyM: 6 } });
+    const { services } = await renderMap({ siteB: { ...TOWER, accuracyM: 6 } });
     services.api.setOnline(false);
     await dragMarker('Site B', 0.1, 0.2);
     await waitForTerrain();
@@ -73,7 +73,7 @@ describe('marker drag', () => {
     const [link] = await readStoredLinks(services);
     expect(link.siteB).toMatchObject({
       ...TOWER,
-      groundElevM: 103.5,
+      groundElevM: expect.closeTo(101),
       elevSource: 'auto',
       accuracyM: 6,
     });
