@@ -87,13 +87,12 @@ function AlignContent({ path }: { path: Path }): ReactElement {
         <LevelCard
           key={siteId}
           alignment={alignment}
-          path={path}
           // A late GPS fix must not change the end while the user types.
           onFieldFocus={() => selectSite(siteId)}
         />
-        <MeasurementsCard siteId={siteId} path={path} />
+        <MeasurementsCard siteId={siteId} />
         <ReferencesCard alignment={alignment} />
-        <MeasurementsCard siteId={getOtherSiteId(siteId)} path={path} />
+        <MeasurementsCard siteId={getOtherSiteId(siteId)} />
         <SendToCrewButton alignment={alignment} />
       </ScreenScrollView>
     </>

@@ -16,7 +16,6 @@ import { MEASURED_LEVEL_FORMAT } from '@/lib/align/measuredLevel';
 import { formatFigure } from '@/lib/format/figures';
 import { getEntryValue } from '@/lib/input/numberEntry';
 import { MAX_NOTE_LENGTH } from '@/lib/link/limits';
-import type { Path } from '@/lib/link/sites';
 
 import { DiagnosisNotice } from './DiagnosisNotice';
 import { ExpectedLevelCaveats } from './ExpectedLevelCaveats';
@@ -24,13 +23,12 @@ import { useRecordMeasurement } from './useRecordMeasurement';
 
 interface LevelCardProps {
   alignment: Alignment;
-  path: Path;
   onFieldFocus: () => void;
 }
 
-export function LevelCard({ alignment, path, onFieldFocus }: LevelCardProps): ReactElement {
+export function LevelCard({ alignment, onFieldFocus }: LevelCardProps): ReactElement {
   const [input, updateInput] = useMeasurementInput(alignment);
-  const { isRecording, errorMessage, recordLevel } = useRecordMeasurement(alignment, path);
+  const { isRecording, errorMessage, recordLevel } = useRecordMeasurement(alignment);
   const [isLevelRequired, setIsLevelRequired] = useState(false);
   const rxDbm = getEntryValue(input.rxDbm);
   const expectedLabel = alignment.isLevelFromSender ? 'Sender’s expected' : 'Expected on site';

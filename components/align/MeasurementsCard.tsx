@@ -18,7 +18,7 @@ import { describeDifference } from '@/lib/align/diagnosis';
 import { deleteMeasurement } from '@/lib/align/measurements';
 import { bindUnitsToNumbers, formatFigure } from '@/lib/format/figures';
 import type { Measurement } from '@/lib/link/schema';
-import { getSiteLabel, type Path, type SiteId } from '@/lib/link/sites';
+import { getSiteLabel, type SiteId } from '@/lib/link/sites';
 import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
 
 const COLLAPSED_ROW_COUNT = 3;
@@ -70,9 +70,9 @@ function MeasurementRow({ measurement, onDelete }: MeasurementRowProps): ReactEl
 }
 
 /** The recorded measurements of one end, if it has any. */
-export function MeasurementsCard({ siteId, path }: { siteId: SiteId; path: Path }): ReactNode {
+export function MeasurementsCard({ siteId }: { siteId: SiteId }): ReactNode {
   const site = useDraft(({ plan }) => plan[`site${siteId}`]);
-  const target = { linkStore: useLinkStore(), draftActions: useDraftActions(), path, siteId };
+  const target = { linkStore: useLinkStore(), draftActions: useDraftActions(), siteId };
   const confirm = useConfirm();
   const showToast = useShowToast();
   const [isExpanded, setIsExpanded] = useState(false);

@@ -10,7 +10,6 @@ import type { Alignment } from '@/lib/align/alignment';
 import { recordMeasurement } from '@/lib/align/measurements';
 import { getSaveStatus } from '@/lib/draft/draft';
 import { MAX_MEASUREMENT_COUNT } from '@/lib/link/limits';
-import type { Path } from '@/lib/link/sites';
 import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
 
 const LIMIT_MESSAGE = `An end keeps up to ${MAX_MEASUREMENT_COUNT} readings. Delete one to make room.`;
@@ -23,7 +22,7 @@ interface MeasurementRecorder {
   recordLevel: (rxDbm: number, note: string) => Promise<boolean>;
 }
 
-export function useRecordMeasurement(alignment: Alignment, path: Path): MeasurementRecorder {
+export function useRecordMeasurement(alignment: Alignment): MeasurementRecorder {
   const { siteId, expectedLevel } = alignment;
   const { haptics } = useServices();
   const linkStore = useLinkStore();
@@ -51,7 +50,7 @@ export function useRecordMeasurement(alignment: Alignment, path: Path): Measurem
     };
     setErrorMessage(null);
     setIsRecording(true);
-    const result = await recordMeasurement({ linkStore, draftActions, path, siteId }, measurement);
+    const result = await recordMeasurement({ linkStore, draftActions, siteId }, measurement);
     setIsRecording(false);
     if (!result.ok) return reportFailure(WRITE_ERROR_MESSAGES[result.error]);
 

@@ -100,7 +100,20 @@ describe('on a saved link', () => {
     expect((await readStoredLinks(services))[0].siteA.landmark).toBeUndefined();
   });
 
-  test('with unsaved edits, a landmark joins them and the stored link is unchanged', async () => {
+  test('with an unsaved frequency, only the landmark is stored', async () => {
+    const services = await renderSavedLink();
+    await pressControl('tab', 'Calculator');
+    await fillFields({ Frequency: '23' });
+    await pressControl('tab', 'Map');
+
+    await addLandmark();
+
+    expect(await readStoredLinks(services)).toMatchObject([
+      { freqGHz: 18, siteA: { landmark: CHURCH } },
+    ]);
+  });
+
+  test('after an unsaved move of 2 km, a landmark is unsaved too', async () => {
     const services = await renderSavedLink();
     await pressControl('tab', 'Calculator');
     await fillFields({ 'Site A latitude': '0.02' });

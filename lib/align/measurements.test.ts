@@ -6,8 +6,8 @@ import {
   SAMPLE_DRAFT,
 } from '@/lib/draft/draft';
 import { loadDraftEditor } from '@/lib/draft/draftEditor';
-import { swapSites } from '@/lib/link/editPlan';
-import { getPath, type SiteId } from '@/lib/link/sites';
+import { moveSite, swapSites } from '@/lib/link/editPlan';
+import type { SiteId } from '@/lib/link/sites';
 import { saveDraft } from '@/lib/links/saveDraft';
 import { createMeasurement } from '@/test/linkFixtures';
 import {
@@ -25,12 +25,7 @@ const INVALID_ENTRY = { text: 'x', error: 'Enter a number' };
 async function openDraft({ storage, linkStore }: TestDevice, draft: Draft) {
   const { actions } = await loadDraftEditor(storage);
   actions.replaceDraft(draft);
-  const getTarget = (siteId: SiteId) => ({
-    linkStore,
-    siteId,
-    draftActions: actions,
-    path: getPath(actions.getDraft().plan)!,
-  });
+  const getTarget = (siteId: SiteId) => ({ linkStore, siteId, draftActions: actions });
   return { ...actions, linkStore, getTarget };
 }
 
@@ -86,6 +81,46 @@ test('after an unsaved swap, the measurement is stored at the site where it was 
   const tower = { name: 'Tower', measurements: [MEASUREMENT] };
   expect(editor.linkStore.getLinks()[0].siteB).toMatchObject(tower);
   expect(editor.getDraft().plan.siteA).toMatchObject(tower);
+});
+
+test('after an unsaved correction of a site by 111 m, the saved link gets the measurement', async () => {
+  const editor = await openSavedLink();
+  editor.updatePlan((plan) => moveSite(plan, 'B', { lat: 0.001, lng: 0.1 }));
+
+  await recordMeasurement(editor.getTarget('B'), MEASUREMENT);
+
+  expect(editor.linkStore.getLinks()).toMatchObject([
+    { siteB: { lat: 0, measurements: [MEASUREMENT] } },
+  ]);
+});
+
+describe('after an unsaved move of a site by 5.6 km', () => {
+  const OTHER_POSITION = { lat: 0.05, lng: 0.1 };
+
+  test('a measurement goes into a new link, and the saved link is unchanged', async () => {
+    const editor = await openSavedLink();
+    const [savedLink] = editor.linkStore.getLinks();
+    editor.updatePlan((plan) => moveSite(plan, 'B', OTHER_POSITION));
+
+    await recordMeasurement(editor.getTarget('A'), MEASUREMENT);
+
+    expect(editor.linkStore.getLink(savedLink.id)).toEqual(savedLink);
+    expect(editor.linkStore.getLink(editor.getDraft().baseline!.id)).toMatchObject({
+      siteA: { measurements: [MEASUREMENT] },
+      siteB: OTHER_POSITION,
+    });
+  });
+
+  test('a deleted measurement leaves the draft, but stays in the saved link', async () => {
+    const editor = await openSavedLink();
+    await recordMeasurement(editor.getTarget('B'), MEASUREMENT);
+    editor.updatePlan((plan) => moveSite(plan, 'B', OTHER_POSITION));
+
+    await deleteMeasurement(editor.getTarget('B'), MEASUREMENT.id);
+
+    expect(editor.getDraft().plan.siteB.measurements).toBeUndefined();
+    expect(editor.linkStore.getLinks()[0].siteB.measurements).toEqual([MEASUREMENT]);
+  });
 });
 
 test('a link that was deleted meanwhile is created again with the measurement', async () => {
