@@ -3,12 +3,16 @@ import { router } from 'expo-router';
 
 import { createLevelLink } from '@/test/alignFixtures';
 import { fillFields } from '@/test/calculator';
+import { createFakeServices } from '@/test/fakes/services';
 import { changeSite } from '@/test/linkFixtures';
 import { pressControl } from '@/test/linkSteps';
 import { createServicesWithLocation, renderAlign } from '@/test/renderAlign';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 const NEAR_TOWER = { lat: 0, lng: 0.099 };
+const LINK_WITH_LANDMARK = changeSite(createLevelLink(), 'A', {
+  landmark: { name: 'Church tower', lat: 0.01, lng: 0.01 },
+});
 
 test('each end shows its own figures', async () => {
   await renderAlign({
@@ -47,10 +51,26 @@ test('a late GPS fix does not change the end once the user types', async () => {
 });
 
 test('an eastward link is aimed 45° right of a landmark to the north-east', async () => {
-  const landmark = { name: 'Church tower', lat: 0.01, lng: 0.01 };
-  await renderAlign({ link: changeSite(createLevelLink(), 'A', { landmark }) });
+  await renderAlign({ link: LINK_WITH_LANDMARK });
 
   expect(screen.getByText('Aim 45.0° right of Church tower')).toBeOnTheScreen();
+});
+
+describe('in a build without a map', () => {
+  test('marking a landmark is not offered', async () => {
+    await renderAlign({ services: { ...createFakeServices(), MapView: null } });
+
+    expect(screen.getByText('Without a compass')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Mark a landmark/)).toBeNull();
+  });
+
+  test('a landmark from another device gives its offset, but is no button', async () => {
+    const services = { ...createFakeServices(), MapView: null };
+    await renderAlign({ link: LINK_WITH_LANDMARK, services });
+
+    expect(screen.getByText('Aim 45.0° right of Church tower')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Church tower/ })).toBeNull();
+  });
 });
 
 test('the typed level survives a visit to the Map for a landmark', async () => {

@@ -41,7 +41,7 @@ const NOTICES: Record<Exclude<CompassStatus, keyof typeof HINTS>, NoticeProps> =
     tone: 'warning',
     icon: MapPinOff,
     title: 'Location is off for Clearhop',
-    message: 'The compass needs it. The figures below do not.',
+    message: 'Only the compass needs it.',
   },
   servicesOff: {
     tone: 'warning',

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { Row, RowList } from '@/components/ui/Row';
+import { useServices } from '@/context/services';
 import { useSettings } from '@/context/settings';
 import type { Alignment } from '@/lib/align/alignment';
 import { describeLandmark } from '@/lib/align/landmark';
@@ -27,21 +28,15 @@ interface ReferenceProps {
   alignment: Alignment;
 }
 
-function LandmarkRow({ alignment }: ReferenceProps): ReactElement {
+function LandmarkRow({ alignment, hasMap }: ReferenceProps & { hasMap: boolean }): ReactElement {
   const { siteId, landmark, position, trueAzimuthDeg } = alignment;
   const settings = useSettings();
-  const rowProps = {
-    icon: Flag,
-    // `navigate` would stack a second tab navigator on this screen.
-    onPress: (): void => router.dismissTo({ pathname: '/map', params: { landmark: siteId } }),
-  };
+  // `navigate` would stack a second tab navigator on this screen.
+  const openMap = (): void => router.dismissTo({ pathname: '/map', params: { landmark: siteId } });
+  const rowProps = { icon: Flag, onPress: hasMap ? openMap : undefined };
   if (landmark === null) {
     return (
-      <Row
-        {...rowProps}
-        label="Mark a landmark on the map"
-        detail="One that you can see from this end"
-      />
+      <Row {...rowProps} label="Mark a landmark on the map" detail="One visible from this end" />
     );
   }
 
@@ -50,7 +45,7 @@ function LandmarkRow({ alignment }: ReferenceProps): ReactElement {
     return (
       <Row
         {...rowProps}
-        label="Mark another landmark"
+        label={hasMap ? 'Mark another landmark' : 'No usable landmark'}
         detail={`${landmark.name} is too close to give a bearing`}
       />
     );
@@ -62,7 +57,7 @@ function LandmarkRow({ alignment }: ReferenceProps): ReactElement {
 function SunRow({ alignment }: ReferenceProps): ReactElement {
   const { status, azimuthDeg, elevationDeg } = useSunPosition(alignment.position);
   if (status !== 'usable') {
-    const detail = `It serves between the horizon and ${MAX_SUN_ELEVATION_DEG}°`;
+    const detail = `Usable from 0° to ${MAX_SUN_ELEVATION_DEG}° high`;
     return <Row icon={Sun} label={UNUSABLE_SUN_LABELS[status]} detail={detail} />;
   }
 
@@ -85,11 +80,14 @@ function SunRow({ alignment }: ReferenceProps): ReactElement {
 
 /** The bearing references that steel cannot disturb. */
 export function ReferencesCard({ alignment }: ReferenceProps): ReactElement {
+  // A build without a map cannot mark a landmark, but can receive one by sync or from a crew.
+  const hasMap = useServices().MapView !== null;
+  const hasLandmarkRow = hasMap || alignment.landmark !== null;
   return (
     <Card variant="rows">
       <RowList>
         <CardHeader title="Without a compass" className="py-3" />
-        <LandmarkRow alignment={alignment} />
+        {hasLandmarkRow && <LandmarkRow alignment={alignment} hasMap={hasMap} />}
         <SunRow alignment={alignment} />
       </RowList>
     </Card>
