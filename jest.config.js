@@ -76,6 +76,7 @@ module.exports = {
     createNativeProject('android', androidPreset, [
       ADAPTER_TESTS,
       '<rootDir>/components/{ui,map}/**/*.test.{ts,tsx}',
+      '<rootDir>/components/align/incomingUrl.test.tsx',
       '<rootDir>/test/acceptance/**/*.test.tsx',
     ]),
   ],

@@ -1,3 +1,4 @@
+import { signIn } from '@/test/browser/accountSteps';
 import {
   allowLocation,
   emitHeading,
@@ -8,6 +9,7 @@ import {
 import { fillFields, openSampleLink } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
 import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/linkSteps';
+import { createUniqueEmail } from '@/test/browser/mailbox';
 import { longPressMap } from '@/test/browser/mapSteps';
 
 test('offline, a saved link is aligned and recorded at both ends', async ({ page, context }) => {
@@ -46,6 +48,37 @@ test('offline, a saved link is aligned and recorded at both ends', async ({ page
   await expect(page.getByLabel('Reading: −45.0 dBm')).toBeVisible();
   await expect(page.getByLabel('Reading: −46.0 dBm')).toBeVisible();
   await expect(page.getByText('At Ridge, dry')).toBeVisible();
+});
+
+test('sync keeps the offline readings of two crews, and not one that was deleted', async ({
+  page,
+  secondPage,
+}) => {
+  const devices = [page, secondPage];
+  const email = createUniqueEmail();
+  await secondPage.goto('/');
+  await signIn(secondPage, email);
+  await openSampleLink(page);
+  await signIn(page, email);
+  await page.getByRole('tab', { name: 'Calculator' }).click();
+  await getButton(page, 'Align on site').click();
+  await recordMeasurement(page, '-70');
+  await secondPage.getByRole('tab', { name: 'Links' }).click();
+  await getLinkRow(secondPage, 'Ridge – Water tower').click();
+  await getButton(secondPage, 'Align on site').click();
+  await secondPage.getByRole('radio', { name: 'At Water tower' }).click();
+  await expect(secondPage.getByLabel('Reading: −70.0 dBm')).toBeVisible();
+
+  for (const device of devices) await device.context().setOffline(true);
+  await getButton(page, 'Delete the reading of −70.0 dBm').click();
+  await getButton(page, 'Delete reading').click();
+  await expect(getButton(page, 'Delete reading')).toBeHidden();
+  await recordMeasurement(page, '-45');
+  await recordMeasurement(secondPage, '-46');
+  for (const device of devices) await device.context().setOffline(false);
+
+  await expect(page.getByLabel(/^Reading: /)).toHaveText(['−45.0 dBm', '−46.0 dBm']);
+  await expect(secondPage.getByLabel(/^Reading: /)).toHaveText(['−46.0 dBm', '−45.0 dBm']);
 });
 
 test('the other crew pastes the message offline and sees the same figures', async ({

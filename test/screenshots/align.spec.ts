@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Handoff } from '@/lib/align/handoff';
+import { MAX_CODE_LENGTH } from '@/lib/align/handoffUrl';
 import { SAMPLE_DRAFT } from '@/lib/draft/draft';
 import type { DraftSite } from '@/lib/link/draftPlan';
 import { updateSite } from '@/lib/link/editPlan';
@@ -9,12 +10,13 @@ import { createLevelLink, createTestHandoff, getHandoffRoute } from '@/test/alig
 import {
   allowLocation,
   emitHeading,
+  pasteHandoff,
   readMagneticAzimuthDeg,
   recordMeasurement,
 } from '@/test/browser/alignSteps';
 import { fillFields } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
-import { test } from '@/test/browser/fixtures';
+import { expect, test } from '@/test/browser/fixtures';
 import { getButton, seedLinks, seedStorage } from '@/test/browser/linkSteps';
 import { changeSite, createMeasurement } from '@/test/linkFixtures';
 
@@ -99,6 +101,42 @@ test('a sensor that does not respond', async ({ page }) => {
   await openAlign(page);
   await page.getByText('The compass is not responding').waitFor();
   await capture(page, 'align-no-heading');
+});
+
+test('location denied, and location services off', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: 'denied' }) as PermissionStatus;
+  });
+  await openAlign(page);
+  await getButton(page, 'Open settings').waitFor();
+  await capture(page, 'align-permission-denied');
+
+  await page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'geolocation'));
+  await page.reload();
+  await page.getByText('Location is switched off on this phone').waitFor();
+  await capture(page, 'align-services-off');
+});
+
+test('an expired magnetic model, at night', async ({ page, consoleProblems }) => {
+  await openAlign(page);
+  await page.clock.setSystemTime(new Date('2030-07-02T06:00:00Z'));
+  await page.reload();
+  await page.getByText(/^The magnetic model has expired/).waitFor();
+  await capture(page, 'align-model-expired', { height: 1400 });
+
+  // magvar warns about a date outside the model's validity.
+  for (const warning of consoleProblems.splice(0)) expect(warning).toMatch(/WMM/);
+});
+
+test('a link from a newer version, and one that is too large', async ({ page }) => {
+  await page.goto('/plan?code=2-A');
+  await page.getByText('This link needs a newer Clearhop').waitFor();
+  await capture(page, 'align-handoff-newer-version');
+
+  await getButton(page, 'Back').click();
+  await pasteHandoff(page, `clearhop://plan?code=1-${'A'.repeat(MAX_CODE_LENGTH)}`);
+  await page.getByText('This link is too large').waitFor();
+  await capture(page, 'align-handoff-too-large');
 });
 
 test('nothing to align, nothing to paste, and a damaged link', async ({ page }) => {
