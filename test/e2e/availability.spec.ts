@@ -16,8 +16,9 @@ test('a pasted radio misses the target in the real climate, until a suggestion i
   await page.getByRole('button', { name: 'Use these modes' }).click();
   await page.getByRole('button', { name: 'Save radio' }).click();
   await page.getByRole('radio', { name: 'Pasted radio' }).click();
+  await page.getByRole('button', { name: 'Replace radio' }).click();
 
-  await expect(page.getByLabel(/^72\.5 Mbit\/s, QPSK: 99\.98\d%$/)).toBeVisible();
+  await expect(page.getByLabel(/^72\.5 Mbit\/s, QPSK: 99\.98\d%, Below 99\.99%$/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Apply: 0.9 m antennas at both ends' }).click();
   await page.getByRole('button', { name: 'Back' }).click();

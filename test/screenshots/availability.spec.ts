@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { fillFields, openSampleLink } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
@@ -21,7 +21,7 @@ async function setThreshold(page: Page, text: string) {
   await page.getByText('Over an average year').scrollIntoViewIfNeeded();
 }
 
-test('target met, target missed, a bound, and no margin', async ({ page }) => {
+test('target met, target missed, both bounds, and no margin', async ({ page }) => {
   await openSampleLink(page);
   await pressButton(page, /^Availability/);
   await expect(page.getByText('Capacity', { exact: true })).toBeVisible();
@@ -32,6 +32,9 @@ test('target met, target missed, a bound, and no margin', async ({ page }) => {
 
   await setThreshold(page, '-115');
   await capture(page, 'availability-bound');
+
+  await setThreshold(page, '-44.5');
+  await capture(page, 'availability-upper-bound');
 
   await setThreshold(page, '-40');
   await capture(page, 'availability-no-margin');
