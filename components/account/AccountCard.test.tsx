@@ -49,6 +49,17 @@ test('a failed run is explained until one succeeds', async () => {
   expect(screen.queryByText('Can’t reach the server')).toBeNull();
 });
 
+test('a failure is no longer shown while its retry uploads', async () => {
+  const problem = { kind: 'timeout' } as const;
+  const { api } = await openSettings({ method: 'putLink', times: 1, problem });
+  api.addFault({ method: 'putLink', delayMs: 3000 });
+
+  await advanceTime(6000);
+
+  expect(screen.getByText('Syncing… · 1 pending')).toBeOnTheScreen();
+  expect(screen.queryByText('Can’t reach the server')).toBeNull();
+});
+
 test('a link refused for the limit shows the reason in Settings and in its row', async () => {
   const problem = { kind: 'rejected', code: 'link_limit_reached' } as const;
   await openSettings({ method: 'putLink', problem });

@@ -21,7 +21,7 @@ const checkpointsSchema = z.record(z.string(), checkpointSchema.optional());
 
 export interface SyncState {
   isSyncing: boolean;
-  /** Why the last run stopped early. */
+  /** Why the last run stopped early. The next successful pull clears it. */
   problem: SyncProblem | null;
   /** The conflict copies that the last run made. */
   conflictCopies: readonly Link[];
@@ -70,7 +70,10 @@ export async function loadSyncEngine(options: SyncEngineOptions): Promise<SyncEn
     const { userId } = run.session;
     try {
       const cursor = await pullChanges(run, store.getState().checkpoints[userId]?.cursor ?? null);
-      if (cursor !== null) updateCheckpoint(userId, { cursor });
+      if (cursor !== null) {
+        updateCheckpoint(userId, { cursor });
+        setState({ problem: null });
+      }
       await pushChanges(run);
       if (cursor === null) return { kind: 'unsupportedLink' };
       updateCheckpoint(userId, { lastSyncAt: new Date().toISOString() });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL } from '@/dev/addresses';
-import { requestCode, signIn } from '@/test/browser/accountSteps';
+import { requestCode } from '@/test/browser/accountSteps';
 import { getField, openSampleLink } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
 import { expect, test } from '@/test/browser/fixtures';
@@ -89,17 +89,15 @@ test('account card', async ({ page, context }) => {
 
 test('account deleted on another device', async ({ page }) => {
   await page.goto('/');
-  await signIn(page, createUniqueEmail());
   await stubResponse(page, '/links*', 401, { code: 'account_deleted' });
-  await getButton(page, 'Sync now').click();
+  await page.keyboard.type(await requestCode(page, createUniqueEmail()));
   await captureAfterText(page, 'Your account was deleted', 'account-deleted');
 });
 
 test('server failure, then cloud saving switched off, while signed in', async ({ page }) => {
   await page.goto('/');
-  await signIn(page, createUniqueEmail());
   await stubResponse(page, '/links*', 503, { code: 'service_unavailable' });
-  await getButton(page, 'Sync now').click();
+  await page.keyboard.type(await requestCode(page, createUniqueEmail()));
   await captureAfterText(page, 'The server had a problem', 'account-server-error');
 
   // The automatic retry gets this response.
