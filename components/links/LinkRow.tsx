@@ -1,4 +1,3 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -22,6 +21,7 @@ import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
 
 import { SwipeToDelete } from './SwipeToDelete';
 import { useLinkActions } from './useLinkActions';
+import type { SwipedChangeHandler } from './useSwipedRow';
 
 const SYNC_BADGES = {
   local: { tone: 'neutral', icon: Smartphone, label: 'Local' },
@@ -33,6 +33,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface LinkRowProps extends LinkListItem {
   nowMs: number;
+  isSwiped: boolean;
+  onSwipedChange: SwipedChangeHandler;
 }
 
 export const LinkRow = memo(function LinkRow({
@@ -42,11 +44,11 @@ export const LinkRow = memo(function LinkRow({
   clearanceStatus,
   isChecking,
   nowMs,
+  isSwiped,
+  onSwipedChange,
 }: LinkRowProps): ReactElement {
   const { openLink, showLinkMenu, deleteAfterConfirmation } = useLinkActions(link);
   const { badge, note } = useLinkSyncStatus(link);
-  // Disables the row, so that the release which ends a swipe does not count as a press.
-  const [isSwiped, setIsSwiped] = useRecyclingState(false, [link.id]);
   const syncBadge = SYNC_BADGES[badge];
   const details = [
     formatDistance(distanceKm, useSettings()),
@@ -56,7 +58,12 @@ export const LinkRow = memo(function LinkRow({
   const clearanceColor = getClearanceColor(clearanceStatus);
 
   return (
-    <SwipeToDelete itemId={link.id} onSwipedChange={setIsSwiped} onDelete={deleteAfterConfirmation}>
+    <SwipeToDelete
+      itemId={link.id}
+      isSwiped={isSwiped}
+      onSwipedChange={onSwipedChange}
+      onDelete={deleteAfterConfirmation}
+    >
       <View className="bg-surface">
         <Pressable
           role="button"
@@ -67,6 +74,7 @@ export const LinkRow = memo(function LinkRow({
           onAccessibilityAction={({ nativeEvent }) => {
             if (nativeEvent.actionName === 'delete') deleteAfterConfirmation();
           }}
+          // The release that ends a swipe must not count as a press.
           disabled={isSwiped}
           onPress={openLink}
           onLongPress={showLinkMenu}

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL } from '@/dev/addresses';
+import { SAMPLE_DRAFT } from '@/lib/draft/draft';
+import { encodeRecord } from '@/lib/storage/record';
 import { fillFields, getField, openSampleLink } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
 import {
@@ -9,12 +11,30 @@ import {
   getLinkRow,
   saveDraftAs,
   seedLinks,
+  seedStorage,
   swipeLeft,
 } from '@/test/browser/linkSteps';
 import { FIELD_TEXTS } from '@/test/fieldTexts';
 
 async function getRowTop(page: Page, name: string) {
   return (await getLinkRow(page, name).boundingBox())!.y;
+}
+
+async function getRowLeft(page: Page, name: string) {
+  return Math.round((await getLinkRow(page, name).boundingBox())!.x);
+}
+
+/** Lists "Link 1" to "Link 60" and swipes the first open. Returns the left edge of a closed row. */
+async function swipeFirstRow(page: Page) {
+  const seeds = Array.from({ length: 60 }, (_, index) => createSampleVariant(`Link ${index + 1}`));
+  await seedLinks(page, seeds);
+  await page.goto('/links');
+  await expect(page.getByRole('radio', { name: 'Clear, 60' })).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('progressbar')).toBeHidden({ timeout: 60_000 });
+  const closedLeft = await getRowLeft(page, 'Link 1');
+  await swipeLeft(page, getLinkRow(page, 'Link 1'));
+  await expect.poll(() => getRowLeft(page, 'Link 1')).toBeLessThan(closedLeft);
+  return closedLeft;
 }
 
 test('check 7: a saved link restores every field after the form is cleared', async ({ page }) => {
@@ -70,6 +90,46 @@ test('releasing a swipe does not open the link, and a later tap does', async ({ 
 
   await getLinkRow(page, 'Depot').click();
   await expect(page).toHaveURL('/');
+});
+
+test('swiping a second row closes the first', async ({ page }) => {
+  const closedLeft = await swipeFirstRow(page);
+  await swipeLeft(page, getLinkRow(page, 'Link 3'));
+
+  await expect.poll(() => getRowLeft(page, 'Link 1')).toBe(closedLeft);
+  expect(await getRowLeft(page, 'Link 3')).toBeLessThan(closedLeft);
+});
+
+test('a swiped row that was recycled comes back closed and can be opened', async ({ page }) => {
+  const closedLeft = await swipeFirstRow(page);
+  await getField(page, 'Search links').fill('60');
+  await expect.poll(() => getRowLeft(page, 'Link 60')).toBe(closedLeft);
+  await getField(page, 'Search links').fill('');
+
+  await expect.poll(() => getRowLeft(page, 'Link 1')).toBe(closedLeft);
+  await getLinkRow(page, 'Link 1').tap();
+  await expect(getField(page, 'Link name')).toHaveValue('Link 1');
+});
+
+test('a link that is saved and closed before its profile arrives opens whole offline', async ({
+  page,
+}) => {
+  const profileUrl = `${API_URL}/profile?*`;
+  await page.route(profileUrl, (route) => route.fulfill({ status: 202, json: { retryAfterS: 1 } }));
+  await seedStorage(page, [['draft', encodeRecord(SAMPLE_DRAFT)]]);
+  await page.goto('/');
+  await expect(page.getByText('Downloading terrain…')).toBeVisible();
+  await saveDraftAs(page, 'Ridge');
+  await getButton(page, 'Load').click();
+  await getButton(page, 'New link').click();
+  await page.unroute(profileUrl);
+  await getButton(page, 'Load').click();
+  await expect(getLinkRow(page, 'Ridge')).toContainText('Clear');
+
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+  await getLinkRow(page, 'Ridge').tap();
+  await expect(page.getByText('Path clear', { exact: true })).toBeVisible();
 });
 
 test('a link saved online opens with its profile when the server is unreachable', async ({
