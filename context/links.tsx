@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { Link } from '@/lib/link/schema';
 import { type LinkStore, loadLinkStore } from '@/lib/storage/linkStore';
 
+import { useStoreWhileFocused } from './screenFocus';
 import { useServices } from './services';
 import { useAsyncInitialization } from './useAsyncInitialization';
 import { useRequiredContext } from './useRequiredContext';
@@ -21,10 +22,10 @@ export function useLinkStore(): LinkStore {
   return useRequiredContext(LinksContext, 'LinksProvider');
 }
 
-/** Live links, the last edited first. */
+/** Live links, the last edited first. Background writes do not re-render a hidden screen. */
 export function useLinks(): readonly Link[] {
   const store = useLinkStore();
-  return useStore(store, store.getLinks);
+  return useStoreWhileFocused(store, store.getLinks);
 }
 
 export function useUnreadableLinkCount(): number {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useReducer } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { useLinkStore } from '@/context/links';
 import { useTerrainLoader } from '@/context/linkTerrain';
@@ -12,20 +12,28 @@ export function useThumbnails(): Thumbnails {
   const { profiles } = useTerrainLoader();
   const { kFactor } = useSettings();
   const isFocused = useIsScreenFocused();
-  const [changeCount, countChange] = useReducer((count: number) => count + 1, 0);
+  // Not state: each background download would then re-render the hidden list.
+  const focusSignalRef = useRef<AbortSignal>(null);
   const store = useMemo(
     () => createThumbnailStore({ linkStore, profiles, kFactor }),
     [linkStore, profiles, kFactor],
   );
 
-  useEffect(() => store.followChanges(countChange), [store]);
+  useEffect(
+    () =>
+      store.followChanges(() => {
+        if (focusSignalRef.current) void store.computeMissing(focusSignalRef.current);
+      }),
+    [store],
+  );
 
   useEffect(() => {
     if (!isFocused) return undefined;
     const controller = new AbortController();
+    focusSignalRef.current = controller.signal;
     void store.computeMissing(controller.signal);
     return () => controller.abort();
-  }, [changeCount, isFocused, store]);
+  }, [isFocused, store]);
 
   return useStoreWhileFocused(store, (thumbnails) => thumbnails);
 }

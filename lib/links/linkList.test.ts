@@ -46,6 +46,7 @@ test.each([
   ['john’s', "St John's"],
   ['(2)', 'Depot (2)'],
   ['москва', 'Москва'],
+  ['ΚΑΣ', 'Κάστρο'],
 ])('searching for "%s" finds only "%s"', (searchText, name) => {
   expect(getNames(searchItems(createItems([[name], ['Quarry']]), searchText))).toEqual([name]);
 });
@@ -62,4 +63,13 @@ test.each([
 test('a link whose status is not computed yet is filtered as unknown, not as clear', () => {
   expect(getNames(filterItems(ITEMS, 'clear'))).toEqual(['Site 10', 'Évora']);
   expect(getNames(filterItems(ITEMS, 'unknown'))).toEqual(['site 2']);
+});
+
+test('only the item whose status has arrived is replaced', () => {
+  const links = createItems([['First'], ['Second']]).map((item) => item.link);
+  const previousItems = createListItems(links, new Map());
+  const items = createListItems(links, new Map([['First', null]]));
+
+  expect(items[0].isChecking).toBe(false);
+  expect(items[1]).toBe(previousItems[1]);
 });

@@ -17,52 +17,45 @@ export const CLEARANCE_STATUSES: readonly ClearanceStatus[] = [
 export type SortOrder = 'lastEdit' | 'name' | 'distance' | 'clearanceStatus';
 export type ClearanceFilter = ClearanceStatus | 'all';
 
-interface LinkKeys {
+export interface LinkListItem {
+  link: Link;
   distanceKm: number;
   foldedName: string;
   /** `foldedName` with padded numbers, so that "Site 2" precedes "Site 10". */
   sortableName: string;
-}
-
-export interface LinkListItem extends LinkKeys {
-  link: Link;
   thumbnail: Thumbnail | null;
   /** 'unknown' without a profile, and while `isChecking`. */
   clearanceStatus: ClearanceStatus;
   isChecking: boolean;
 }
 
-// A link object is immutable, so each version's keys are derived once.
-const keyCache = new WeakMap<Link, LinkKeys>();
+// An item keeps its identity until its link or thumbnail changes, so FlashList skips its row.
+const itemCache = new WeakMap<Link, LinkListItem>();
 
-function getLinkKeys(link: Link): LinkKeys {
-  const cachedKeys = keyCache.get(link);
-  if (cachedKeys) return cachedKeys;
+function getListItem(link: Link, thumbnails: Thumbnails): LinkListItem {
+  const thumbnail = thumbnails.get(link.id) ?? null;
+  const isChecking = !thumbnails.has(link.id);
+  const cachedItem = itemCache.get(link);
+  if (cachedItem?.thumbnail === thumbnail && cachedItem.isChecking === isChecking) {
+    return cachedItem;
+  }
 
   const foldedName = foldText(link.name);
-  const keys = {
+  const item = {
+    link,
     distanceKm: computeDistanceKm(link.siteA, link.siteB),
     foldedName,
     sortableName: foldedName.replace(/\d+/g, (digits) => digits.padStart(12, '0')),
+    thumbnail,
+    clearanceStatus: thumbnail?.clearanceStatus ?? 'unknown',
+    isChecking,
   };
-  keyCache.set(link, keys);
-  return keys;
+  itemCache.set(link, item);
+  return item;
 }
 
 export function createListItems(links: readonly Link[], thumbnails: Thumbnails): LinkListItem[] {
-  return links.map((link) => {
-    const { distanceKm, foldedName, sortableName } = getLinkKeys(link);
-    const thumbnail = thumbnails.get(link.id);
-    return {
-      link,
-      distanceKm,
-      foldedName,
-      sortableName,
-      thumbnail: thumbnail ?? null,
-      clearanceStatus: thumbnail?.clearanceStatus ?? 'unknown',
-      isChecking: thumbnail === undefined,
-    };
-  });
+  return links.map((link) => getListItem(link, thumbnails));
 }
 
 type Comparator = (first: LinkListItem, second: LinkListItem) => number;

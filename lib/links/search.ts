@@ -3,8 +3,9 @@ import deburr from 'lodash/deburr';
 /** Drops case and accents, and maps dashes and apostrophes to the ones on a phone's keyboard. */
 export function foldText(text: string): string {
   // NFD splits off stacked accents, as in Vietnamese. `deburr` also maps letters such as đ and ø.
+  // Upper case, because Greek has two lower-case sigmas.
   return deburr(text.normalize('NFD'))
-    .toLowerCase()
+    .toUpperCase()
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[‘’]/g, "'");
 }
