@@ -25,7 +25,7 @@ const STOP_NOTICES: Record<StopReason, NoticeProps> = {
     tone: 'warning',
     icon: CloudOff,
     title: 'Terrain is still to load for',
-    message: 'It will load when you are back online.',
+    message: 'There is no connection to the server.',
   },
   unavailable: {
     tone: 'warning',

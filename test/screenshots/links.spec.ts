@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { API_URL } from '@/dev/addresses';
 import { getField, openSampleLink } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
@@ -11,6 +13,7 @@ import {
   seedStorage,
   swipeLeft,
 } from '@/test/browser/linkSteps';
+import { createLinkContents } from '@/test/linkFixtures';
 import { createLinkEntries, type LinkSeed } from '@/test/linkRecords';
 
 const HOUR_MS = 3_600_000;
@@ -33,6 +36,10 @@ const LINKS: LinkSeed[] = [
     ageMs: 9000 * HOUR_MS,
   },
 ];
+
+function failProfileRequests(page: Page, status: number, code: string) {
+  return page.route(`${API_URL}/profile?*`, (route) => route.fulfill({ status, json: { code } }));
+}
 
 test('list, swipe, menus and search', async ({ page }) => {
   await seedLinks(page, LINKS);
@@ -90,6 +97,56 @@ test('terrain loading, canceled and offline', async ({ page }) => {
   await getButton(page, 'Resume').click();
   await expect(page.getByText(/^Terrain is still to load/)).toBeVisible();
   await capture(page, 'links-offline');
+});
+
+test('terrain rate-limited and unavailable', async ({ page }) => {
+  await seedLinks(page, LINKS);
+  await failProfileRequests(page, 503, 'terrain_unavailable');
+  await page.goto('/links');
+  await expect(page.getByText(/^Terrain is unavailable/)).toBeVisible();
+  await capture(page, 'links-unavailable');
+
+  await failProfileRequests(page, 429, 'rate_limited');
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText(/^The server asked for a pause/)).toBeVisible();
+  await capture(page, 'links-rate-limited');
+});
+
+test('terrain that cannot be stored', async ({ page }) => {
+  await seedLinks(page, LINKS);
+  await page.addInitScript(() => {
+    Cache.prototype.put = () => Promise.reject(new Error('Simulated file write failure'));
+  });
+  await page.goto('/links');
+  await expect(page.getByText(/^Terrain could not be stored/)).toBeVisible();
+  await capture(page, 'links-write-failed');
+});
+
+test('verdicts being computed after a change of the k-factor', async ({ page }) => {
+  await seedLinks(page, LINKS);
+  await page.goto('/links');
+  await expect(page.getByRole('radio', { name: 'Not checked, 1' })).toBeVisible();
+  await page.getByRole('radio', { name: /^Clear/ }).click();
+  await page.evaluate(() => {
+    Cache.prototype.match = () => new Promise(() => {});
+  });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getField(page, 'k-factor').fill('1');
+  await page.getByRole('tab', { name: 'Links' }).click();
+  await expect(page.getByText('Checking paths…')).toBeVisible();
+  await capture(page, 'links-checking-filtered');
+
+  await page.getByRole('radio', { name: /^All/ }).click();
+  await capture(page, 'links-checking');
+});
+
+test('the limit of 500 links', async ({ page }) => {
+  await seedLinks(page, createLinkContents(500));
+  await openSampleLink(page);
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Save link').click();
+  await expect(page.getByText(/^You can keep up to 500/)).toBeVisible();
+  await capture(page, 'save-limit');
 });
 
 test('unreadable record and refused upload', async ({ page }) => {

@@ -47,6 +47,14 @@ test('a link, its layers and its sheets', async ({ page, context }) => {
   await capture(page, 'map-drag-undo');
 });
 
+test('under a status bar and above a home indicator', async ({ page, context }) => {
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59, bottom: 34 } });
+  await openMap(page);
+  await expect(getMarker(page, 'Critical point')).toBeVisible();
+  await capture(page, 'map-safe-area');
+});
+
 test('a blocked path with long names and a landmark', async ({ page }) => {
   await openMap(page, {
     siteA: { name: LONG_NAME, landmark: { name: LONG_NAME, lat: 36.21, lng: -84.22 } },
