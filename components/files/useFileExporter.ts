@@ -1,4 +1,5 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import chunk from 'lodash/chunk';
 
 import { useShowToast } from '@/components/ui/useShowToast';
 import { useServices } from '@/context/services';
@@ -33,6 +34,8 @@ const MIME_TYPES = {
 
 /** From this many links, the analysis takes long enough on a phone to need a message. */
 const MIN_SLOW_LINK_COUNT = 30;
+/** The screen responds between batches. Reading one link at a time would wait for a render each. */
+const BATCH_SIZE = 20;
 
 /** The Calculator's profile comes first, so that an export agrees with the screen. */
 async function findProfile(
@@ -51,15 +54,18 @@ export function useFileExporter(): FileExporter {
   const queryClient = useQueryClient();
   const showToast = useShowToast();
 
-  /** One link at a time, so that the screen responds between them. */
+  async function loadAnalysis(link: LinkContent): Promise<AnalyzedLink> {
+    const profile = await findProfile(queryClient, profileFiles, link);
+    return { link, analysis: analyzeLink(link, profile, settings) };
+  }
+
   async function analyzeLinks(links: readonly LinkContent[]): Promise<AnalyzedLink[]> {
     if (links.length >= MIN_SLOW_LINK_COUNT) {
       showToast({ tone: 'info', message: `Preparing ${links.length} links…` });
     }
     const analyzedLinks: AnalyzedLink[] = [];
-    for (const link of links) {
-      const profile = await findProfile(queryClient, profileFiles, link);
-      analyzedLinks.push({ link, analysis: analyzeLink(link, profile, settings) });
+    for (const batch of chunk(links, BATCH_SIZE)) {
+      analyzedLinks.push(...(await Promise.all(batch.map(loadAnalysis))));
     }
     return analyzedLinks;
   }
@@ -88,7 +94,7 @@ export function useFileExporter(): FileExporter {
   return {
     exportReport: (link) =>
       runExport(async () => {
-        const [analyzedLink] = await analyzeLinks([link]);
+        const analyzedLink = await loadAnalysis(link);
         const html = writeReport({ ...analyzedLink, settings, time: new Date() });
         await files.sharePdf({ fileName: createFileName(link.name, 'pdf'), html });
       }),
