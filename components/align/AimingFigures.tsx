@@ -11,7 +11,8 @@ import type { Alignment } from '@/lib/align/alignment';
 import { formatAlignment, listMagneticWarnings } from '@/lib/align/describeAlignment';
 
 /** Minimum widths keep the columns of both rows in line, and let large text wrap. */
-const COLUMN_MIN_WIDTHS = ['27%', '30%', '0%'] as const;
+const COLUMN_MIN_WIDTHS = ['31%', '28%', '0%'] as const;
+const NARROW_COLUMN_MIN_WIDTHS = ['27%', '30%', '0%'] as const;
 
 interface FigureRowProps {
   variant: TextVariant;
@@ -19,10 +20,11 @@ interface FigureRowProps {
 }
 
 function FigureRow({ variant, figures }: FigureRowProps): ReactElement {
+  const minWidths = useIsNarrowScreen() ? NARROW_COLUMN_MIN_WIDTHS : COLUMN_MIN_WIDTHS;
   return (
     <View className="flex-row flex-wrap gap-2">
       {figures.map(({ label, text }, index) => (
-        <View key={label} style={{ minWidth: COLUMN_MIN_WIDTHS[index] }}>
+        <View key={label} style={{ minWidth: minWidths[index] }}>
           <Text variant="label" color="muted">
             {label}
           </Text>
