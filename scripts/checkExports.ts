@@ -1,6 +1,6 @@
 /** Builds the iOS and Android release bundles, and fails if either holds development code. */
 import { execSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { OFFLINE_EXPO_ENVIRONMENT } from '@/dev/environment';
@@ -11,6 +11,9 @@ const PLATFORMS = ['ios', 'android'];
 /** Paths in a source map are relative to the project root, with a leading slash. */
 const ENTRY_POINT = '/index.tsx';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|bench|scripts)\/|\.(test|spec)\.tsx?$/;
+
+/** A color variable that occurs only in the compiled stylesheet. */
+const STYLESHEET_MARKER = '--primarySubtle';
 
 function readOutputJson<T>(relativePath: string): T {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8')) as T;
@@ -25,7 +28,12 @@ function checkBundle(platform: string, bundlePath: string): void {
   if (developmentSources.length > 0) {
     throw new Error(`The ${platform} bundle includes ${developmentSources.join(', ')}.`);
   }
-  const sizeMb = statSync(path.join(OUTPUT_DIRECTORY, bundlePath)).size / 1e6;
+  const bundle = readFileSync(path.join(OUTPUT_DIRECTORY, bundlePath));
+  // nativewind empties its compiled stylesheet whenever another process loads the Metro config.
+  if (!bundle.includes(STYLESHEET_MARKER)) {
+    throw new Error(`The ${platform} bundle has no stylesheet: ${STYLESHEET_MARKER} is missing.`);
+  }
+  const sizeMb = bundle.length / 1e6;
   console.log(
     `${platform}: ${sizeMb.toFixed(2)} MB, ${sources.length} modules, none from dev/ or test/`,
   );

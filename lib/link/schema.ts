@@ -24,7 +24,7 @@ export const nameSchema = z
 
 const timestampSchema = z.iso.datetime();
 
-export const coordinatesSchema = z.object({
+const coordinatesSchema = z.object({
   lat: createQuantitySchema('lat'),
   lng: createQuantitySchema('lng'),
 });
@@ -125,7 +125,6 @@ export const linkSchema = linkPlanSchema.safeExtend({
   deletedAt: timestampSchema.nullable(),
 });
 
-export type DatasheetGain = z.infer<typeof datasheetGainSchema>;
 export type Landmark = z.infer<typeof landmarkSchema>;
 export type Measurement = z.infer<typeof measurementSchema>;
 export type Site = z.infer<typeof siteSchema>;

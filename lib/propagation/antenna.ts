@@ -1,6 +1,6 @@
 const SPEED_OF_LIGHT_M_PER_S = 299_792_458;
 
-export function computeWavelengthM(freqGHz: number): number {
+function computeWavelengthM(freqGHz: number): number {
   return SPEED_OF_LIGHT_M_PER_S / (freqGHz * 1e9);
 }
 
