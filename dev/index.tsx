@@ -1,5 +1,6 @@
 /** Entry point of the browser preview: the phone's app and the real server, with fake devices. */
 import '@expo/metro-runtime';
+import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import noop from 'lodash/noop';
