@@ -1,5 +1,6 @@
 import { fillFields, getField, openSampleLink } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
+import { saveDraftAs } from '@/test/browser/linkSteps';
 
 test('the sample link shows its distance, ground and profile from the real server', async ({
   page,
@@ -19,9 +20,9 @@ test('the summary line shows the effect of a field far below the profile card', 
 
   await fillFields(page, { 'Transmit power': '10' });
 
-  // 10 dBm + 2 × 38.48 dBi − 139.27 dB − 1 dB, less about 0.6 dB of gases.
+  // 10 dBm + 2 × 38.48 dBi − 139.28 dB − 1 dB, less 0.56 dB of gases (0.046 dB/km at 463 m).
   await expect(
-    page.getByLabel('Summary').getByLabel(/^Expected on site: −53\.9\d dBm/),
+    page.getByLabel('Summary').getByLabel(/^Expected on site: −53\.88 dBm/),
   ).toBeInViewport();
 });
 
@@ -33,6 +34,46 @@ test('Save scrolls to the first invalid field', async ({ page }) => {
 
   await expect(getField(page, 'Site B antenna height')).toBeFocused();
   await expect(getField(page, 'Site B antenna height')).toBeInViewport();
+});
+
+test('Save scrolls an invalid field out from under the summary line', async ({ page }) => {
+  await openSampleLink(page);
+  const field = getField(page, 'Frequency');
+  await field.fill('0');
+  await field.evaluate((input) => input.scrollIntoView());
+
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  const summaryBox = (await page.getByLabel('Summary').boundingBox())!;
+  await expect
+    .poll(async () => (await field.boundingBox())!.y)
+    .toBeGreaterThan(summaryBox.y + summaryBox.height);
+});
+
+test('a field stays still while a half-typed longitude makes the path very long', async ({
+  page,
+}) => {
+  await openSampleLink(page);
+  const field = getField(page, 'Site A longitude');
+  const initialBox = await field.boundingBox();
+
+  await field.fill('8');
+
+  await expect(page.getByText('Too long for a profile')).toBeVisible();
+  expect(await field.boundingBox()).toEqual(initialBox);
+});
+
+test('the tabs take touches while a toast is shown', async ({ page }) => {
+  await openSampleLink(page);
+  await saveDraftAs(page, 'Ridge');
+  await page.getByText('Saved “Ridge”').hover();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const tab = page.getByRole('tab', { name: 'Links' });
+
+  // Without `force`, Playwright would wait until nothing covers the tab.
+  await tab.click({ force: true });
+
+  await expect(tab).toHaveAttribute('aria-selected', 'true');
 });
 
 test('a site outside the terrain data asks for a typed elevation', async ({ page }) => {
