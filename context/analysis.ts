@@ -1,17 +1,18 @@
 import memoizeOne from 'memoize-one';
 
-import { analyzeLink, type LinkAnalysis } from '@/lib/link/analyzeLink';
+import { createLinkAnalyzer, type LinkAnalysis } from '@/lib/link/analyzeLink';
 
 import { useDraft } from './draft';
 import { useProfileRequest } from './draftTerrain';
 import { useSettings } from './settings';
 
 // Shared by all callers, so that one edit causes one calculation.
-const analyzeDraft = memoizeOne(analyzeLink);
+const getLinkAnalyzer = memoizeOne(createLinkAnalyzer);
 
 /** Every result of the open link. The caller re-renders on each edit while its screen is focused. */
 export function useLinkAnalysis(): LinkAnalysis {
   const plan = useDraft((draft) => draft.plan);
   const { data: profile } = useProfileRequest();
-  return analyzeDraft(plan, profile, useSettings());
+  const analyzePlan = getLinkAnalyzer(profile, useSettings());
+  return analyzePlan(plan);
 }

@@ -4,8 +4,7 @@ import { useDraft } from '@/context/draft';
 import { useProfileRequest } from '@/context/draftTerrain';
 import { useSettings } from '@/context/settings';
 import { useIsSettled } from '@/context/useIsSettled';
-import type { AnalyzePlan } from '@/lib/availability/compareAntennas';
-import { analyzeLink } from '@/lib/link/analyzeLink';
+import { type AnalyzePlan, createLinkAnalyzer } from '@/lib/link/analyzeLink';
 import type { DraftPlan } from '@/lib/link/draftPlan';
 
 const DEBOUNCE_MS = 150;
@@ -24,8 +23,9 @@ export function useAlternatives<T>(
   const isSettled = useIsSettled(currentPlan, DEBOUNCE_MS);
   if (isSettled && settledPlan !== currentPlan) setSettledPlan(currentPlan);
 
+  const analyzePlan = useMemo(() => createLinkAnalyzer(profile, settings), [profile, settings]);
   return useMemo(
-    () => computeAlternatives(settledPlan, (plan) => analyzeLink(plan, profile, settings)),
-    [computeAlternatives, settledPlan, profile, settings],
+    () => computeAlternatives(settledPlan, analyzePlan),
+    [computeAlternatives, settledPlan, analyzePlan],
   );
 }

@@ -1,11 +1,8 @@
 import { getEntryValue } from '@/lib/input/numberEntry';
-import type { LinkAnalysis } from '@/lib/link/analyzeLink';
+import type { AnalyzePlan, LinkAnalysis } from '@/lib/link/analyzeLink';
 import type { DraftPlan } from '@/lib/link/draftPlan';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 import { computeBeamwidthDeg } from '@/lib/propagation/antenna';
-
-/** `analyzeLink`, bound to the profile and the settings. */
-export type AnalyzePlan = (plan: DraftPlan) => LinkAnalysis;
 
 export interface AntennaOption {
   diameterM: number;

@@ -1,12 +1,12 @@
 import { getEntryValue } from '@/lib/input/numberEntry';
-import type { LinkAnalysis } from '@/lib/link/analyzeLink';
+import type { AnalyzePlan, LinkAnalysis } from '@/lib/link/analyzeLink';
 import { PLAN_DEFAULTS } from '@/lib/link/defaults';
 import type { DraftPlan } from '@/lib/link/draftPlan';
 import { SITE_IDS } from '@/lib/link/sites';
 import { listLowerBandsGHz } from '@/lib/radios/bands';
 
 import { hasSufficientMargin } from './annualAvailability';
-import { type AnalyzePlan, listUsableDiametersM } from './compareAntennas';
+import { listUsableDiametersM } from './compareAntennas';
 import { applyPlanChange, type PlanChange } from './planChange';
 
 export interface Suggestion {

@@ -1,3 +1,8 @@
+import isEqual from 'lodash/isEqual';
+import isEqualWith from 'lodash/isEqualWith';
+import memoize from 'lodash/memoize';
+import memoizeOne from 'memoize-one';
+
 import { computeMidpoint, EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
 import { getEntryValue } from '@/lib/input/numberEntry';
 import { PLAN_DEFAULTS } from '@/lib/link/defaults';
@@ -8,7 +13,7 @@ import { getPath, type Path } from '@/lib/link/sites';
 import { computeWorstCaseCriterion } from '@/lib/propagation/clearance';
 import { computeDeltaBullingtonLossDb } from '@/lib/propagation/diffraction';
 import { computeBullingtonLossDb } from '@/lib/propagation/diffractionBullington';
-import type { Profile } from '@/lib/terrain/profile';
+import type { Profile, TerrainSource } from '@/lib/terrain/profile';
 
 import { assessClearance, isMeasurable } from './assessClearance';
 import { locateObstacle } from './obstacles';
@@ -36,6 +41,7 @@ function buildGeometry(
   path: Path,
   { points: profilePoints }: Profile,
   kFactor: number,
+  getSurface = buildSurface,
 ): PathGeometry {
   const [first, last] = [profilePoints[0], profilePoints[profilePoints.length - 1]];
   const antennaA = createAntenna(plan.siteA, first.elevationM);
@@ -45,7 +51,7 @@ function buildGeometry(
   const obstacles = (plan.obstacles ?? []).map((item) => locateObstacle(item, path, freqGHz));
 
   return {
-    ...buildSurface({
+    ...getSurface({
       profilePoints,
       groundElevAM: getEntryValue(plan.siteA.groundElevM) ?? first.elevationM,
       groundElevBM: getEntryValue(plan.siteB.groundElevM) ?? last.elevationM,
@@ -83,6 +89,10 @@ function computeDiffractionLossDb(
   return computeDeltaBullingtonLossDb({ ...input, polarization, seaFraction: 0 });
 }
 
+function analyzeGeometry(geometry: PathGeometry, sources: TerrainSource[]): ClearanceAnalysis {
+  return { ...geometry, ...assessClearance(geometry), hasGaps: geometry.gaps.length > 0, sources };
+}
+
 /** `profile` runs from site A to site B. Null without a profile or a valid pair of sites. */
 export function analyzeClearance(
   plan: DraftPlan,
@@ -91,23 +101,54 @@ export function analyzeClearance(
 ): ClearanceAnalysis | null {
   const path = getPath(plan);
   if (!path || !profile) return null;
-  const geometry = buildGeometry(plan, path, profile, kFactor);
-  return {
-    ...geometry,
-    ...assessClearance(geometry),
-    hasGaps: geometry.gaps.length > 0,
-    sources: profile.sources,
+  return analyzeGeometry(buildGeometry(plan, path, profile, kFactor), profile.sources);
+}
+
+/** The diffraction loss takes as long as the clearance itself. */
+function analyzeWithDiffraction(
+  geometry: PathGeometry,
+  sources: TerrainSource[],
+  polarization: Polarization,
+): PathAnalysis {
+  const diffractionLossDb = computeDiffractionLossDb(geometry, polarization);
+  return { ...analyzeGeometry(geometry, sources), diffractionLossDb };
+}
+
+/** Deep equality, except that `points` is compared by identity: it can have 10,000 entries. */
+function areArgumentsEqual(first: unknown[], second: unknown[]): boolean {
+  return isEqualWith(first, second, (firstValue, secondValue, key) =>
+    key === 'points' ? firstValue === secondValue : undefined,
+  );
+}
+
+/**
+ * Analyzes plans on one profile, which runs from site A to site B. It keeps the last surface, and
+ * the last analysis for each frequency and polarization, so a plan that differs only in inputs such
+ * as an antenna diameter gets the same object without a pass over the profile.
+ */
+export function createPathAnalyzer(
+  profile: Profile | null,
+  kFactor: number,
+): (plan: DraftPlan) => PathAnalysis | null {
+  const getSurface = memoizeOne(buildSurface, isEqual);
+  const getMemoizedAnalyzer = memoize<(cacheKey: string) => typeof analyzeWithDiffraction>(() =>
+    memoizeOne(analyzeWithDiffraction, areArgumentsEqual),
+  );
+
+  return (plan) => {
+    const path = getPath(plan);
+    if (!path || !profile) return null;
+    const geometry = buildGeometry(plan, path, profile, kFactor, getSurface);
+    const polarization = plan.polarization ?? PLAN_DEFAULTS.polarization;
+    const getAnalysis = getMemoizedAnalyzer(`${geometry.freqGHz} ${polarization}`);
+    return getAnalysis(geometry, profile.sources, polarization);
   };
 }
 
-/** Adds the diffraction loss, which takes as long as `analyzeClearance` itself. */
 export function analyzePath(
   plan: DraftPlan,
   profile: Profile | null,
   kFactor: number,
 ): PathAnalysis | null {
-  const analysis = analyzeClearance(plan, profile, kFactor);
-  if (!analysis) return null;
-  const polarization = plan.polarization ?? PLAN_DEFAULTS.polarization;
-  return { ...analysis, diffractionLossDb: computeDiffractionLossDb(analysis, polarization) };
+  return createPathAnalyzer(profile, kFactor)(plan);
 }
