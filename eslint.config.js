@@ -72,6 +72,7 @@ module.exports = defineConfig([
         { checksVoidReturn: { attributes: false } },
       ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'max-lines': ['error', 300],
     },
   },
   {
@@ -79,7 +80,6 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      'max-lines': ['error', 300],
       // Imports run one way: app → components → context → lib.
       'import/no-restricted-paths': [
         'error',

@@ -1,10 +1,10 @@
-import { analyzeLink } from '@/lib/link/analyzeLink';
+import { createLinkAnalyzer } from '@/lib/link/analyzeLink';
 import type { DraftPlan } from '@/lib/link/draftPlan';
 import type { Radio } from '@/lib/link/schema';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import type { Profile } from '@/lib/terrain/profile';
-
-import { createPlan, createProfile, type PathScenario } from './pathFixtures';
+import { TEST_CLIMATE } from '@/test/linkFixtures';
+import { createPlan, createProfile, type PathScenario } from '@/test/pathFixtures';
 
 export const INVALID_ENTRY = { text: 'x', error: 'Enter a number' };
 
@@ -19,7 +19,7 @@ export const TEST_RADIO: Radio = {
 /** By default 10 km at 18 GHz and sea level, with −40.60 dBm in free space, in a temperate climate. */
 export function createClimatePlan(scenario: PathScenario = {}): DraftPlan {
   return createPlan({
-    climate: { rainRateMmH: 42, refractivityGradient: -300, terrainRoughnessM: 100 },
+    climate: TEST_CLIMATE,
     ...scenario,
     siteA: { groundElevM: 0, ...scenario.siteA },
     siteB: { groundElevM: 0, ...scenario.siteB },
@@ -27,7 +27,7 @@ export function createClimatePlan(scenario: PathScenario = {}): DraftPlan {
 }
 
 export function createAnalyzer(profile: Profile | null) {
-  return (plan: DraftPlan) => analyzeLink(plan, profile, DEFAULT_SETTINGS);
+  return createLinkAnalyzer(profile, DEFAULT_SETTINGS);
 }
 
 export function analyzeClimateScenario(scenario: PathScenario = {}) {

@@ -5,6 +5,8 @@ import { RADIO_DEFAULTS, SITE_DEFAULTS } from '@/lib/link/defaults';
 import type { Measurement, Site } from '@/lib/link/schema';
 import type { SiteId } from '@/lib/link/sites';
 
+export const TEST_CLIMATE = { rainRateMmH: 42, refractivityGradient: -300, terrainRoughnessM: 100 };
+
 export function createLinkContent(changes: Partial<LinkContent> = {}): LinkContent {
   return {
     name: 'Hill–Tower',

@@ -8,6 +8,8 @@ import type { Profile } from '@/lib/terrain/profile';
 
 const DEFAULT_START_LAT = 45;
 
+export const TYPED_GROUND = { groundElevM: 0, elevSource: 'manual' } as const;
+
 type ComputeElevationM = (distKm: number, index: number) => number | null;
 
 /** A path that runs due north along the prime meridian, over flat ground at sea level by default. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { computeMagneticAzimuthDeg, computeMagneticField } from '@/lib/geo/magneticAzimuth';
+import { MID_2027 } from '@/test/clock';
 
 import { computeGuidance } from './guidance';
 import { INITIAL_COMPASS_STATE } from './watchCompass';
@@ -28,15 +29,15 @@ test('under a westerly declination, magnetic north is left of true north', () =>
 });
 
 test('a phone that reads the magnetic azimuth has no turn left, anywhere on earth', () => {
-  const time = new Date('2027-01-01T00:00:00Z');
   const createAngle = (min: number, max: number) => fc.double({ min, max, noNaN: true });
   const positions = fc.record({ lat: createAngle(-90, 90), lng: createAngle(-180, 180) });
 
   fc.assert(
     fc.property(positions, createAngle(0, 360), (position, trueAzimuthDeg) => {
-      const { declinationDeg } = computeMagneticField(position, time);
-      const headingDeg = computeMagneticAzimuthDeg(trueAzimuthDeg, position, time);
+      const { declinationDeg } = computeMagneticField(position, MID_2027);
+      const headingDeg = computeMagneticAzimuthDeg(trueAzimuthDeg, position, MID_2027);
       expect(getGuidance(headingDeg, declinationDeg, trueAzimuthDeg)?.turnDeg).toBeCloseTo(0, 6);
     }),
+    { seed: 1 },
   );
 });

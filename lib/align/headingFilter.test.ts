@@ -1,6 +1,7 @@
 import { createHeadingFilter } from './headingFilter';
 
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 function startFilter(...samplesDeg: number[]) {
   const headingsDeg: number[] = [];

@@ -9,6 +9,7 @@ import { loadDraftEditor } from '@/lib/draft/draftEditor';
 import { moveSite, swapSites } from '@/lib/link/editPlan';
 import type { SiteId } from '@/lib/link/sites';
 import { saveDraft } from '@/lib/links/saveDraft';
+import { INVALID_ENTRY } from '@/test/availabilityFixtures';
 import { createMeasurement } from '@/test/linkFixtures';
 import {
   createDevice,
@@ -20,7 +21,6 @@ import {
 import { deleteMeasurement, recordMeasurement } from './measurements';
 
 const MEASUREMENT = createMeasurement();
-const INVALID_ENTRY = { text: 'x', error: 'Enter a number' };
 
 async function openDraft({ storage, linkStore }: TestDevice, draft: Draft) {
   const { actions } = await loadDraftEditor(storage);

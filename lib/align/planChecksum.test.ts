@@ -4,12 +4,12 @@ import {
   changeSite,
   createLinkContent,
   createMeasurement,
+  TEST_CLIMATE,
 } from '@/test/linkFixtures';
 
 import { computePlanChecksum } from './planChecksum';
 
 const PLAN = createLinkContent();
-const CLIMATE = { rainRateMmH: 40, refractivityGradient: -300, terrainRoughnessM: 20 };
 const { lat, ...otherSiteFields } = PLAN.siteA;
 
 test.each([
@@ -17,7 +17,7 @@ test.each([
   ['a landmark', changeSite(PLAN, 'A', { landmark: { name: 'Church', lat: 0.01, lng: 0 } })],
   ['a measurement', addMeasurement(PLAN, 'B', createMeasurement())],
   ['a fetched elevation', changeSite(PLAN, 'A', { groundElevM: 100 })],
-  ['a fetched climate', { ...PLAN, climate: CLIMATE }],
+  ['a fetched climate', { ...PLAN, climate: TEST_CLIMATE }],
   ['the key order', { ...PLAN, siteA: { ...otherSiteFields, lat } }],
 ])('%s does not change the checksum', (_description, plan) => {
   expect(computePlanChecksum(plan)).toBe(computePlanChecksum(PLAN));

@@ -6,7 +6,9 @@ import { createLinkNotifier } from './linkNotifier';
 
 // The contract tests cover the real socket. These cover refusals, which need control of time.
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-jest.useFakeTimers();
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 function subscribeWithFakeSocket(baseUrl = 'https://example.com') {
   const emitter = new EventEmitter();

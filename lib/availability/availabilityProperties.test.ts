@@ -9,7 +9,7 @@ import { createAnalyzer } from '@/test/availabilityFixtures';
 import { computeAnnualAvailability } from './annualAvailability';
 import { truncateAvailability } from './formatAvailability';
 
-const PARAMETERS = { numRuns: 1000 };
+const PARAMETERS = { seed: 1, numRuns: 1000 };
 const STEP_COUNT = 100_000;
 
 /** Uniform, with fast-check's bias to both limits. `fc.double` would cluster around zero. */

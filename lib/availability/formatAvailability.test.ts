@@ -1,7 +1,7 @@
 import type { AnnualAvailability } from './annualAvailability';
 import { formatAvailability, formatDowntime } from './formatAvailability';
 
-function createAnnual(fields: Partial<AnnualAvailability>): AnnualAvailability {
+function createAvailability(fields: Partial<AnnualAvailability>): AnnualAvailability {
   const outage = { pct: 0, bound: 'exact' } as const;
   return { ...outage, rainOutage: outage, multipathOutage: outage, target: null, ...fields };
 }
@@ -16,13 +16,13 @@ describe('formatAvailability', () => {
     [{ pct: 98.97, bound: 'atMost' }, 'at most 98.970%'],
     [{ pct: 99.9977, target: { pct: 99.9975, status: 'met' } }, '99.9977%'],
   ])('writes %j as %s', (fields, expected) => {
-    expect(formatAvailability(createAnnual(fields))).toBe(expected);
+    expect(formatAvailability(createAvailability(fields))).toBe(expected);
   });
 
   test('writes a bound as a symbol for tables', () => {
-    expect(formatAvailability(createAnnual({ pct: 99.999, bound: 'atLeast' }), 'symbol')).toBe(
-      '≥99.999%',
-    );
+    expect(
+      formatAvailability(createAvailability({ pct: 99.999, bound: 'atLeast' }), 'symbol'),
+    ).toBe('≥99.999%');
   });
 
   test('writes a dash when there is no figure', () => {

@@ -1,4 +1,4 @@
-import { getApiUrl } from '@/lib/device/apiUrl';
+import { getApiUrl } from './apiUrl';
 
 afterEach(() => {
   delete process.env.EXPO_PUBLIC_API_URL;

@@ -1,6 +1,6 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { deviceAppState } from '@/lib/device/appState';
+import { deviceAppState } from './appState';
 
 function collectEvents(states: AppStateStatus[]) {
   const events: boolean[] = [];

@@ -1,4 +1,4 @@
-import { deviceClipboard } from '@/lib/device/clipboard';
+import { deviceClipboard } from './clipboard';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: async () => 'Copied message' }));
 

@@ -1,7 +1,7 @@
 import { type LocationHeadingObject, watchHeadingAsync } from 'expo-location';
 import { Accelerometer } from 'expo-sensors';
 
-import { deviceCompass } from '@/lib/device/compass';
+import { deviceCompass } from './compass';
 
 jest.mock('expo-location');
 jest.mock('expo-sensors', () => ({

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import uniqueId from 'lodash/uniqueId';
 
-import { createDeviceFileStorage } from '@/lib/device/fileStorage';
+import { createDeviceFileStorage } from './fileStorage';
 
 function createEmptyStorage() {
   return createDeviceFileStorage(uniqueId('directory'));

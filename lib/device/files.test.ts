@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { deviceFiles } from '@/lib/device/files';
+import { deviceFiles } from './files';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-print');
@@ -57,6 +57,12 @@ test('prints on A4 pages', async () => {
   expect(printToFileAsync).toHaveBeenCalledWith(
     expect.objectContaining({ width: 595, height: 842 }),
   );
+});
+
+test("prints at 100 % text size, whatever the system's font scale", async () => {
+  await deviceFiles.sharePdf({ fileName: 'Report.pdf', html: 'report' });
+
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
 });
 
 test('a second PDF of the same name replaces the first', async () => {

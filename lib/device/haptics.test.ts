@@ -1,6 +1,6 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
-import { deviceHaptics } from '@/lib/device/haptics';
+import { deviceHaptics } from './haptics';
 
 jest.mock('expo-haptics');
 

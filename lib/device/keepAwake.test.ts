@@ -1,4 +1,4 @@
-import { deviceKeepAwake } from '@/lib/device/keepAwake';
+import { deviceKeepAwake } from './keepAwake';
 
 const mockActiveTags = new Set<string>();
 

@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 
-import { deviceLocation } from '@/lib/device/location';
+import { deviceLocation } from './location';
 
 jest.mock('expo-linking');
 jest.mock('expo-location');

@@ -1,6 +1,6 @@
 import { addNetworkStateListener, type NetworkState } from 'expo-network';
 
-import { deviceNetwork } from '@/lib/device/network';
+import { deviceNetwork } from './network';
 
 jest.mock('expo-network');
 

@@ -1,6 +1,6 @@
 import { Share } from 'react-native';
 
-import { deviceShare } from '@/lib/device/share';
+import { deviceShare } from './share';
 
 test('shares text as the message, the only field that both platforms send', async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { deviceStorage } from '@/lib/device/storage';
+import { deviceStorage } from './storage';
 
 beforeEach(() => AsyncStorage.clear());
 

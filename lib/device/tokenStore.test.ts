@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import { deviceTokenStore } from '@/lib/device/tokenStore';
+import { deviceTokenStore } from './tokenStore';
 
 jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();

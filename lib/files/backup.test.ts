@@ -10,7 +10,7 @@ import { readImportFile } from './readImportFile';
 const TIME = new Date('2026-03-01T10:00:00.000Z');
 const EMPTY_BACKUP = writeBackup([], [], TIME);
 
-it('restores every field of a link on another device', async () => {
+test('restores every field of a link on another device', async () => {
   const content = changeSite(
     createDetailedLink({
       climate: { rainRateMmH: 45, refractivityGradient: -339, terrainRoughnessM: 150 },
@@ -32,13 +32,13 @@ it('restores every field of a link on another device', async () => {
   expect(secondStore.getLinks()).toEqual([{ ...link, ...content }]);
 });
 
-it('is recognized among the import formats, with its radios', async () => {
+test('is recognized among the import formats, with its radios', async () => {
   const radios = [SAMPLE_LINK.plan.radio!];
   const file = createPickedFile('backup.json', writeBackup([], radios, TIME));
   expect(getValue(await readImportFile(file))).toMatchObject({ backup: { radios } });
 });
 
-it.each([
+test.each([
   ['a later version', EMPTY_BACKUP.replace('"version":1', '"version":2'), 'Update the app'],
   ['a truncated backup', EMPTY_BACKUP.slice(0, -5), 'incomplete or was edited'],
   [

@@ -18,7 +18,7 @@ function parseExtraColumns(headers: string, cells: string) {
 }
 
 describe('layouts', () => {
-  it.each([
+  test.each([
     ['a byte order mark and Windows line ends', `\uFEFF${HEADER}\r\n${ROW}\r\n`],
     ['old Mac line ends', `${HEADER}\r${ROW}`],
     ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
@@ -49,7 +49,7 @@ describe('layouts', () => {
     expect(parseLines(text)).toMatchObject({ links: [PATH], sites: [], rejectedRows: [] });
   });
 
-  it('reads rows with one position as sites', () => {
+  test('reads rows with one position as sites', () => {
     expect(
       parseLines('Name, Latitude, Longitude, Mast height', 'Mill, 47.5N, 3.25W, 45'),
     ).toMatchObject({
@@ -58,30 +58,30 @@ describe('layouts', () => {
     });
   });
 
-  it('applies a column without a site to both ends, and a lone name to the link', () => {
+  test('applies a column without a site to both ends, and a lone name to the link', () => {
     expect(parseExtraColumns('Dish size (m),Name', '1.2,Trunk').links).toMatchObject([
       { name: 'Trunk', siteA: { antennaDiameterM: 1.2 }, siteB: { antennaDiameterM: 1.2 } },
     ]);
   });
 
-  it('prefers the antenna height to the tower height', () => {
+  test('prefers the antenna height to the tower height', () => {
     const { links } = parseExtraColumns('Tower height A,Antenna height A', '60,42');
     expect(links[0].siteA.antennaHeightM).toBe(42);
   });
 
-  it('prefers an antenna height for both ends to their tower heights', () => {
+  test('prefers an antenna height for both ends to their tower heights', () => {
     const { links } = parseExtraColumns('Tower height A,Tower height B,Antenna height', '90,80,25');
     expect(links).toMatchObject([{ siteA: { antennaHeightM: 25 }, siteB: { antennaHeightM: 25 } }]);
   });
 
-  it.each([
+  test.each([
     ['beside an azimuth', 'Azimuth A,Elevation A', '16.7,-0.29'],
     ['that is zero in every row', 'Elevation A (m)', '0'],
   ])('does not take an elevation %s for the ground', (_, headers, cells) => {
     expect(parseExtraColumns(headers, cells).links[0].siteA.groundElevM).toBeNull();
   });
 
-  it.each([
+  test.each([
     'Height A (AMSL)',
     'Elevation A (°)',
     'Altitude A',
@@ -95,7 +95,7 @@ describe('layouts', () => {
 
 // The international foot is 0.3048 m.
 describe('values', () => {
-  it.each([
+  test.each([
     ['Height A (ft)', '100', { siteA: { antennaHeightM: 30.48 } }],
     ['Height A in feet', '100', { siteA: { antennaHeightM: 30.48 } }],
     ['Height A (m)', '100 ft', { siteA: { antennaHeightM: 30.48 } }],
@@ -115,45 +115,45 @@ describe('values', () => {
     expect(parseExtraColumns(header, cell).links).toMatchObject([expected]);
   });
 
-  it('takes units from a row below the header', () => {
+  test('takes units from a row below the header', () => {
     const { links } = parseLines(`${HEADER},Height A`, 'deg,deg,deg,deg,(ft)', `${ROW},100`);
     expect(links[0].siteA.antennaHeightM).toBe(30.48);
   });
 
-  it('does not take a group heading below the header for a hemisphere', () => {
+  test('does not take a group heading below the header for a hemisphere', () => {
     expect(parseLines(HEADER, 'South', ROW).links).toMatchObject([PATH]);
   });
 
-  it('does not take a first site called "M" for a row of units', () => {
+  test('does not take a first site called "M" for a row of units', () => {
     expect(parseLines('Name,Lat,Long', 'M,N47.5,W3.25', 'Quay,N47.6,W3.1').sites).toHaveLength(2);
   });
 
-  it.each(['47,5;10,25', '47,125;10,375'])(
+  test.each(['47,5;10,25', '47,125;10,375'])(
     'reads a point as a thousands separator after the decimal commas of %s',
     (position) => {
       expect(parseLines('Lat;Long;Elevation', `${position};1.234`).sites[0].groundElevM).toBe(1234);
     },
   );
 
-  it('notes a link that a missing sign makes over 300 km long', () => {
+  test('notes a link that a missing sign makes over 300 km long', () => {
     expect(parseLines(HEADER, '47.5,-3.25,47.6,3.125').links[0].provenance.notes).toEqual([
       expect.stringContaining('over 300 km apart'),
     ]);
   });
 
-  it('uses the first of several frequencies, with a note', () => {
+  test('uses the first of several frequencies, with a note', () => {
     expect(parseExtraColumns('frequencies_mhz', '7425.0 7586.0').links).toMatchObject([
       { freqGHz: 7.425, provenance: { notes: ['Of several frequencies, the first is used.'] } },
     ]);
   });
 
-  it('records the fields that took a default', () => {
+  test('records the fields that took a default', () => {
     const [link] = parseExtraColumns('Height,Frequency', '12,n/a').links;
     expect(link.provenance.defaultedFields).toContain('freqGHz');
     expect(link.provenance.defaultedFields).not.toContain('antennaHeightM');
   });
 
-  it('shortens a name to 60 characters, with a note', () => {
+  test('shortens a name to 60 characters, with a note', () => {
     expect(parseExtraColumns('Site A', 'x'.repeat(61)).links).toMatchObject([
       {
         siteA: { name: 'x'.repeat(60) },
@@ -164,13 +164,13 @@ describe('values', () => {
 });
 
 describe('rejected rows', () => {
-  it('does not take the seconds for minutes that are missing', () => {
+  test('does not take the seconds for minutes that are missing', () => {
     expect(parseLines('Lat,Min,Sec,Long', '47,15,0,3', '47,,30,3').rejectedRows).toMatchObject([
       { rowNumber: 3, reason: 'Latitude is “47 ? 30”. Not a latitude.' },
     ]);
   });
 
-  it('rejects the rows below a second header with another unit', () => {
+  test('rejects the rows below a second header with another unit', () => {
     const lines = [`${HEADER},Height (m)`, `${ROW},30`, `${HEADER},Height (ft)`, `${ROW},100`];
     expect(parseLines(...lines)).toMatchObject({
       links: [PATH],
@@ -181,17 +181,17 @@ describe('rejected rows', () => {
     });
   });
 
-  it('keeps the rows below a repeated header', () => {
+  test('keeps the rows below a repeated header', () => {
     expect(parseLines(HEADER, ROW, HEADER, ROW).links).toHaveLength(2);
   });
 
-  it('does not take a row of totals for a site', () => {
+  test('does not take a row of totals for a site', () => {
     expect(parseLines('Name,Lat,Long', 'Mill,1,2', 'Quay,3,4', 'Total,4,6').rejectedRows).toEqual([
       { rowNumber: 4, name: 'Total', reason: 'This is a row of totals.' },
     ]);
   });
 
-  it.each([
+  test.each([
     ['97.5,-3.25,47.6,-3.125,30', 'Latitude A is “97.5”. Must be −90 to 90.'],
     ['47.5,-3.25,47.6,,30', 'Longitude B is missing.'],
     ['47.5,-3.25,47.5,-3.25,30', 'The sites must be at least 10 m apart.'],
@@ -207,7 +207,7 @@ describe('rejected rows', () => {
 });
 
 describe('refused files', () => {
-  it.each([
+  test.each([
     ['', 'The file is empty.'],
     ['Lat,Long (-W)\n47.5,3.25', 'No column found for Longitude.'],
     [HEADER, 'The file has no rows below its header.'],
@@ -218,7 +218,7 @@ describe('refused files', () => {
     expect(parseSurveyCsv(text)).toEqual({ ok: false, error });
   });
 
-  it('reads 10,000 rows and refuses one more', () => {
+  test('reads 10,000 rows and refuses one more', () => {
     expect(parseLines(createCandidatesCsv(10_000)).links).toHaveLength(10_000);
     expect(parseSurveyCsv(createCandidatesCsv(10_001))).toEqual({
       ok: false,
@@ -228,7 +228,7 @@ describe('refused files', () => {
 });
 
 describe('properties', () => {
-  it('never throws', () => {
+  test('never throws', () => {
     const fragments = fc.constantFrom(HEADER, ROW, 'Name', '(ft)', ...',;\t"\n\r -1.°N\0');
     fc.assert(
       fc.property(fc.string({ unit: fragments, size: 'medium' }), (text) => {
@@ -238,7 +238,7 @@ describe('properties', () => {
     );
   });
 
-  it('turns every row into a valid link or a rejected row', () => {
+  test('turns every row into a valid link or a rejected row', () => {
     const cells = fc.string({ unit: fc.constantFrom(...'0189.- /e', 'ft', 'MHz'), maxLength: 3 });
     const rows = fc.array(fc.tuple(cells, cells, cells, cells), { minLength: 1 });
     fc.assert(

@@ -25,13 +25,13 @@ function readFile(content: string | Uint8Array, name = 'survey') {
   return readImportFile(createPickedFile(name, content));
 }
 
-it('reads accents in UTF-8', async () => {
+test('reads accents in UTF-8', async () => {
   expect(getValue(await readFile(SITES_CSV))).toMatchObject({
     tables: [{ rows: [{ cells: ['Crête', '47.5', '-3.25'] }] }],
   });
 });
 
-it('reads each sheet of a workbook that has data, with its row numbers', async () => {
+test('reads each sheet of a workbook that has data, with its row numbers', async () => {
   const workbook = createWorkbook({
     Empty: [],
     Sites: [['Survey'], [], HEADER, ['Crête', 47.5, -3.25]],
@@ -41,7 +41,7 @@ it('reads each sheet of a workbook that has data, with its row numbers', async (
   });
 });
 
-it('keeps the formula error of a workbook cell, so that no default replaces it', async () => {
+test('keeps the formula error of a workbook cell, so that no default replaces it', async () => {
   const workbook = createWorkbook({
     Sites: [
       [...HEADER, 'Height'],
@@ -51,13 +51,13 @@ it('keeps the formula error of a workbook cell, so that no default replaces it',
   expect(getValue(await readFile(workbook))).toHaveProperty('tables.0.rows.0.cells.3', '#N/A');
 });
 
-it('reads a sheet of over 512 kB without a Worker', async () => {
+test('reads a sheet of over 512 kB without a Worker', async () => {
   const rows = times(5000, (index) => [`Site ${index}`, 47.5, -3.25]);
   const content = getValue(await readFile(createWorkbook({ Sites: [HEADER, ...rows] })));
   expect(content).toHaveProperty('tables.0.rows.length', 5000);
 });
 
-it.each([
+test.each([
   ['KML', KML],
   ['KMZ', createZip({ 'files/icon.png': '', 'doc.kml': KML })],
 ])('reads %s whatever the file is called', async (_, content) => {
@@ -66,7 +66,7 @@ it.each([
   });
 });
 
-it.each([
+test.each([
   ['Windows-1252 text', Buffer.from(SITES_CSV, 'latin1'), 'Save it as “CSV UTF-8”'],
   ['UTF-16 text', Buffer.from(`\uFEFF${SITES_CSV}`, 'utf16le'), 'not UTF-8'],
   ['a truncated archive', createZip({ 'doc.kml': KML }).subarray(0, 60), 'damaged'],
@@ -82,14 +82,14 @@ it.each([
   expect(await readFile(content)).toEqual({ ok: false, error: expect.stringContaining(message) });
 });
 
-it('names the formats to save an old Excel file in', async () => {
+test('names the formats to save an old Excel file in', async () => {
   expect(await readFile('', 'Survey.XLS')).toEqual({
     ok: false,
     error: expect.stringContaining('XLSX'),
   });
 });
 
-it('refuses a file over 10 MB without reading it', async () => {
+test('refuses a file over 10 MB without reading it', async () => {
   const file = { name: 'survey.csv', sizeBytes: 10 * 2 ** 20 + 1, readBytes: jest.fn() };
   expect(await readImportFile(file)).toEqual({
     ok: false,
@@ -98,12 +98,12 @@ it('refuses a file over 10 MB without reading it', async () => {
   expect(file.readBytes).not.toHaveBeenCalled();
 });
 
-it('refuses an archive that unpacks to over 50 MB', async () => {
+test('refuses an archive that unpacks to over 50 MB', async () => {
   const archive = zipSync({ 'doc.kml': new Uint8Array(50 * 2 ** 20 + 1) }, { level: 1 });
   expect(await readFile(archive)).toEqual({ ok: false, error: expect.stringContaining('50 MB') });
 });
 
-it('gives content or a message for any corruption of a file', async () => {
+test('gives content or a message for any corruption of a file', async () => {
   const files = fc.constantFrom<Uint8Array>(
     Buffer.from(SITES_CSV),
     Buffer.from(KML),

@@ -1,8 +1,9 @@
 // Expected values are NOAA NCEI's test values for WMM2025.
+import { MID_2027 } from '@/test/clock';
+
 import { computeMagneticAzimuthDeg, computeMagneticField } from './magneticAzimuth';
 
 const YEAR_2025 = new Date('2025-01-01T00:00:00Z');
-const MID_2027 = new Date('2027-07-02T12:00:00Z');
 
 test.each([
   [80, 0, YEAR_2025, 1.28],

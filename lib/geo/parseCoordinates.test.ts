@@ -7,7 +7,7 @@ import { parseCoordinate, parsePosition } from './parseCoordinates';
 
 // Expected values are degrees + minutes / 60 + seconds / 3600.
 describe('parseCoordinate', () => {
-  it.each([
+  test.each([
     ['lat', '0', 0],
     ['lat', ' 51.5 ', 51.5],
     ['lat', '47,42', 47.42],
@@ -40,11 +40,11 @@ describe('parseCoordinate', () => {
     expect(parseCoordinate(text, axis)).toEqual({ ok: true, value: expect.closeTo(expected, 9) });
   });
 
-  it('reads a negative zero as zero', () => {
+  test('reads a negative zero as zero', () => {
     expect(parseCoordinate('-0', 'lat')).toEqual({ ok: true, value: 0 });
   });
 
-  it.each([
+  test.each([
     ['lat', '95', 'Must be −90 to 90'],
     ['lat', '90 0 1', 'Must be −90 to 90'],
     ['lng', '-180.1', 'Must be −180 to 180'],
@@ -59,7 +59,7 @@ describe('parseCoordinate', () => {
     expect(parseCoordinate(text, axis)).toEqual({ ok: false, error });
   });
 
-  it.each(['', '-', '1.2.3', '12abc', '1e1', '20.5 30', `20° 36"`, 'N 20 S', '0, 1', '0\t1'])(
+  test.each(['', '-', '1.2.3', '12abc', '1e1', '20.5 30', `20° 36"`, 'N 20 S', '0, 1', '0\t1'])(
     'does not take %j for one coordinate',
     (text) => {
       expect(parseCoordinate(text, 'lat')).toEqual({ ok: false, error: 'Not a latitude' });
@@ -68,7 +68,7 @@ describe('parseCoordinate', () => {
 });
 
 describe('parsePosition', () => {
-  it.each([
+  test.each([
     '20.51, -4.25',
     '20.51,-4.25',
     '20.51 −4.25',
@@ -109,18 +109,18 @@ describe('parsePosition', () => {
     });
   });
 
-  it.each(['0, 1', '0\t1', 'geo:0,1'])('reads whole degrees in %j', (text) => {
+  test.each(['0, 1', '0\t1', 'geo:0,1'])('reads whole degrees in %j', (text) => {
     expect(parsePosition(text)).toEqual({ ok: true, value: { lat: 0, lng: 1 } });
   });
 
-  it.each(['47,42', '47,42 N', '20 61 00 N', '20° 75', '20. 5', '20 30 36 5', '4.25,20,300'])(
+  test.each(['47,42', '47,42 N', '20 61 00 N', '20° 75', '20. 5', '20 30 36 5', '4.25,20,300'])(
     'does not split %j',
     (text) => {
       expect(parsePosition(text)).toEqual({ ok: false, error: 'Not a pair of coordinates' });
     },
   );
 
-  it.each([
+  test.each([
     ['10,5,20', 'Unclear pair: put ; between the two'],
     ['106.7, 10.7', 'Latitude: Must be −90 to 90'],
     ['10.7, 186.7', 'Longitude: Must be −180 to 180'],
@@ -138,7 +138,7 @@ describe('parsePosition', () => {
     lng: fc.double({ min: -180, max: 180, noNaN: true }),
   });
 
-  it('reads the shared text of any site name and both display formats', () => {
+  test('reads the shared text of any site name and both display formats', () => {
     fc.assert(
       fc.property(positions, fc.string({ unit: 'grapheme', minLength: 1 }), (position, name) => {
         const value = {
@@ -157,7 +157,7 @@ describe('parsePosition', () => {
     );
   });
 
-  it('gives a message or a position within range for any text', () => {
+  test('gives a message or a position within range for any text', () => {
     const texts = fc.string({ unit: fc.constantFrom(...`0159.,;:- °'"NSEW%(`, 'geo:', 'lat ') });
     fc.assert(
       fc.property(texts, (text) => {

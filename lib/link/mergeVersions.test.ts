@@ -3,6 +3,7 @@ import {
   changeSite,
   createLinkContent,
   createMeasurement,
+  TEST_CLIMATE,
 } from '@/test/linkFixtures';
 
 import type { LinkContent } from './content';
@@ -87,8 +88,7 @@ test('two landmarks for one end conflict, and the later wins', () => {
 });
 
 test('fetched values are no change', () => {
-  const climate = { rainRateMmH: 42, refractivityGradient: -300, terrainRoughnessM: 100 };
-  const local = changeSite({ ...BASE, climate }, 'A', { groundElevM: 120 });
+  const local = changeSite({ ...BASE, climate: TEST_CLIMATE }, 'A', { groundElevM: 120 });
 
   const merge = mergeWithLaterLocal(local, { ...BASE, freqGHz: 23 });
 

@@ -1,4 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
+import { INVALID_ENTRY } from '@/test/availabilityFixtures';
 
 import { RADIO_DEFAULTS, SITE_DEFAULTS } from './defaults';
 import type { DraftPlan } from './draftPlan';
@@ -30,7 +31,7 @@ test.each<[FieldPath, string[]]>([
   ['txPowerDbm', ['rxDbm']],
   ['extraLossDb', ['rxDbm']],
 ])('an invalid %s makes exactly its dependent results unknown', (fieldPath, expectedKeys) => {
-  const plan = setEntry(PLAN, fieldPath, { text: 'x', error: 'Enter a number' });
+  const plan = setEntry(PLAN, fieldPath, INVALID_ENTRY);
 
   const results = computeLinkResults(plan, DEFAULT_SETTINGS);
 

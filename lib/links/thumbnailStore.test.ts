@@ -29,6 +29,8 @@ async function createStores(linkCount = 1) {
   };
 }
 
+afterEach(() => jest.useRealTimers());
+
 test('a link without a profile has no thumbnail until its file is written', async () => {
   const { link, profiles, store, getStatus } = await createStores();
   await store.computeMissing();
@@ -91,7 +93,6 @@ test('a long computation yields to the event loop, where it can be aborted', asy
   setTimeout(() => controller.abort());
   await jest.runAllTimersAsync();
   await computation;
-  jest.useRealTimers();
 
   expect(store.getState().size).toBe(1);
 });

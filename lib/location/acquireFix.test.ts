@@ -1,5 +1,6 @@
-import { acquireFix } from '@/lib/location/acquireFix';
 import { createFakeLocation } from '@/test/fakes/sensors';
+
+import { acquireFix } from './acquireFix';
 
 const POSITION = { lat: 47.42, lng: 9.37 };
 
@@ -7,10 +8,8 @@ function createStaleFix() {
   return { position: { lat: 1, lng: 1 }, accuracyM: 5, timestampMs: Date.now() - 60_000 };
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.clearAllTimers();
-});
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 test('returns the position and its accuracy once the user grants permission', async () => {
   const location = createFakeLocation({ position: POSITION, accuracyM: 6 });

@@ -20,5 +20,6 @@ test('the margin never consumes the area that the padding leaves', () => {
       expect(margin.left + margin.right).toBeLessThan(width);
       expect(margin.top + margin.bottom).toBeLessThan(freeHeight);
     }),
+    { seed: 1 },
   );
 });

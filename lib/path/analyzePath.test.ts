@@ -1,3 +1,4 @@
+import { INVALID_ENTRY } from '@/test/availabilityFixtures';
 import {
   analyzeScenario,
   createObstacle,
@@ -10,10 +11,12 @@ import { analyzePath } from './analyzePath';
 
 // The default scenario is 10 km at 18 GHz between 30 m masts. In its middle, by ITU-R P.530, the
 // bulge is 1.47 m (5.14 m in the worst case) and the first Fresnel radius is 6.45 m.
-const INVALID_ENTRY = { text: 'x', error: 'Enter a number' };
 
-test('there is no analysis without a profile or without both sites', () => {
+test('there is no analysis without a profile', () => {
   expect(analyzePath(createPlan(), null, 4 / 3)).toBeNull();
+});
+
+test('there is no analysis without both sites', () => {
   expect(analyzePath(createPlan({ siteB: { lat: undefined } }), createProfile(), 4 / 3)).toBeNull();
 });
 
@@ -53,7 +56,7 @@ describe('status', () => {
   test.each([
     [45, null],
     [10, 'worstCaseZone'],
-  ])('50 km between 70 m masts at latitude %d fails check %s', (startLat, expected) => {
+  ])('50 km between 70 m masts at latitude %d has failedCheck %s', (startLat, expected) => {
     expect(analyzeScenario({ distanceKm: 50, heightM: 70, startLat }).failedCheck).toBe(expected);
   });
 

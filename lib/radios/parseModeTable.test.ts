@@ -161,6 +161,6 @@ test('any text gives valid modes or a message', () => {
         ? radioSchema.safeParse({ name: 'Radio', modes: result.value }).success
         : result.error !== '';
     }),
-    { numRuns: 500 },
+    { seed: 1, numRuns: 500 },
   );
 });

@@ -14,7 +14,7 @@ const SIGNED_OUT_STATE = { session: null, tokenProblem: null };
 const EXPIRED_STATE = { session: null, tokenProblem: { kind: 'unauthorized' } };
 
 function getToken({ sessionStore }: TestDevice) {
-  return sessionStore.getState().session?.accessToken ?? '';
+  return sessionStore.getState().session!.accessToken;
 }
 
 async function switchAccount(device: TestDevice, email: string) {

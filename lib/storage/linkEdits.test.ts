@@ -3,11 +3,10 @@ import {
   changeSite,
   createLinkContent,
   createMeasurement,
+  TEST_CLIMATE,
 } from '@/test/linkFixtures';
 import { createDevice, createSyncedDevices, HOUR_MS, summarizeLinks } from '@/test/sync/device';
 import { unwrapResult } from '@/test/unwrapResult';
-
-const CLIMATE = { rainRateMmH: 42, refractivityGradient: -300, terrainRoughnessM: 100 };
 
 describe('updateLink', () => {
   test('stamps 1 ms after the previous version when the clock is behind it', async () => {
@@ -72,7 +71,7 @@ describe('saveEdits, after the stored link changed', () => {
 });
 
 describe('fillFetchedValues', () => {
-  const VALUES = { siteAElevationM: 0, siteBElevationM: 101, climate: CLIMATE };
+  const VALUES = { siteAElevationM: 0, siteBElevationM: 101, climate: TEST_CLIMATE };
 
   test('fills the gaps without restamping the link', async () => {
     const { phone, id } = await createSyncedDevices();
@@ -84,7 +83,7 @@ describe('fillFetchedValues', () => {
       ...link,
       siteA: { ...link.siteA, groundElevM: 0 },
       siteB: { ...link.siteB, groundElevM: 101 },
-      climate: CLIMATE,
+      climate: TEST_CLIMATE,
     });
   });
 

@@ -172,8 +172,8 @@ async function runActionStep(simulation: Simulation, step: ActionStep) {
     const previous = link[`site${step.siteId}`].measurements ?? [];
     const measurements = [createMeasurement(), ...previous].slice(0, MAX_MEASUREMENT_COUNT);
     const content = await device.editLink(link.id, changeSite(link, step.siteId, { measurements }));
-    difference(getMarkers(link), getMarkers(content)).forEach((each) =>
-      expectedMarkers.delete(each),
+    difference(getMarkers(link), getMarkers(content)).forEach((marker) =>
+      expectedMarkers.delete(marker),
     );
     expectedMarkers.add(difference(getMarkers(content), getMarkers(link))[0]);
   } else {

@@ -35,7 +35,9 @@ export function createFakeApi(server = createFakeServer()) {
   let isOnline = true;
 
   function consumeFault(method: Method): Fault {
-    const fault = faults.find((each) => each.times > 0 && (each.method ?? method) === method);
+    const fault = faults.find(
+      (candidate) => candidate.times > 0 && (candidate.method ?? method) === method,
+    );
     if (fault) fault.times -= 1;
     return fault ?? {};
   }

@@ -2,6 +2,7 @@ import type { Coordinates } from '@/lib/geo/coordinates';
 import { computeDistanceKm, computePositionAlongPath } from '@/lib/geo/geodesy';
 import { MAX_PROFILE_LENGTH_KM } from '@/lib/link/limits';
 import type { Path } from '@/lib/link/sites';
+import { TEST_CLIMATE } from '@/test/linkFixtures';
 
 import { createRejection, createSuccess } from './results';
 
@@ -16,7 +17,7 @@ function computeRampElevationM({ lng }: Coordinates): number | null {
 export function createFakeTerrain() {
   const terrain = {
     computeElevationM: computeRampElevationM,
-    climate: { rainRateMmH: 42, refractivityGradient: -300, terrainRoughnessM: 100 },
+    climate: TEST_CLIMATE,
 
     getElevation(position: Coordinates) {
       const elevationM = terrain.computeElevationM(position);

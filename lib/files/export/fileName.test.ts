@@ -1,6 +1,6 @@
 import { createFileName } from './fileName';
 
-it.each([
+test.each([
   ['Crête – Château', 'Crête – Château.pdf'],
   ['../A/B: 50% [new]', 'A B 50 new.pdf'],
   ['???', 'Link.pdf'],

@@ -23,20 +23,20 @@ function readCells(link: LinkContent, profile?: Profile) {
   return Papa.parse<Record<string, string>>(exportLink(link, profile), { header: true }).data[0];
 }
 
-it.each([
+test.each([
   ['every optional field', createDetailedLink()],
   ['no optional field', createLinkContent()],
 ])('restores a link with %s', (_, link) => {
   expect(reimportLink(link)).toEqual(link);
 });
 
-it('does not turn a fetched elevation into a manual one', () => {
+test('does not turn a fetched elevation into a manual one', () => {
   const link = changeSite(createLinkContent(), 'A', { groundElevM: 412 });
   expect(reimportLink(link).siteA).toMatchObject({ groundElevM: null, elevSource: 'auto' });
 });
 
 // 0.1° of the equator is 11.1195 km, and 92.45 + 20·log10(11.1195 · 18) is 138.48.
-it('writes results, and leaves unknown ones empty', () => {
+test('writes results, and leaves unknown ones empty', () => {
   expect(readCells(createLinkContent())).toMatchObject({
     'Distance (km)': '11.12',
     'True azimuth B (deg)': '270',
@@ -47,20 +47,20 @@ it('writes results, and leaves unknown ones empty', () => {
   });
 });
 
-it('leaves the obstruction loss empty where the profile has a gap', () => {
+test('leaves the obstruction loss empty where the profile has a gap', () => {
   const profile = createProfile(11.1195, (_, index) => (index === 50 ? null : 0));
   expect(readCells(createLinkContent(), profile)['Obstruction loss (dB)']).toBe('');
 });
 
-it.each(['=SUM(A1)', '+1', '-2+3', '@A1'])('keeps the name %s from being a formula', (name) => {
+test.each(['=SUM(A1)', '+1', '-2+3', '@A1'])('keeps the name %s from being a formula', (name) => {
   expect(readCells(createLinkContent({ name })).Link).toBe(`'${name}`);
 });
 
-it('writes a negative coordinate as a plain number', () => {
+test('writes a negative coordinate as a plain number', () => {
   expect(exportLink(createDetailedLink())).toContain(',36.26667,-84.16667,');
 });
 
-it('restores any name and position', () => {
+test('restores any name and position', () => {
   const fragments = fc.constantFrom(MARKUP_NAME, 'Lat', 'n/a', 'é', '📡', ...`=-'",; 1`);
   const names = fc.string({ unit: fragments, maxLength: 8 }).map((text) => text.trim());
   const latitudes = fc.integer({ min: -9e8, max: 9e8 }).map((value) => value / 1e7);

@@ -15,7 +15,7 @@ function exportLinks(...links: LinkContent[]) {
   );
 }
 
-it('puts the beam at ground elevation plus antenna height', () => {
+test('puts the beam at ground elevation plus antenna height', () => {
   expect(parsePlacemarks(exportLinks(LINK))[0].geometries).toEqual([
     {
       type: 'LineString',
@@ -28,24 +28,24 @@ it('puts the beam at ground elevation plus antenna height', () => {
   ]);
 });
 
-it('puts the beam above the ground while an elevation is unknown', () => {
+test('puts the beam above the ground while an elevation is unknown', () => {
   expect(parsePlacemarks(exportLinks(createDetailedLink()))[0].geometries).toMatchObject([
     { altitudeMode: 'relativeToGround', vertices: [{ 2: '30.48' }, { 2: '24' }] },
   ]);
 });
 
-it('writes a site that two links share once', () => {
+test('writes a site that two links share once', () => {
   const names = parsePlacemarks(exportLinks(LINK, LINK)).map((placemark) => placemark.name);
   expect(names).toEqual([LINK.name, LINK.name, 'Ridge', 'Water tower']);
 });
 
-it('keeps markup in a name as text, and drops what XML cannot hold', () => {
+test('keeps markup in a name as text, and drops what XML cannot hold', () => {
   expect(parsePlacemarks(exportLinks({ ...LINK, name: `${MARKUP_NAME}\u0001` }))[0].name).toBe(
     MARKUP_NAME,
   );
 });
 
-it('imports again as the same link', () => {
+test('imports again as the same link', () => {
   expect(getValue(readKml([exportLinks(LINK)])).links).toEqual([
     {
       ...changeSite(LINK, 'B', { groundElevM: null }),

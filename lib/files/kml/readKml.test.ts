@@ -11,7 +11,7 @@ function readBody(...elements: string[]) {
   return getValue(readKml([createKml(elements.join(''))]));
 }
 
-it('reads points as sites, and a two-point line as a link between them', () => {
+test('reads points as sites, and a two-point line as a link between them', () => {
   const survey = readBody(
     `<Folder><Folder>${createPlacemark('007', 'Point', '-3.25,47.5,0')}</Folder></Folder>`,
     createPlacemark('Trunk', 'LineString', '\n -3.25, 47.5, 0\n -3.125,47.6,0 '),
@@ -22,19 +22,19 @@ it('reads points as sites, and a two-point line as a link between them', () => {
   });
 });
 
-it.each([
+test.each([
   ['Cr&#234;te &amp; &lt;b&gt;', 'Crête & <b>'],
   ['<![CDATA[A & B]]>', 'A & B'],
 ])('reads the name %s as text', (xml, name) => {
   expect(readBody(createPlacemark(xml, 'Point', '1,2')).sites).toMatchObject([{ name }]);
 });
 
-it('takes an altitude above ground as the antenna height', () => {
+test('takes an altitude above ground as the antenna height', () => {
   const { sites } = readBody(createPlacemark('', 'Point', '1,2,42', 'relativeToGround'));
   expect(sites[0].antennaHeightM).toBe(42);
 });
 
-it('gives a line on the ground the antenna heights of the points at its ends', () => {
+test('gives a line on the ground the antenna heights of the points at its ends', () => {
   const { links } = readBody(
     createPlacemark('Trunk', 'LineString', '1,2,0 1.1,2,0'),
     createPlacemark('Mill', 'Point', '1,2,12', 'relativeToGround'),
@@ -43,7 +43,7 @@ it('gives a line on the ground the antenna heights of the points at its ends', (
   expect(links).toMatchObject([{ siteA: { antennaHeightM: 12 }, siteB: { antennaHeightM: 9 } }]);
 });
 
-it('prefers the altitude of a line to that of the point at its end', () => {
+test('prefers the altitude of a line to that of the point at its end', () => {
   const { links } = readBody(
     createPlacemark('Mill', 'Point', '1,2,60', 'relativeToGround'),
     createPlacemark('Trunk', 'LineString', '1,2,25 1.1,2,25', 'relativeToGround'),
@@ -51,11 +51,11 @@ it('prefers the altitude of a line to that of the point at its end', () => {
   expect(links[0].siteA.antennaHeightM).toBe(25);
 });
 
-it.each(['Untitled Path', 'Line Measure'])('treats a line called "%s" as unnamed', (name) => {
+test.each(['Untitled Path', 'Line Measure'])('treats a line called "%s" as unnamed', (name) => {
   expect(readBody(createPlacemark(name, 'LineString', '1,2 1.1,2')).links[0].name).toBe('');
 });
 
-it('says that an altitude above sea level is not used', () => {
+test('says that an altitude above sea level is not used', () => {
   expect(readBody(createPlacemark('', 'Point', '1,2,142', 'absolute')).sites).toMatchObject([
     {
       antennaHeightM: 30,
@@ -65,7 +65,7 @@ it('says that an altitude above sea level is not used', () => {
   ]);
 });
 
-it.each([
+test.each([
   ['LineString', '1,2 1,3 1,4', 'A link is a line of 2 points, and this one has 3.'],
   ['Polygon', '1,2 1,3 2,3', 'Not a point or a line.'],
   ['Point', '1,92', 'Latitude is “92”. Must be −90 to 90.'],
@@ -76,7 +76,7 @@ it.each([
   ]);
 });
 
-it.each([
+test.each([
   [
     'a truncated file',
     createKml(createPlacemark('', 'Point', '1,23')).split('3<')[0],
@@ -88,7 +88,7 @@ it.each([
   expect(readKml([text])).toEqual({ ok: false, error: expect.stringContaining(message) });
 });
 
-it('reads thousands of names that hold an entity', () => {
+test('reads thousands of names that hold an entity', () => {
   const placemark = createPlacemark('AT&amp;T &#233;', 'Point', '1,2');
   expect(readBody(placemark.repeat(3000)).sites).toHaveLength(3000);
 });

@@ -12,7 +12,7 @@ function connectRows(...rows: string[]) {
   return connectSites(hub, remotes);
 }
 
-it('names the links from a hub after their sites, and numbers a name that is taken', async () => {
+test('names the links from a hub after their sites, and numbers a name that is taken', async () => {
   const store = await loadLinkStore(createFakeStorage());
   await store.createLink(createLinkContent({ name: 'hub – mill' }));
   const { links } = connectRows('Hub,47,0', 'Mill,47,1', 'Mill,47,2', ',47,3');
@@ -23,7 +23,7 @@ it('names the links from a hub after their sites, and numbers a name that is tak
   ]);
 });
 
-it('stores nothing the second time', async () => {
+test('stores nothing the second time', async () => {
   const store = await loadLinkStore(createFakeStorage());
   const { links } = connectRows('Hub,47,0', 'Mill,47,1');
   await storeLinks(store, links);
@@ -31,7 +31,7 @@ it('stores nothing the second time', async () => {
   expect(store.getLinks()).toHaveLength(1);
 });
 
-it('rejects a remote at the position of the hub', () => {
+test('rejects a remote at the position of the hub', () => {
   expect(connectRows('Hub,47,0', 'Hub roof,47,0')).toEqual({
     links: [],
     rejectedRows: [

@@ -14,7 +14,7 @@ function describeColumns(...lines: string[]) {
 }
 
 describe('headers without a site', () => {
-  it.each([
+  test.each([
     ['spelled in two ways', 'Lat A,Long A,Antenna height,Lat B,Long B,Ant. height (m)'],
     ['numbered by an Excel table', 'Lat,Long,Height,Lat2,Long3,Height4'],
     ['numbered by pandas', 'Lat,Long,Height,Lat.1,Long.1,Height.1'],
@@ -23,12 +23,12 @@ describe('headers without a site', () => {
     expect(describeColumns(header, ROW)).toEqual([...SITE_A_LABELS, ...SITE_B_LABELS]);
   });
 
-  it('belong to B and then A where the marked headers have that order', () => {
+  test('belong to B and then A where the marked headers have that order', () => {
     const header = 'Remote lat,Remote long,Height,Hub lat,Hub long,Height';
     expect(describeColumns(header, ROW)).toEqual([...SITE_B_LABELS, ...SITE_A_LABELS]);
   });
 
-  it('are one value where adjacent columns differ only in the unit', () => {
+  test('are one value where adjacent columns differ only in the unit', () => {
     const header = 'Lat A,Long A,Lat B,Long B,Height (m),Height (ft)';
     expect(describeColumns(header, '47.5,3,47.6,3,30.48,100').slice(4)).toEqual([
       'Antenna height',
@@ -38,7 +38,7 @@ describe('headers without a site', () => {
 });
 
 describe('a header of two rows', () => {
-  it.each([
+  test.each([
     ['merged cells', 'Site A,,,Site B,,,Frequency'],
     ['labels above the middle column', ',Site A,,,Site B,,Frequency'],
   ])('groups columns by site with %s', (_, upperRow) => {
@@ -49,7 +49,7 @@ describe('a header of two rows', () => {
     ]);
   });
 
-  it('groups columns by field', () => {
+  test('groups columns by field', () => {
     expect(describeColumns('Latitude,,Longitude,', 'A,B,A,B', '47.5,47.6,3.1,3.2')).toEqual([
       'Latitude A',
       'Latitude B',
@@ -58,12 +58,12 @@ describe('a header of two rows', () => {
     ]);
   });
 
-  it('does not include a title', () => {
+  test('does not include a title', () => {
     expect(describeColumns('South', 'Lat,Long', '47.5,3.1')).toEqual(['Latitude', 'Longitude']);
   });
 });
 
-it('reports no assumed unit for a column whose cells state theirs', () => {
+test('reports no assumed unit for a column whose cells state theirs', () => {
   const table = getValue(readDelimitedText('Lat,Long,Height,Diameter\n47.5,3.1,100 ft,0.6'));
   expect(listMappingCaveats(table, detectMapping(table)).unitlessColumns).toEqual(['Diameter']);
 });
