@@ -12,7 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useLinks } from '@/context/links';
 import { usePendingRecords, useSyncNow, useSyncState } from '@/context/sync';
 import { useCurrentTime } from '@/context/useCurrentTime';
-import { formatCount } from '@/lib/files/formatCount';
+import { formatCount } from '@/lib/format/count';
 import { countUnownedLinks } from '@/lib/storage/linkOwnership';
 import { describeRejections, describeSyncProblem, formatSyncStatus } from '@/lib/sync/syncSummary';
 

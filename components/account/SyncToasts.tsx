@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useShowToast } from '@/components/ui/useShowToast';
 import { useSessionStore } from '@/context/session';
 import { useSyncEngine } from '@/context/sync';
-import { formatCount } from '@/lib/files/formatCount';
+import { formatCount } from '@/lib/format/count';
 import type { Link } from '@/lib/link/schema';
 import { describeAccountProblem } from '@/lib/session/describeAccountProblem';
 

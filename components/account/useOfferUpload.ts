@@ -1,7 +1,7 @@
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useShowToast } from '@/components/ui/useShowToast';
 import { useLinkStore } from '@/context/links';
-import { formatCount } from '@/lib/files/formatCount';
+import { formatCount } from '@/lib/format/count';
 import { countUnownedLinks } from '@/lib/storage/linkOwnership';
 import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
 

@@ -1,7 +1,7 @@
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useSessionStore } from '@/context/session';
 import { usePendingRecords } from '@/context/sync';
-import { formatCount } from '@/lib/files/formatCount';
+import { formatCount } from '@/lib/format/count';
 
 /** Returns a function that signs out, after a question if changes still await upload. */
 export function useSignOut(): () => Promise<void> {

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -16,16 +15,13 @@ import { useDraft, useDraftActions } from '@/context/draft';
 import { useLinkStore } from '@/context/links';
 import { describeDifference } from '@/lib/align/diagnosis';
 import { deleteMeasurement } from '@/lib/align/measurements';
+import { formatDateTime } from '@/lib/format/dateTime';
 import { bindUnitsToNumbers, formatFigure } from '@/lib/format/figures';
 import type { Measurement } from '@/lib/link/schema';
 import { getSiteLabel, type SiteId } from '@/lib/link/sites';
 import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
 
 const COLLAPSED_ROW_COUNT = 3;
-
-function formatTime({ measuredAt }: Measurement): string {
-  return format(measuredAt, 'd MMM yyyy, HH:mm');
-}
 
 function formatLevel(rxDbm: number | null): string {
   return formatFigure(rxDbm, 'dBm', 1);
@@ -51,7 +47,7 @@ function MeasurementRow({ measurement, onDelete }: MeasurementRowProps): ReactEl
         </View>
         <View className="flex-row flex-wrap gap-x-2.5">
           <Text variant="label" color="muted">
-            {formatTime(measurement)}
+            {formatDateTime(measurement.measuredAt)}
           </Text>
           <Text variant="label" color="muted">
             {bindUnitsToNumbers(`Expected ${formatLevel(expectedRxDbm)}`)}
@@ -82,7 +78,7 @@ export function MeasurementsCard({ siteId }: { siteId: SiteId }): ReactNode {
   async function deleteAfterConfirmation(measurement: Measurement): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete this reading?',
-      message: `${formatLevel(measurement.rxDbm)}, recorded on ${formatTime(measurement)}.`,
+      message: `${formatLevel(measurement.rxDbm)}, recorded on ${formatDateTime(measurement.measuredAt)}.`,
       confirmLabel: 'Delete reading',
       isDestructive: true,
     });

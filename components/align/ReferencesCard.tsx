@@ -13,9 +13,9 @@ import { useSettings } from '@/context/settings';
 import type { Alignment } from '@/lib/align/alignment';
 import { describeLandmark } from '@/lib/align/landmark';
 import { MAX_SUN_ELEVATION_DEG } from '@/lib/align/sun';
-import { computeTurnDeg, describeOffset } from '@/lib/align/turn';
+import { computeTurnDeg, describeAimOffset } from '@/lib/align/turn';
+import { formatDistanceAndAzimuth } from '@/lib/format/distanceAndAzimuth';
 import { formatAngle, formatAzimuth } from '@/lib/format/figures';
-import { formatDistanceAndAzimuth } from '@/lib/map/formatDistanceAndAzimuth';
 
 import { useSunPosition } from './useSunPosition';
 
@@ -66,13 +66,13 @@ function SunRow({ alignment }: ReferenceProps): ReactElement {
     <View className="gap-1 pb-3">
       <Row
         icon={Sun}
-        label={describeOffset(computeTurnDeg(azimuthDeg, alignment.trueAzimuthDeg), 'the sun')}
+        label={describeAimOffset(computeTurnDeg(azimuthDeg, alignment.trueAzimuthDeg), 'the sun')}
         detail={`Now ${formatAzimuth(azimuthDeg, 1)} true, ${formatAngle(elevationDeg, 0)} high`}
       />
       <InlineMessage
         tone="warning"
         icon={TriangleAlert}
-        message={`Never look into the sun, least of all through a sight. ${describeOffset(shadowOffsetDeg, 'an upright pole’s shadow')} instead.`}
+        message={`Never look into the sun, least of all through a sight. ${describeAimOffset(shadowOffsetDeg, 'an upright pole’s shadow')} instead.`}
       />
     </View>
   );

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useLinkAnalysis } from '@/context/analysis';
 import { useDraft } from '@/context/draft';
 import type { ModeAvailability } from '@/lib/availability/analyzeAvailability';
-import { formatCapacity } from '@/lib/availability/formatAvailability';
+import { formatCapacity } from '@/lib/format/figures';
 import { formatCompactNumber } from '@/lib/format/numbers';
 
 import { AvailabilityCell, describeCell } from './AvailabilityCell';

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
@@ -9,7 +8,8 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useLinkStore } from '@/context/links';
 import { useRadioStore } from '@/context/radios';
 import type { Backup } from '@/lib/files/backup';
-import { formatCount } from '@/lib/files/formatCount';
+import { formatCount } from '@/lib/format/count';
+import { formatDateTime } from '@/lib/format/dateTime';
 import type { RestoreSummary } from '@/lib/storage/linkRestore';
 
 import { ImportFooter } from './ImportFooter';
@@ -40,7 +40,7 @@ export function BackupPreview({ backup }: { backup: Backup }): ReactElement {
       <ScreenScrollView>
         <Card variant="rows">
           <RowList>
-            <Row label="Backed up" value={format(backup.createdAt, 'd MMM yyyy, HH:mm')} />
+            <Row label="Backed up" value={formatDateTime(backup.createdAt)} />
             <Row label="Links" value={String(backup.links.length)} />
             <Row label="Radios" value={String(backup.radios.length)} />
           </RowList>

@@ -2,20 +2,19 @@ import intersection from 'lodash/intersection';
 import union from 'lodash/union';
 import xor from 'lodash/xor';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import type { Action } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useLinkStore } from '@/context/links';
 import { useSettings } from '@/context/settings';
-import { formatCount } from '@/lib/files/formatCount';
 import { getLinkName } from '@/lib/files/survey/createLinks';
 import { storeLinks } from '@/lib/files/survey/storeLinks';
 import type { SurveyLink } from '@/lib/files/survey/survey';
-import { formatDistance, formatFrequency } from '@/lib/format/figures';
+import { formatCount } from '@/lib/format/count';
+import { formatCompactHeight, formatDistance, formatFrequency } from '@/lib/format/figures';
 import { computeDistanceKm } from '@/lib/geo/geodesy';
 import { MAX_LINK_COUNT } from '@/lib/link/limits';
-import { formatCompactHeight } from '@/lib/path/describeClearance';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
 import { CardList } from './CardList';

@@ -4,12 +4,11 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { useSettings } from '@/context/settings';
-import { formatCount } from '@/lib/files/formatCount';
 import type { SurveySite } from '@/lib/files/survey/survey';
 import { formatPosition } from '@/lib/format/coordinates';
-import { formatDistance } from '@/lib/format/figures';
+import { formatCount } from '@/lib/format/count';
+import { formatCompactHeight, formatDistance } from '@/lib/format/figures';
 import { computeDistanceKm } from '@/lib/geo/geodesy';
-import { formatCompactHeight } from '@/lib/path/describeClearance';
 
 import { CardList } from './CardList';
 import { CheckRow } from './CheckRow';

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/lib/files/formatCount';
 import type { RejectedRow } from '@/lib/files/survey/survey';
+import { formatCount } from '@/lib/format/count';
 
 import { CardList } from './CardList';
 import { ListHeading } from './ListHeading';

@@ -5,9 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { formatCount } from '@/lib/files/formatCount';
 import type { Survey } from '@/lib/files/survey/survey';
 import type { MappingCaveats } from '@/lib/files/table/columnMapping';
+import { formatCount } from '@/lib/format/count';
 
 import { Assumptions } from './Assumptions';
 import { ImportFooter } from './ImportFooter';

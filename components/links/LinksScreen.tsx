@@ -3,7 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { TabScreen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useLinks } from '@/context/links';
-import { formatCount } from '@/lib/files/formatCount';
+import { formatCount } from '@/lib/format/count';
 import type { Link } from '@/lib/link/schema';
 import {
   type ClearanceFilter,

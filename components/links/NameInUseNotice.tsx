@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useSettings } from '@/context/settings';
 import { useCurrentTime } from '@/context/useCurrentTime';
-import { formatCount } from '@/lib/files/formatCount';
+import { formatCount } from '@/lib/format/count';
 import { formatDistance } from '@/lib/format/figures';
 import { formatRelativeTime } from '@/lib/format/relativeTime';
 import { computeDistanceKm } from '@/lib/geo/geodesy';

@@ -10,7 +10,7 @@ import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useDownloadProgress, useTerrainLoader } from '@/context/linkTerrain';
-import { formatCount } from '@/lib/files/formatCount';
+import { formatCount } from '@/lib/format/count';
 import type { DownloadProgress, StopReason } from '@/lib/links/downloadQueue';
 
 /** Each `title` is followed by the number of links. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { useUnreadableLinkCount } from '@/context/links';
-import { formatCount } from '@/lib/files/formatCount';
+import { formatCount } from '@/lib/format/count';
 
 export function UnreadableLinksNotice(): ReactNode {
   const unreadableCount = useUnreadableLinkCount();

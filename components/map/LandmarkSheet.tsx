@@ -4,9 +4,9 @@ import { NameSheet } from '@/components/links/NameSheet';
 import { Text } from '@/components/ui/Text';
 import { useSitePosition } from '@/context/draft';
 import { useSettings } from '@/context/settings';
+import { formatDistanceAndAzimuth } from '@/lib/format/distanceAndAzimuth';
 import type { Landmark } from '@/lib/link/schema';
 import type { SiteId } from '@/lib/link/sites';
-import { formatDistanceAndAzimuth } from '@/lib/map/formatDistanceAndAzimuth';
 
 import { useSetLandmark } from './useSetLandmark';
 

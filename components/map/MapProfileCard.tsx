@@ -12,8 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useLinkAnalysis } from '@/context/analysis';
 import { useSettings } from '@/context/settings';
+import { formatDistanceAndAzimuth } from '@/lib/format/distanceAndAzimuth';
 import type { Path } from '@/lib/link/sites';
-import { formatDistanceAndAzimuth } from '@/lib/map/formatDistanceAndAzimuth';
 import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
 
 const CHART_HEIGHT_PT = 88;

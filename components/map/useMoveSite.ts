@@ -1,19 +1,12 @@
 import { useShowToast } from '@/components/ui/useShowToast';
 import { useDraftActions } from '@/context/draft';
 import { useSettings } from '@/context/settings';
-import { formatDistance, formatHeight } from '@/lib/format/figures';
+import { formatShortDistance } from '@/lib/format/figures';
 import type { Coordinates } from '@/lib/geo/coordinates';
-import { computeDistanceKm } from '@/lib/geo/geodesy';
+import { computeDistanceM } from '@/lib/geo/geodesy';
 import { moveSite } from '@/lib/link/editPlan';
 import { getSitePosition, type SiteId } from '@/lib/link/sites';
 import { undoSiteMove } from '@/lib/map/undoSiteMove';
-import type { DisplaySettings } from '@/lib/settings/settings';
-
-function formatDisplacement(distanceKm: number, settings: DisplaySettings): string {
-  return distanceKm < 1
-    ? formatHeight(distanceKm * 1000, settings, 0)
-    : formatDistance(distanceKm, settings);
-}
 
 /** Returns a function that moves a site, and offers Undo if that replaced a position. */
 export function useMoveSite(): (siteId: SiteId, position: Coordinates) => void {
@@ -34,10 +27,10 @@ export function useMoveSite(): (siteId: SiteId, position: Coordinates) => void {
 
     const previousPosition = getSitePosition(planBefore[`site${siteId}`]);
     if (previousPosition === null) return;
-    const distanceKm = computeDistanceKm(previousPosition, position);
+    const distanceM = computeDistanceM(previousPosition, position);
     showToast({
       tone: 'info',
-      message: `Site ${siteId} moved ${formatDisplacement(distanceKm, settings)}`,
+      message: `Site ${siteId} moved ${formatShortDistance(distanceM, settings)}`,
       action: { label: 'Undo', onPress: undoMove },
     });
   };

@@ -15,12 +15,11 @@ import { Text } from '@/components/ui/Text';
 import { useDraft } from '@/context/draft';
 import { useSettings } from '@/context/settings';
 import { useShowSheet } from '@/context/sheets';
-import { formatDistance } from '@/lib/format/figures';
+import { formatCompactHeight, formatDistance } from '@/lib/format/figures';
 import { getEntryValue } from '@/lib/input/numberEntry';
 import { MAX_OBSTACLE_COUNT } from '@/lib/link/limits';
 import type { Path } from '@/lib/link/sites';
-import { formatCompactHeight } from '@/lib/path/describeClearance';
-import { describeOffset } from '@/lib/path/obstacleForm';
+import { describePathOffset } from '@/lib/path/obstacleForm';
 import { locateObstacle, OBSTACLE_KIND_LABELS } from '@/lib/path/obstacles';
 import type { LocatedObstacle } from '@/lib/path/pathAnalysis';
 
@@ -48,7 +47,7 @@ function ObstacleRow({
     return <Row {...rowProps} {...(hasLargeText ? { detail: location } : { value: location })} />;
   }
   return (
-    <Row {...rowProps} detail={`Not counted: ${describeOffset(offsetM, settings)}`}>
+    <Row {...rowProps} detail={`Not counted: ${describePathOffset(offsetM, settings)}`}>
       <Icon icon={TriangleAlert} color="warning" size={18} />
     </Row>
   );

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/ui/Row';
-import { formatCapacity } from '@/lib/availability/formatAvailability';
-import { bindUnitsToNumbers } from '@/lib/format/figures';
+import { bindUnitsToNumbers, formatCapacity } from '@/lib/format/figures';
 import type { RadioMode } from '@/lib/link/schema';
 import { describeModeLevels } from '@/lib/radios/describeRadio';
 

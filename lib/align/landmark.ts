@@ -3,7 +3,7 @@ import { computeAzimuthDeg } from '@/lib/geo/geodesy';
 import type { Landmark } from '@/lib/link/schema';
 import { isUsableLandmark } from '@/lib/map/landmarks';
 
-import { computeTurnDeg, describeOffset } from './turn';
+import { computeTurnDeg, describeAimOffset } from './turn';
 
 /** "Aim 12.4° right of Church tower", or null if `landmark` is too close to give a bearing. */
 export function describeLandmark(
@@ -13,5 +13,5 @@ export function describeLandmark(
 ): string | null {
   if (!isUsableLandmark(sitePosition, landmark)) return null;
   const offsetDeg = computeTurnDeg(computeAzimuthDeg(sitePosition, landmark), trueAzimuthDeg);
-  return describeOffset(offsetDeg, landmark.name);
+  return describeAimOffset(offsetDeg, landmark.name);
 }

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/lib/geo/coordinates';
-import { computeDistanceKm } from '@/lib/geo/geodesy';
+import { computeDistanceM } from '@/lib/geo/geodesy';
 import type { Path, SiteId } from '@/lib/link/sites';
 
 /** Null when a fix with `accuracyM` could be nearer to either end. */
@@ -9,7 +9,7 @@ export function findNearerSiteId(
   accuracyM: number | null,
 ): SiteId | null {
   const differenceM =
-    (computeDistanceKm(position, path.siteB) - computeDistanceKm(position, path.siteA)) * 1000;
+    computeDistanceM(position, path.siteB) - computeDistanceM(position, path.siteA);
   if (Math.abs(differenceM) <= 2 * (accuracyM ?? 0)) return null;
   return differenceM > 0 ? 'A' : 'B';
 }

@@ -1,4 +1,4 @@
-import { computeTurnDeg, describeOffset } from './turn';
+import { computeTurnDeg, describeAimOffset } from './turn';
 
 test.each([
   [355, 5, 10],
@@ -13,5 +13,5 @@ test.each([
   [-3, 'Aim 3.0° left of Church tower'],
   [-0.04, 'Aim in line with Church tower'],
 ])('an offset of %d° reads "%s"', (offsetDeg, expected) => {
-  expect(describeOffset(offsetDeg, 'Church tower')).toBe(expected);
+  expect(describeAimOffset(offsetDeg, 'Church tower')).toBe(expected);
 });

@@ -11,7 +11,7 @@ export function getTurnDirection(turnDeg: number): 'left' | 'right' {
 }
 
 /** "Aim 12.4° right of Church tower". `offsetDeg` is the turn from the reference to the target. */
-export function describeOffset(offsetDeg: number, referenceName: string): string {
+export function describeAimOffset(offsetDeg: number, referenceName: string): string {
   const angle = formatAngle(Math.abs(offsetDeg), 1);
   return angle === formatAngle(0, 1)
     ? `Aim in line with ${referenceName}`

@@ -72,8 +72,3 @@ export function formatTargetStatus(target: NonNullable<AnnualAvailability['targe
   };
   return labels[target.status];
 }
-
-/** "72.9 Mbit/s". */
-export function formatCapacity(capacityMbps: number): string {
-  return `${formatCompactNumber(capacityMbps, 1)} Mbit/s`;
-}

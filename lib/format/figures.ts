@@ -27,9 +27,26 @@ export function formatHeight(
   return formatFigure(heightM / METERS_PER_HEIGHT_UNIT[heightUnit], heightUnit, decimalCount);
 }
 
+/** A height as it was typed, without trailing zeros: "18 m". */
+export function formatCompactHeight(heightM: number, { heightUnit }: DisplaySettings): string {
+  return `${formatCompactNumber(heightM / METERS_PER_HEIGHT_UNIT[heightUnit])} ${heightUnit}`;
+}
+
+/** In the height unit below a kilometer: "79 m" or "2.40 km". */
+export function formatShortDistance(distanceM: number, settings: DisplaySettings): string {
+  return distanceM < 1000
+    ? formatHeight(distanceM, settings, 0)
+    : formatDistance(distanceM / 1000, settings);
+}
+
 /** To the kilohertz, without trailing zeros: "18 GHz" or "6.09345 GHz". */
 export function formatFrequency(freqGHz: number): string {
   return `${formatCompactNumber(freqGHz, 6)} GHz`;
+}
+
+/** "72.9 Mbit/s". */
+export function formatCapacity(capacityMbps: number): string {
+  return `${formatCompactNumber(capacityMbps, 1)} Mbit/s`;
 }
 
 export function formatAngle(angleDeg: number | null, decimalCount = 2): string {

@@ -9,3 +9,10 @@ export const KILOMETERS_PER_DISTANCE_UNIT: Record<DisplaySettings['distUnit'], n
   km: 1,
   mi: 1.609344,
 };
+
+export const HEIGHT_UNIT_SPELLINGS = {
+  m: ['m', 'metre', 'metres', 'meter', 'meters'],
+  ft: ['ft', 'foot', 'feet', "'", '’', '′'],
+};
+
+export const DISTANCE_UNIT_SPELLINGS = { km: ['km'], mi: ['mi', 'mile', 'miles'] };

@@ -13,6 +13,10 @@ export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+export function computeDistanceM(from: Coordinates, to: Coordinates): number {
+  return computeDistanceKm(from, to) * 1000;
+}
+
 /** Initial bearing, clockwise from true north, in [0°, 360°). */
 export function computeAzimuthDeg(from: Coordinates, to: Coordinates): number {
   const fromLatRad = toRadians(from.lat);

@@ -4,7 +4,7 @@ import round from 'lodash/round';
 
 import { formatCoordinate } from '@/lib/format/coordinates';
 import { formatCompactNumber } from '@/lib/format/numbers';
-import { METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
+import { HEIGHT_UNIT_SPELLINGS, METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
 import type { Axis } from '@/lib/geo/coordinates';
 import { parseCoordinate, parsePosition } from '@/lib/geo/parseCoordinates';
 import { type Quantity, type Range, RANGES } from '@/lib/link/limits';
@@ -24,11 +24,6 @@ export interface NumberFormat {
   /** Whether invalid text is probably still being typed. By default, only a sign or separator is. */
   isIncomplete?: (text: string) => boolean;
 }
-
-export const HEIGHT_UNIT_SPELLINGS = {
-  m: ['m', 'metre', 'metres', 'meter', 'meters'],
-  ft: ['ft', 'foot', 'feet', "'", '’', '′'],
-};
 
 /** The quantities whose unit does not depend on the settings. */
 const UNIT_SPELLINGS = {

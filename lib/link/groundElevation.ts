@@ -1,4 +1,4 @@
-import { computeDistanceKm } from '@/lib/geo/geodesy';
+import { computeDistanceM } from '@/lib/geo/geodesy';
 
 import type { DraftSite } from './draftPlan';
 import { getSitePosition } from './sites';
@@ -13,7 +13,5 @@ export function needsAutomaticElevation(site: DraftSite): boolean {
 export function isManualElevationStale(site: DraftSite): boolean {
   const position = getSitePosition(site);
   if (site.elevSource !== 'manual' || !site.manualElevationPosition || !position) return false;
-  return (
-    computeDistanceKm(site.manualElevationPosition, position) * 1000 > MANUAL_ELEVATION_RADIUS_M
-  );
+  return computeDistanceM(site.manualElevationPosition, position) > MANUAL_ELEVATION_RADIUS_M;
 }

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/lib/geo/coordinates';
-import { computeDistanceKm } from '@/lib/geo/geodesy';
+import { computeDistanceM } from '@/lib/geo/geodesy';
 
 import type { DraftPlan, DraftSite } from './draftPlan';
 import { MIN_PATH_LENGTH_M } from './limits';
@@ -32,7 +32,7 @@ export function getSitePosition({ lat, lng }: DraftSite): Coordinates | null {
 export const SITES_TOO_CLOSE_MESSAGE = `The sites must be at least ${MIN_PATH_LENGTH_M} m apart`;
 
 export function hasMinimumLength({ siteA, siteB }: Path): boolean {
-  return computeDistanceKm(siteA, siteB) * 1000 >= MIN_PATH_LENGTH_M;
+  return computeDistanceM(siteA, siteB) >= MIN_PATH_LENGTH_M;
 }
 
 /** Null unless both positions are known and far enough apart. */

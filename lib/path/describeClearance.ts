@@ -1,6 +1,5 @@
-import { formatDistance, formatHeight } from '@/lib/format/figures';
+import { formatCompactHeight, formatDistance, formatHeight } from '@/lib/format/figures';
 import { formatCompactNumber, formatNumber, UNKNOWN_TEXT } from '@/lib/format/numbers';
-import { METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
 import type { Obstacle } from '@/lib/link/schema';
 import type { DisplaySettings } from '@/lib/settings/settings';
 import type { TerrainSource } from '@/lib/terrain/profile';
@@ -36,11 +35,6 @@ const VERBS: Record<ClearanceCheck, { singular: string; plural: string }> = {
   worstCaseZone: { singular: 'leaves', plural: 'leave' },
   heightMargin: { singular: 'leaves', plural: 'leave' },
 };
-
-/** A height as it was typed, without trailing zeros: "18 m". */
-export function formatCompactHeight(heightM: number, { heightUnit }: DisplaySettings): string {
-  return `${formatCompactNumber(heightM / METERS_PER_HEIGHT_UNIT[heightUnit])} ${heightUnit}`;
-}
 
 /** How far a point with a negative `clearanceM` is above the line of sight. Never 0.0. */
 export function formatObstructionDepth(clearanceM: number, settings: DisplaySettings): string {

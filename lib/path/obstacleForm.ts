@@ -1,9 +1,9 @@
 import floor from 'lodash/floor';
 
 import { formatPosition } from '@/lib/format/coordinates';
-import { formatDistance, formatHeight } from '@/lib/format/figures';
+import { formatShortDistance } from '@/lib/format/figures';
 import { formatCompactNumber } from '@/lib/format/numbers';
-import { KILOMETERS_PER_DISTANCE_UNIT } from '@/lib/format/units';
+import { DISTANCE_UNIT_SPELLINGS, KILOMETERS_PER_DISTANCE_UNIT } from '@/lib/format/units';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import { computeDistanceKm, computePositionAlongPath } from '@/lib/geo/geodesy';
 import { parsePosition } from '@/lib/geo/parseCoordinates';
@@ -19,7 +19,6 @@ import { locateObstacle } from './obstacles';
 import type { LocatedObstacle } from './pathAnalysis';
 
 const DISTANCE_DECIMAL_COUNT = 3;
-const DISTANCE_UNIT_SPELLINGS = { km: ['km'], mi: ['mi', 'mile', 'miles'] };
 
 export interface ObstacleFormValues {
   kind: Obstacle['kind'];
@@ -43,10 +42,8 @@ type ObstacleFormResult =
   | { ok: false; errors: Partial<Record<keyof ObstacleFormValues, string>> };
 
 /** "79 m from the path", or "2.40 km from the path". */
-export function describeOffset(offsetM: number, settings: DisplaySettings): string {
-  const offset =
-    offsetM < 1000 ? formatHeight(offsetM, settings, 0) : formatDistance(offsetM / 1000, settings);
-  return `${offset} from the path`;
+export function describePathOffset(offsetM: number, settings: DisplaySettings): string {
+  return `${formatShortDistance(offsetM, settings)} from the path`;
 }
 
 /** A distance from site A that lies strictly between the two sites. */
@@ -123,6 +120,6 @@ export function parseObstacleForm(
   if (isOnPath || isPositionKept) return { ok: true, obstacle };
   return {
     ok: false,
-    errors: { [positionField]: `This position is ${describeOffset(offsetM, settings)}` },
+    errors: { [positionField]: `This position is ${describePathOffset(offsetM, settings)}` },
   };
 }

@@ -1,5 +1,10 @@
 import { toRadians } from '@/lib/geo/angles';
-import { computeAzimuthDeg, computeDistanceKm, EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
+import {
+  computeAzimuthDeg,
+  computeDistanceKm,
+  computeDistanceM,
+  EARTH_RADIUS_KM,
+} from '@/lib/geo/geodesy';
 import type { DraftPlan } from '@/lib/link/draftPlan';
 import type { Obstacle } from '@/lib/link/schema';
 import type { Path } from '@/lib/link/sites';
@@ -34,7 +39,7 @@ export function locateObstacle(
   const distKm = alongTrackRad * EARTH_RADIUS_KM;
 
   if (distKm <= 0 || distKm >= distanceKm) {
-    const offsetM = computeDistanceKm(distKm <= 0 ? siteA : siteB, obstacle) * 1000;
+    const offsetM = computeDistanceM(distKm <= 0 ? siteA : siteB, obstacle);
     return { obstacle, distKm, offsetM, isOnPath: false };
   }
   const offsetM = Math.abs(crossTrackRad) * EARTH_RADIUS_KM * 1000;

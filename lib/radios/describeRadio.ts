@@ -1,4 +1,4 @@
-import { formatCapacity } from '@/lib/availability/formatAvailability';
+import { formatCapacity } from '@/lib/format/figures';
 import { formatCompactNumber } from '@/lib/format/numbers';
 import type { RadioMode } from '@/lib/link/schema';
 

@@ -1,5 +1,5 @@
 import { isOutcomeUnknown } from '@/lib/api/problem';
-import { formatCount } from '@/lib/files/formatCount';
+import { formatCount } from '@/lib/format/count';
 import { formatRelativeTime } from '@/lib/format/relativeTime';
 import { describeAccountProblem, type ProblemText } from '@/lib/session/describeAccountProblem';
 import type { LinkRecord } from '@/lib/storage/linkRecord';

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 
 import type { ProfileResponse } from '@/lib/api/types';
-import { computeDistanceKm } from '@/lib/geo/geodesy';
+import { computeDistanceKm, computeDistanceM } from '@/lib/geo/geodesy';
 import { MAX_PROFILE_LENGTH_KM } from '@/lib/link/limits';
 import type { Path } from '@/lib/link/sites';
 
@@ -16,7 +16,7 @@ const MIN_SAMPLE_COUNT = 64;
 const MAX_SAMPLE_COUNT = 10_000;
 
 export function computeSampleCount({ siteA, siteB }: Path): number {
-  const intervalCount = Math.ceil((computeDistanceKm(siteA, siteB) * 1000) / SAMPLE_SPACING_M);
+  const intervalCount = Math.ceil(computeDistanceM(siteA, siteB) / SAMPLE_SPACING_M);
   return clamp(intervalCount + 1, MIN_SAMPLE_COUNT, MAX_SAMPLE_COUNT);
 }
 

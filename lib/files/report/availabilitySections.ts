@@ -14,12 +14,11 @@ import {
 } from '@/lib/availability/describeAvailability';
 import {
   formatAvailability,
-  formatCapacity,
   formatDowntime,
   formatTarget,
   formatTargetStatus,
 } from '@/lib/availability/formatAvailability';
-import { formatFigure } from '@/lib/format/figures';
+import { formatCapacity, formatFigure } from '@/lib/format/figures';
 import { getNumberFormat } from '@/lib/input/numberFormats';
 
 import {

@@ -1,13 +1,13 @@
-import { format } from 'date-fns/format';
 import sumBy from 'lodash/sumBy';
 
 import { describeDifference } from '@/lib/align/diagnosis';
+import { formatCount } from '@/lib/format/count';
+import { formatDateTime } from '@/lib/format/dateTime';
 import { formatFigure } from '@/lib/format/figures';
 import { UNKNOWN_TEXT } from '@/lib/format/numbers';
 import type { Measurement } from '@/lib/link/schema';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
-import { formatCount } from '../formatCount';
 import {
   renderHeaderRow,
   renderNote,
@@ -28,7 +28,7 @@ function renderMeasurement(measurement: Measurement, siteId: SiteId): Markup {
     expectedRxDbm === null ? UNKNOWN_TEXT : describeDifference(rxDbm, expectedRxDbm);
   return renderRow(
     renderSiteBadge(siteId),
-    format(measuredAt, 'd MMM yyyy, HH:mm'),
+    formatDateTime(measuredAt),
     formatFigure(rxDbm, 'dBm', 1),
     formatFigure(expectedRxDbm, 'dBm', 1),
     html`<strong>${difference}</strong>`,

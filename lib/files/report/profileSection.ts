@@ -1,16 +1,13 @@
 import { formatPosition } from '@/lib/format/coordinates';
+import { formatCount } from '@/lib/format/count';
+import { formatCompactHeight } from '@/lib/format/figures';
 import { formatCompactNumber } from '@/lib/format/numbers';
 import { formatKFactor } from '@/lib/input/kFactor';
-import {
-  CLEARANCE_LABELS,
-  describeClearance,
-  formatCompactHeight,
-} from '@/lib/path/describeClearance';
+import { CLEARANCE_LABELS, describeClearance } from '@/lib/path/describeClearance';
 import type { ClearanceStatus, PathAnalysis } from '@/lib/path/pathAnalysis';
 import { listPathWarnings } from '@/lib/path/pathWarnings';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
-import { formatCount } from '../formatCount';
 import {
   renderBadge,
   renderNote,

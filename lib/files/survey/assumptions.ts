@@ -1,10 +1,10 @@
 import countBy from 'lodash/countBy';
 import uniq from 'lodash/uniq';
 
+import { formatCount } from '@/lib/format/count';
 import { getNumberFormat } from '@/lib/input/numberFormats';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
-import { formatCount } from '../formatCount';
 import { FIELDS } from './fields';
 import { DEFAULT_VALUES } from './rowReader';
 import type { DefaultedField, SurveyLink } from './survey';

@@ -1,5 +1,4 @@
-import { METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
-import { HEIGHT_UNIT_SPELLINGS } from '@/lib/input/numberFormats';
+import { HEIGHT_UNIT_SPELLINGS, METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
 
 export interface Unit {
   /** As written in a header or after a number. The first is shown to the user. */

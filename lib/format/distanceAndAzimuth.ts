@@ -1,7 +1,8 @@
-import { formatAzimuth, formatDistance } from '@/lib/format/figures';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import { computeAzimuthDeg, computeDistanceKm } from '@/lib/geo/geodesy';
 import type { DisplaySettings } from '@/lib/settings/settings';
+
+import { formatAzimuth, formatDistance } from './figures';
 
 /** "12.19 km · 16.72°". */
 export function formatDistanceAndAzimuth(
