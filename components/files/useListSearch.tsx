@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { SearchField } from '@/components/ui/SearchField';
-import { createNameMatcher, foldText } from '@/lib/links/search';
+import { createNameMatcher, foldText } from '@/lib/input/searchText';
 
 const MIN_SEARCHABLE_ITEM_COUNT = 12;
 

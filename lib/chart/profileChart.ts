@@ -5,7 +5,7 @@ import type { SiteId } from '@/lib/link/sites';
 import type { PathGeometry } from '@/lib/path/pathAnalysis';
 import type { Readout } from '@/lib/path/readout';
 import { computeEarthBulgeM } from '@/lib/propagation/clearance';
-import type { TerrainPoint } from '@/lib/propagation/diffractionBullington';
+import type { TerrainPoint } from '@/lib/propagation/terrainPoint';
 
 import { buildProfileShapes, computeElevationDomain } from './profileShapes';
 import { createScale, type Scale } from './scale';

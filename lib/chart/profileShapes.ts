@@ -5,8 +5,8 @@ import type { Obstacle } from '@/lib/link/schema';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 import type { PathGeometry } from '@/lib/path/pathAnalysis';
 import { computeEarthBulgeM } from '@/lib/propagation/clearance';
-import type { TerrainPoint } from '@/lib/propagation/diffractionBullington';
 import { computeFresnelRadiusM } from '@/lib/propagation/fresnel';
+import type { TerrainPoint } from '@/lib/propagation/terrainPoint';
 
 import { buildTerrainSegments } from './terrainSegments';
 

@@ -1,4 +1,4 @@
-import { normalizePunctuation } from '@/lib/input/parseNumber';
+import { normalizePunctuation } from '@/lib/input/punctuation';
 
 export type Hemisphere = 'N' | 'S' | 'E' | 'W';
 

@@ -1,6 +1,6 @@
 import { formatCompactNumber } from '@/lib/format/numbers';
-import { normalizePunctuation } from '@/lib/input/parseNumber';
 import type { ParseResult } from '@/lib/input/parseResult';
+import { normalizePunctuation } from '@/lib/input/punctuation';
 import { RANGES } from '@/lib/link/limits';
 
 import {

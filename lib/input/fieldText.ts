@@ -1,6 +1,8 @@
+import { countCommonEnds } from '@/lib/util/commonEnds';
+
 import { isInvalidEntry, type NumberEntry } from './numberEntry';
 import type { NumberFormat } from './numberFormats';
-import { normalizePunctuation } from './parseNumber';
+import { normalizePunctuation } from './punctuation';
 
 export function parseEntry(text: string, format: NumberFormat): NumberEntry {
   if (text.trim() === '') return undefined;
@@ -20,17 +22,6 @@ export function isIncompleteNumber(text: string): boolean {
 
 /** The length of the part of `text` that lies between the ends it shares with `previousText`. */
 export function countInsertedCharacters(previousText: string, text: string): number {
-  const maxSharedCount = Math.min(previousText.length, text.length);
-  let prefixCount = 0;
-  while (prefixCount < maxSharedCount && previousText[prefixCount] === text[prefixCount]) {
-    prefixCount += 1;
-  }
-  let suffixCount = 0;
-  while (
-    prefixCount + suffixCount < maxSharedCount &&
-    previousText.at(-1 - suffixCount) === text.at(-1 - suffixCount)
-  ) {
-    suffixCount += 1;
-  }
+  const { prefixCount, suffixCount } = countCommonEnds(previousText, text);
   return text.length - prefixCount - suffixCount;
 }

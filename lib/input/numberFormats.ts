@@ -1,6 +1,5 @@
 import ceil from 'lodash/ceil';
 import floor from 'lodash/floor';
-import round from 'lodash/round';
 
 import { formatCoordinate } from '@/lib/format/coordinates';
 import { formatCompactNumber } from '@/lib/format/numbers';
@@ -11,7 +10,7 @@ import { type Quantity, type Range, RANGES } from '@/lib/link/limits';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
 import { formatKFactor, parseKFactor } from './kFactor';
-import { parseNumber } from './parseNumber';
+import { parseNumber, parseScaledNumber } from './parseNumber';
 import type { ParseResult } from './parseResult';
 
 /** Converts between the text of a field, in the display unit, and a value in the stored unit. */
@@ -57,11 +56,7 @@ export function createScaledFormat(range: Range, units: string[], scale: number)
   return {
     unit: units[0],
     isUnsignedDecimal: range.min >= 0,
-    parse: (text) => {
-      const result = parseNumber(text, { range: displayRange, units });
-      // Rounding removes the binary error of the product: 3 ft is stored as 0.9144 m.
-      return result.ok ? { ok: true, value: round(result.value * scale, 9) } : result;
-    },
+    parse: (text) => parseScaledNumber(text, { range: displayRange, units }, scale),
     format: (value) => formatCompactNumber(value / scale),
   };
 }

@@ -1,7 +1,10 @@
+import round from 'lodash/round';
+
 import { formatCompactNumber } from '@/lib/format/numbers';
 import type { Range } from '@/lib/link/limits';
 
 import type { ParseResult } from './parseResult';
+import { normalizePunctuation } from './punctuation';
 
 export interface NumberRules {
   range: Range;
@@ -12,15 +15,6 @@ export interface NumberRules {
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** "1,200" or "1 200.5". A point is never taken for a group separator: 18.195 GHz is common. */
 const GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}((,\d{3})+(\.\d*)?|( \d{3})+([.,]\d*)?)$/;
-
-/** Replaces the dashes, spaces and full-width forms of keyboards and documents with ASCII. */
-export function normalizePunctuation(text: string): string {
-  return text
-    .replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'))
-    .replace(/[\u2010-\u2015\u2212\uFE63]/g, '-')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
 
 function removeUnit(text: string, units: readonly string[]): string {
   const [, digits = '', suffix = ''] = /^(.*[\d.,]) ?(\D*)$/.exec(text) ?? [];
@@ -60,4 +54,15 @@ export function parseNumber(text: string, rules: NumberRules): ParseResult<numbe
   }
   // Adding zero turns −0 into 0.
   return { ok: true, value: values[0] + 0 };
+}
+
+/** As `parseNumber`, times `scale`. `rules` apply to the number as it was typed. */
+export function parseScaledNumber(
+  text: string,
+  rules: NumberRules,
+  scale: number,
+): ParseResult<number> {
+  const result = parseNumber(text, rules);
+  // Rounding removes the binary error of the product: 3 ft is stored as 0.9144 m.
+  return result.ok ? { ok: true, value: round(result.value * scale, 9) } : result;
 }

@@ -1,11 +1,12 @@
+import type { Unsubscribe } from '@/lib/device/subscription';
 import { type LinkChange, listLinkChanges } from '@/lib/storage/linkDiff';
 import type { LinkStore } from '@/lib/storage/linkStore';
 
-/** Calls `listener` with the links that each write changed. Returns the unsubscribe function. */
+/** Calls `listener` with the links that each write changed. */
 export function subscribeToLinkChanges(
   store: LinkStore,
   listener: (changes: LinkChange[]) => void,
-): () => void {
+): Unsubscribe {
   return store.subscribe(({ records }, { records: previousRecords }) => {
     if (records !== previousRecords) listener(listLinkChanges(previousRecords, records));
   });

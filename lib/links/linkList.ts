@@ -1,9 +1,9 @@
 import type { Thumbnail } from '@/lib/chart/thumbnail';
 import { computeDistanceKm } from '@/lib/geo/geodesy';
+import { createNameMatcher, foldText } from '@/lib/input/searchText';
 import type { Link } from '@/lib/link/schema';
 import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
 
-import { createNameMatcher, foldText } from './search';
 import type { Thumbnails } from './thumbnailStore';
 
 /** Best first. */

@@ -1,11 +1,12 @@
 import difference from 'lodash/difference';
 
+import type { Unsubscribe } from '@/lib/device/subscription';
 import type { Path } from '@/lib/link/sites';
 import type { FileStorage } from '@/lib/storage/fileStorage';
 import type { LinkStore } from '@/lib/storage/linkStore';
-import { createSerialQueue } from '@/lib/storage/serialQueue';
 import type { Profile } from '@/lib/terrain/profile';
 import { getProfileFileName, readProfile, writeProfile } from '@/lib/terrain/profileFiles';
+import { createSerialQueue } from '@/lib/util/serialQueue';
 
 /** The profile files of the saved links. Operations run one at a time. */
 export interface ProfileRepository {
@@ -17,8 +18,7 @@ export interface ProfileRepository {
   /** Whether a download would add nothing. False until the file has been loaded or stored. */
   isUpToDate: (path: Path) => boolean;
   removeUnusedFiles: () => Promise<void>;
-  /** Returns the unsubscribe function. */
-  subscribeToWrites: (listener: (fileName: string) => void) => () => void;
+  subscribeToWrites: (listener: (fileName: string) => void) => Unsubscribe;
 }
 
 function countUnknownPoints(profile: Profile | null): number {

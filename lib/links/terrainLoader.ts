@@ -6,8 +6,9 @@ import type { Link } from '@/lib/link/schema';
 import type { FileStorage } from '@/lib/storage/fileStorage';
 import type { LinkChange } from '@/lib/storage/linkDiff';
 import type { LinkStore } from '@/lib/storage/linkStore';
-import { createSerialQueue } from '@/lib/storage/serialQueue';
 import { createProfileQuery } from '@/lib/terrain/queries';
+import { createSerialQueue } from '@/lib/util/serialQueue';
+import { createTimeSlicer } from '@/lib/util/timeSlicer';
 
 import { createDownloadQueue, type DownloadProgress, type JobOutcome } from './downloadQueue';
 import { subscribeToLinkChanges } from './linkChanges';
@@ -22,7 +23,6 @@ import {
 } from './linkTerrain';
 import { createProfileRepository, type ProfileRepository } from './profileRepository';
 import { abortBackgroundRequests, getFailureOutcome, type TerrainClients } from './terrainRequests';
-import { createTimeSlicer } from './timeSlicer';
 
 interface TerrainLoaderOptions extends TerrainClients {
   linkStore: LinkStore;

@@ -3,17 +3,18 @@ import throttle from 'lodash/throttle';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { buildThumbnail, type Thumbnail } from '@/lib/chart/thumbnail';
+import type { Unsubscribe } from '@/lib/device/subscription';
 import { getLinkContent } from '@/lib/link/content';
 import type { Link } from '@/lib/link/schema';
 import { analyzeClearance } from '@/lib/path/analyzePath';
 import type { LinkChange } from '@/lib/storage/linkDiff';
 import type { LinkStore } from '@/lib/storage/linkStore';
-import { createSerialQueue } from '@/lib/storage/serialQueue';
 import { getProfileFileName } from '@/lib/terrain/profileFiles';
+import { createSerialQueue } from '@/lib/util/serialQueue';
+import { createTimeSlicer } from '@/lib/util/timeSlicer';
 
 import { subscribeToLinkChanges } from './linkChanges';
 import type { ProfileRepository } from './profileRepository';
-import { createTimeSlicer } from './timeSlicer';
 
 /** Each publication filters and sorts the list again. */
 const PUBLISH_INTERVAL_MS = 100;
@@ -33,9 +34,9 @@ interface ThumbnailStore extends Omit<StoreApi<Thumbnails>, 'setState'> {
   computeMissing: (signal?: AbortSignal) => Promise<void>;
   /**
    * Discards a thumbnail as soon as its link or profile changes, and calls `onMissing` whenever
-   * there is one to compute. Returns the unsubscribe function.
+   * there is one to compute.
    */
-  followChanges: (onMissing: () => void) => () => void;
+  followChanges: (onMissing: () => void) => Unsubscribe;
 }
 
 function hasSamePathInputs(first: Link, second: Link): boolean {
@@ -92,7 +93,7 @@ export function createThumbnailStore({
     publishThumbnails.flush();
   }
 
-  function followChanges(onMissing: () => void): () => void {
+  function followChanges(onMissing: () => void): Unsubscribe {
     function discardThumbnails(ids: string[]): void {
       if (ids.length === 0) return;
       for (const id of ids) {

@@ -9,7 +9,7 @@ import { computeDistanceKm, computePositionAlongPath } from '@/lib/geo/geodesy';
 import { parsePosition } from '@/lib/geo/parseCoordinates';
 import { getEntryValue, type NumberEntry } from '@/lib/input/numberEntry';
 import type { NumberFormat } from '@/lib/input/numberFormats';
-import { parseNumber } from '@/lib/input/parseNumber';
+import { parseScaledNumber } from '@/lib/input/parseNumber';
 import type { ParseResult } from '@/lib/input/parseResult';
 import type { Obstacle } from '@/lib/link/schema';
 import type { Path } from '@/lib/link/sites';
@@ -54,16 +54,11 @@ export function createDistanceFormat(
   const scale = KILOMETERS_PER_DISTANCE_UNIT[distUnit];
   const min = 1 / 10 ** DISTANCE_DECIMAL_COUNT;
   const max = floor(computeDistanceKm(siteA, siteB) / scale - min / 2, DISTANCE_DECIMAL_COUNT);
+  const rules = { range: { min, max }, units: DISTANCE_UNIT_SPELLINGS[distUnit] };
   return {
     unit: distUnit,
     isUnsignedDecimal: true,
-    parse: (text) => {
-      const result = parseNumber(text, {
-        range: { min, max },
-        units: DISTANCE_UNIT_SPELLINGS[distUnit],
-      });
-      return result.ok ? { ok: true, value: result.value * scale } : result;
-    },
+    parse: (text) => parseScaledNumber(text, rules, scale),
     format: (distKm) => formatCompactNumber(distKm / scale, DISTANCE_DECIMAL_COUNT),
   };
 }

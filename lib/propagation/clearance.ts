@@ -1,8 +1,8 @@
 import { EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
 import type { SiteId } from '@/lib/link/sites';
 
-import type { TerrainPoint } from './diffractionBullington';
 import { computeFresnelCoefficient } from './fresnel';
+import type { TerrainPoint } from './terrainPoint';
 
 const TROPIC_LATITUDE_DEG = 23.44;
 const LONG_TROPICAL_PATH_KM = 30;

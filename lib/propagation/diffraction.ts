@@ -2,12 +2,9 @@
 
 import type { Polarization } from '@/lib/link/schema';
 
-import {
-  type BullingtonInput,
-  computeBullingtonLossDb,
-  type TerrainPoint,
-} from './diffractionBullington';
+import { type BullingtonInput, computeBullingtonLossDb } from './diffractionBullington';
 import { computeSphericalEarthLossDb } from './diffractionSphericalEarth';
+import type { TerrainPoint } from './terrainPoint';
 
 /** The spherical-earth loss is 0/0 for an antenna on the surface. */
 const MIN_EFFECTIVE_HEIGHT_M = 0.01;

@@ -1,9 +1,6 @@
-/** Equation numbers are those of ITU-R P.526-16 §4.5.1. */
+import type { TerrainPoint } from './terrainPoint';
 
-export interface TerrainPoint {
-  distKm: number;
-  elevationM: number;
-}
+/** Equation numbers are those of ITU-R P.526-16 §4.5.1. */
 
 export interface BullingtonInput {
   /** From site A to site B, with at least one point between the two ends. */

@@ -1,6 +1,6 @@
 import round from 'lodash/round';
 
-import { parseNumber } from '@/lib/input/parseNumber';
+import { parseNumber, parseScaledNumber } from '@/lib/input/parseNumber';
 import type { ParseResult } from '@/lib/input/parseResult';
 import { MAX_MODULATION_LENGTH, MAX_RADIO_MODE_COUNT, type Range, RANGES } from '@/lib/link/limits';
 import type { RadioMode } from '@/lib/link/schema';
@@ -26,11 +26,8 @@ function parseCapacityMbps(column: Column, rowIndex: number): ParseResult<number
     };
   }
   const { min, max } = RANGES.capacityMbps;
-  const result = parseNumber(numberText, {
-    range: { min: min / scale, max: max / scale },
-    units: [],
-  });
-  return result.ok ? { ok: true, value: round(result.value * scale, 6) } : result;
+  const range = { min: min / scale, max: max / scale };
+  return parseScaledNumber(numberText, { range, units: [] }, scale);
 }
 
 function parseLevelDbm(cell: string, range: Range): ParseResult<number> {

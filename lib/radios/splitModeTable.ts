@@ -2,7 +2,7 @@ import findLast from 'lodash/findLast';
 import findLastIndex from 'lodash/findLastIndex';
 import Papa from 'papaparse';
 
-import { normalizePunctuation } from '@/lib/input/parseNumber';
+import { normalizePunctuation } from '@/lib/input/punctuation';
 
 import {
   isBlankCell,

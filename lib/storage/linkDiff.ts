@@ -1,6 +1,7 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
 
 import type { Link } from '@/lib/link/schema';
+import { countCommonEnds } from '@/lib/util/commonEnds';
 
 import { isLive, type LinkRecord } from './linkRecord';
 
@@ -14,16 +15,7 @@ export interface LinkChange {
 }
 
 function dropCommonEnds<T>(first: readonly T[], second: readonly T[]): T[][] {
-  const maxCount = Math.min(first.length, second.length);
-  let prefixCount = 0;
-  while (prefixCount < maxCount && first[prefixCount] === second[prefixCount]) prefixCount += 1;
-  let suffixCount = 0;
-  while (
-    prefixCount + suffixCount < maxCount &&
-    first[first.length - 1 - suffixCount] === second[second.length - 1 - suffixCount]
-  ) {
-    suffixCount += 1;
-  }
+  const { prefixCount, suffixCount } = countCommonEnds(first, second);
   return [first, second].map((items) => items.slice(prefixCount, items.length - suffixCount));
 }
 

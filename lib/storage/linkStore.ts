@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LinkContent } from '@/lib/link/content';
 import type { FetchedValues } from '@/lib/link/fetchedValues';
 import type { Link } from '@/lib/link/schema';
+import { createSerialQueue } from '@/lib/util/serialQueue';
 
 import type { KeyValueStorage } from './keyValueStorage';
 import { applyLinkChanges, listLinkChanges } from './linkDiff';
@@ -19,7 +20,6 @@ import type { LinkRecord, LinkVersion } from './linkRecord';
 import { restoreLinks, type RestoreSummary } from './linkRestore';
 import { LinkWriteError, loadLinkTable } from './linkTable';
 import type { LinkTransaction } from './linkTransaction';
-import { createSerialQueue } from './serialQueue';
 import type { WriteResult } from './writeResult';
 
 interface LinkState {

@@ -10,7 +10,7 @@ import type { SessionStore } from '@/lib/session/sessionStore';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import { loadPersistedStore } from '@/lib/storage/persistedStore';
-import { createSerialQueue } from '@/lib/storage/serialQueue';
+import { createSerialQueue } from '@/lib/util/serialQueue';
 
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';

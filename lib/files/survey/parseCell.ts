@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import type { Axis } from '@/lib/geo/coordinates';
 import { parseCoordinate } from '@/lib/geo/parseCoordinates';
 import { createScaledFormat } from '@/lib/input/numberFormats';
-import { parseNumber } from '@/lib/input/parseNumber';
+import { parseNumber, parseScaledNumber } from '@/lib/input/parseNumber';
 import type { ParseResult } from '@/lib/input/parseResult';
 import { type Quantity, type Range, RANGES } from '@/lib/link/limits';
 import type { Polarization } from '@/lib/link/schema';
@@ -58,8 +58,7 @@ export function findUnit(units: Unit[], spelling: string): Unit | undefined {
 function parseFraction(text: string, rangePct: Range): ParseResult<number> {
   const { scale, spellings } = FRACTION_UNIT;
   const range = { min: rangePct.min / scale, max: round(rangePct.max / scale, 9) };
-  const result = parseNumber(text, { range, units: spellings });
-  return result.ok ? { ok: true, value: round(result.value * scale, 9) } : result;
+  return parseScaledNumber(text, { range, units: spellings }, scale);
 }
 
 function parseInUnit(text: string, fieldId: NumericFieldId, unit: Unit): ParseResult<number> {

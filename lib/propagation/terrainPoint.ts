@@ -1,0 +1,4 @@
+export interface TerrainPoint {
+  distKm: number;
+  elevationM: number;
+}
