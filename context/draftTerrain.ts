@@ -1,14 +1,8 @@
 import { skipToken, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
 import type { ClimateResponse, ElevationResponse } from '@/lib/api/types';
-import type { SiteId } from '@/lib/link/sites';
-import {
-  hasGaps,
-  isTooLongForProfile,
-  type Profile,
-  reversePath,
-  reverseProfile,
-} from '@/lib/terrain/profile';
+import { reversePath, type SiteId } from '@/lib/link/sites';
+import { hasGaps, isTooLongForProfile, type Profile, reverseProfile } from '@/lib/terrain/profile';
 import { readProfile } from '@/lib/terrain/profileFiles';
 import {
   createClimateQuery,

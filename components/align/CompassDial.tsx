@@ -10,11 +10,11 @@ import { Text } from '@/components/ui/Text';
 import type { Alignment } from '@/lib/align/alignment';
 import { DIAL_SIZE, MARKER_RADIUS, projectDialPoint } from '@/lib/align/dialGeometry';
 import type { Guidance } from '@/lib/align/guidance';
+import { isUsableLandmark } from '@/lib/align/landmark';
 import { getTurnDirection } from '@/lib/align/turn';
 import { formatAngle, formatAzimuth } from '@/lib/format/figures';
 import { computeAzimuthDeg } from '@/lib/geo/geodesy';
 import { getOtherSiteId } from '@/lib/link/sites';
-import { isUsableLandmark } from '@/lib/map/landmarks';
 
 import { DialScale } from './DialScale';
 import { ON_BEARING_TEXT } from './useBearingHaptic';

@@ -3,18 +3,18 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/services';
 import { findNearerSiteId } from '@/lib/align/nearerSite';
-import { type Path, SITE_IDS, type SiteId } from '@/lib/link/sites';
-import { acquireFixIfAllowed } from '@/lib/map/acquireFixIfAllowed';
+import { parseSiteId, type Path, type SiteId } from '@/lib/link/sites';
+import { acquireFixIfAllowed } from '@/lib/location/acquireFix';
 
 /** The end in the route's `site` parameter or, until one is selected, the end nearer to the phone. */
 export function useSelectedSite(path: Path): [SiteId, (siteId: SiteId) => void] {
   const { location } = useServices();
   const { site } = useLocalSearchParams();
-  const selectedSiteId = SITE_IDS.find((siteId) => siteId === site);
+  const selectedSiteId = parseSiteId(site);
   const [nearerSiteId, setNearerSiteId] = useState<SiteId | null>(null);
 
   useEffect(() => {
-    if (selectedSiteId !== undefined) return;
+    if (selectedSiteId !== null) return;
     let isCurrent = true;
     void acquireFixIfAllowed(location).then((fix) => {
       if (isCurrent && fix.status === 'acquired') {

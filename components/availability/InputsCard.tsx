@@ -9,23 +9,20 @@ import { useDraft } from '@/context/draft';
 import { getClimateValue } from '@/lib/availability/climate';
 import { formatTarget } from '@/lib/availability/formatAvailability';
 import { formatCompactNumber } from '@/lib/format/numbers';
-import { getEntryValue } from '@/lib/input/numberEntry';
 import type { LinkAnalysis } from '@/lib/link/analyzeLink';
-import { PLAN_DEFAULTS } from '@/lib/link/defaults';
+import { getThresholdDbm } from '@/lib/link/budget';
 import type { DraftPlan } from '@/lib/link/draftPlan';
+import { getPolarization } from '@/lib/link/polarization';
 
 import { RadioChoiceRow } from './RadioChoiceRow';
 import { useShowInputSheet } from './useShowInputSheet';
 
 function summarizeTarget(plan: DraftPlan, { budget, availability }: LinkAnalysis): string {
-  const thresholdDbm = getEntryValue(
-    plan.rxThresholdDbm,
-    budget.thresholdMode?.mode.rxThresholdDbm,
-  );
+  const thresholdDbm = getThresholdDbm(plan, budget);
   return [
     thresholdDbm === null ? 'No threshold' : `${formatCompactNumber(thresholdDbm)} dBm`,
     formatTarget(availability.targetPct),
-    plan.polarization ?? PLAN_DEFAULTS.polarization,
+    getPolarization(plan),
   ].join(' · ');
 }
 

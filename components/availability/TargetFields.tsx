@@ -7,8 +7,9 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useDraft, useDraftActions } from '@/context/draft';
-import { POLARIZATION_LABELS, TYPED_THRESHOLD_NOTE } from '@/lib/availability/describeAvailability';
+import { TYPED_THRESHOLD_NOTE } from '@/lib/availability/describeAvailability';
 import { PLAN_DEFAULTS } from '@/lib/link/defaults';
+import { getPolarization, POLARIZATION_LABELS } from '@/lib/link/polarization';
 
 const POLARIZATION_OPTIONS = (['horizontal', 'vertical'] as const).map((value) => ({
   value,
@@ -17,7 +18,7 @@ const POLARIZATION_OPTIONS = (['horizontal', 'vertical'] as const).map((value) =
 
 function PolarizationField(): ReactElement {
   const { updatePlan } = useDraftActions();
-  const value = useDraft(({ plan }) => plan.polarization ?? PLAN_DEFAULTS.polarization);
+  const value = useDraft(({ plan }) => getPolarization(plan));
   return (
     <View className="gap-1">
       <Text variant="label" color="muted">

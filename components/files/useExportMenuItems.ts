@@ -5,9 +5,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { MenuItem } from '@/components/ui/useShowMenu';
 import { useShowToast } from '@/components/ui/useShowToast';
 import { useDraftActions } from '@/context/draft';
+import { createContentFromDraft } from '@/lib/draft/draftContent';
 import type { LinkContent } from '@/lib/link/content';
-import { validatePlan } from '@/lib/link/validatePlan';
-import { createDefaultName } from '@/lib/links/defaultName';
 
 import { useFileExporter } from './useFileExporter';
 
@@ -42,11 +41,8 @@ export function useDraftExportMenuItems(): MenuItem[] {
   const { getDraft } = useDraftActions();
   const showToast = useShowToast();
   return useExportMenuItems(() => {
-    const { name, plan } = getDraft();
-    const validation = validatePlan(plan);
-    if (validation.ok) {
-      return { ...validation.plan, name: name.trim() || createDefaultName(validation.plan) };
-    }
+    const content = createContentFromDraft(getDraft());
+    if (content) return content;
     showToast({
       tone: 'danger',
       message: 'Fill in both sites and correct any marked field before you export.',

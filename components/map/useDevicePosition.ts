@@ -3,8 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { LocationFailure } from '@/components/calculator/LocationNotice';
 import { useIsScreenFocused } from '@/context/screenFocus';
 import { useServices } from '@/context/services';
-import { acquireFix, type FixResult } from '@/lib/location/acquireFix';
-import { acquireFixIfAllowed } from '@/lib/map/acquireFixIfAllowed';
+import { acquireFix, acquireFixIfAllowed, type FixResult } from '@/lib/location/acquireFix';
 
 import type { MapCamera } from './useMapCamera';
 

@@ -7,11 +7,11 @@ import { useShowToast } from '@/components/ui/useShowToast';
 import { useDraftActions } from '@/context/draft';
 import { useSettings } from '@/context/settings';
 import { useShowSheet } from '@/context/sheets';
+import { isUsableLandmark, MIN_LANDMARK_DISTANCE_M } from '@/lib/align/landmark';
 import { formatHeight } from '@/lib/format/figures';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import type { Landmark } from '@/lib/link/schema';
 import { getSitePosition, type SiteId } from '@/lib/link/sites';
-import { isUsableLandmark, MIN_LANDMARK_DISTANCE_M } from '@/lib/map/landmarks';
 import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
 
 import { LandmarkSheet } from './LandmarkSheet';

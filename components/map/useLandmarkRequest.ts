@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { useDraftPath } from '@/context/draft';
-import { SITE_IDS, type SiteId } from '@/lib/link/sites';
+import { parseSiteId, type SiteId } from '@/lib/link/sites';
 
 export interface LandmarkRequest {
   siteId: SiteId;
@@ -12,8 +12,8 @@ export interface LandmarkRequest {
 export function useLandmarkRequest(): LandmarkRequest | null {
   const { landmark } = useLocalSearchParams();
   const path = useDraftPath();
-  const siteId = SITE_IDS.find((candidateId) => candidateId === landmark);
-  if (siteId === undefined || path === null) return null;
+  const siteId = parseSiteId(landmark);
+  if (siteId === null || path === null) return null;
 
   return {
     siteId,

@@ -6,8 +6,8 @@ import {
   type MagneticField,
 } from '@/lib/geo/magneticAzimuth';
 import { getEntryValue } from '@/lib/input/numberEntry';
-import { PLAN_DEFAULTS } from '@/lib/link/defaults';
 import type { DraftPlan } from '@/lib/link/draftPlan';
+import { getPolarization } from '@/lib/link/polarization';
 import { computeLinkResults } from '@/lib/link/results';
 import type { Landmark, Polarization } from '@/lib/link/schema';
 import { getOtherSiteId, getSiteLabel, type Path, type SiteId } from '@/lib/link/sites';
@@ -83,7 +83,7 @@ export function computeAlignment(inputs: AlignmentInputs): Alignment {
       senderFigures?.[`tilt${siteId}Deg`] ??
       computeLinkResults(plan, calculationSettings)[`site${siteId}`].tiltDeg,
     antennaHeightM: getEntryValue(site.antennaHeightM),
-    polarization: plan.polarization ?? PLAN_DEFAULTS.polarization,
+    polarization: getPolarization(plan),
     beamwidthDeg:
       diameterM === null || freqGHz === null ? null : computeBeamwidthDeg(diameterM, freqGHz),
     landmark: site.landmark ?? null,

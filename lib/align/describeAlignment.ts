@@ -1,4 +1,3 @@
-import { POLARIZATION_LABELS } from '@/lib/availability/describeAvailability';
 import {
   formatAngle,
   formatAzimuth,
@@ -8,6 +7,7 @@ import {
 } from '@/lib/format/figures';
 import type { MagneticField } from '@/lib/geo/magneticAzimuth';
 import { formatKFactor } from '@/lib/input/kFactor';
+import { POLARIZATION_LABELS } from '@/lib/link/polarization';
 import type { CalculationSettings, DisplaySettings } from '@/lib/settings/settings';
 
 import type { Alignment } from './alignment';

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
 import type { Draft } from '@/lib/draft/draft';
+import { createContentFromDraft } from '@/lib/draft/draftContent';
 import { linkContentSchema } from '@/lib/link/content';
-import { truncateName } from '@/lib/link/names';
 import { getOtherSiteId, SITE_IDS } from '@/lib/link/sites';
-import { validatePlan } from '@/lib/link/validatePlan';
-import { createDefaultName } from '@/lib/links/defaultName';
 import { settingsSchema } from '@/lib/settings/settings';
 
 import type { Alignment } from './alignment';
@@ -26,9 +24,8 @@ export type Handoff = z.infer<typeof handoffSchema>;
 
 /** For the end opposite `alignment`, without measurements. Null if the plan has an invalid field. */
 export function createHandoff(draft: Draft, alignment: Alignment): Handoff | null {
-  const validation = validatePlan(draft.plan);
-  if (!validation.ok) return null;
-  const { plan } = validation;
+  const content = createContentFromDraft(draft);
+  if (!content) return null;
   // Parsing drops the display settings.
   return handoffSchema.parse({
     linkId: draft.baseline?.id ?? null,
@@ -36,10 +33,9 @@ export function createHandoff(draft: Draft, alignment: Alignment): Handoff | nul
     calculationSettings: alignment.calculationSettings,
     expectedLevel: alignment.expectedLevel,
     content: {
-      ...plan,
-      name: truncateName(draft.name) || createDefaultName(plan),
-      siteA: { ...plan.siteA, measurements: undefined },
-      siteB: { ...plan.siteB, measurements: undefined },
+      ...content,
+      siteA: { ...content.siteA, measurements: undefined },
+      siteB: { ...content.siteB, measurements: undefined },
     },
   });
 }

@@ -1,9 +1,9 @@
 import type { Draft } from '@/lib/draft/draft';
-import { isSamePosition } from '@/lib/geo/coordinates';
 import { draftPlanSchema } from '@/lib/link/draftPlan';
 import { addFetchedValues, getFetchedValues } from '@/lib/link/fetchedValues';
 import { mergeVersions } from '@/lib/link/mergeVersions';
 import type { Link } from '@/lib/link/schema';
+import { isSamePath } from '@/lib/link/sites';
 import { findLinkByName } from '@/lib/links/saveDraft';
 
 import type { Handoff } from './handoff';
@@ -12,10 +12,7 @@ import { computePlanChecksum } from './planChecksum';
 /** A link saved from an earlier handoff has another id, and may have been renamed. */
 function findMatchingLink({ linkId, content }: Handoff, links: readonly Link[]): Link | null {
   const planChecksum = computePlanChecksum(content);
-  const linksOnPath = links.filter(
-    ({ siteA, siteB }) =>
-      isSamePosition(siteA, content.siteA) && isSamePosition(siteB, content.siteB),
-  );
+  const linksOnPath = links.filter((link) => isSamePath(link, content));
   return (
     links.find((link) => link.id === linkId) ??
     findLinkByName(linksOnPath, content.name, null) ??

@@ -1,15 +1,14 @@
 import uniqBy from 'lodash/uniqBy';
 
+import { createContentFromDraft } from '@/lib/draft/draftContent';
 import {
-  applyEdit,
+  applyFieldDataEdit,
   type FieldDataEdit,
   type FieldDataTarget,
   saveFieldData,
   updateFieldData,
 } from '@/lib/draft/fieldData';
 import type { Link, Measurement } from '@/lib/link/schema';
-import { validatePlan } from '@/lib/link/validatePlan';
-import { createDefaultName } from '@/lib/links/defaultName';
 import { createUniquelyNamedLink } from '@/lib/links/saveDraft';
 import type { WriteResult } from '@/lib/storage/writeResult';
 
@@ -28,17 +27,17 @@ export async function recordMeasurement(
   const update = await saveFieldData(target, addMeasurement);
   if (update.ok || update.error !== 'notFound') return update;
 
-  const validation = validatePlan(applyEdit(plan, siteId, addMeasurement));
-  if (!validation.ok) return { ok: false, error: 'invalidLink' };
-  const creation = await createUniquelyNamedLink(linkStore, {
-    ...validation.plan,
-    name: name.trim() || createDefaultName(validation.plan),
+  const content = createContentFromDraft({
+    name,
+    plan: applyFieldDataEdit(plan, siteId, addMeasurement),
   });
+  if (!content) return { ok: false, error: 'invalidLink' };
+  const creation = await createUniquelyNamedLink(linkStore, content);
   // Another link may have been opened during the write.
   if (creation.ok && draftActions.getDraftKey() === draftKey) {
     draftActions.updateDraft((draft) => ({
       name: creation.value.name,
-      plan: applyEdit(draft.plan, siteId, addMeasurement),
+      plan: applyFieldDataEdit(draft.plan, siteId, addMeasurement),
       baseline: creation.value,
     }));
   }

@@ -1,5 +1,4 @@
 import type { LinkAnalysis } from '@/lib/link/analyzeLink';
-import type { Polarization } from '@/lib/link/schema';
 import {
   listExtrapolatedVariables,
   type MultipathVariable,
@@ -18,11 +17,6 @@ export const AVAILABILITY_METHODS_TEXT =
   'Rain and multipath by ITU-R P.530-17 and P.838-3, gases by P.676-13. Wet snow, selective fading, interference and equipment failure are not included.';
 
 export const TYPED_THRESHOLD_NOTE = 'The fade margin uses the typed threshold, not the radio’s.';
-
-export const POLARIZATION_LABELS: Record<Polarization, string> = {
-  horizontal: 'Horizontal',
-  vertical: 'Vertical',
-};
 
 const STATUS_LABELS: Record<Exclude<AvailabilityStatus, 'ready' | 'incomplete'>, string> = {
   blocked: 'Path blocked',

@@ -1,7 +1,7 @@
 import { computeMidpoint } from '@/lib/geo/geodesy';
 import { getEntryValue } from '@/lib/input/numberEntry';
-import { PLAN_DEFAULTS } from '@/lib/link/defaults';
 import type { DraftPlan } from '@/lib/link/draftPlan';
+import { getPolarization } from '@/lib/link/polarization';
 import type { LinkResults } from '@/lib/link/results';
 import { getPath } from '@/lib/link/sites';
 import { MIN_MULTIPATH_DISTANCE_KM } from '@/lib/propagation/multipath';
@@ -22,7 +22,7 @@ export function getFadingParameters(plan: DraftPlan, results: LinkResults): Fadi
 
   const rainRateMmH = getClimateValue(plan, 'rainRateMmH');
   if (rainRateMmH === null) return { status: 'noClimate' };
-  const polarization = plan.polarization ?? PLAN_DEFAULTS.polarization;
+  const polarization = getPolarization(plan);
   const rain = { distanceKm, freqGHz, polarization, rainRateMmH };
   if (distanceKm < MIN_MULTIPATH_DISTANCE_KM) {
     return { status: 'ready', parameters: { rain, multipath: null } };

@@ -1,7 +1,7 @@
 import { getEntryValue } from '@/lib/input/numberEntry';
 import type { AnalyzePlan, LinkAnalysis } from '@/lib/link/analyzeLink';
-import { PLAN_DEFAULTS } from '@/lib/link/defaults';
 import type { DraftPlan } from '@/lib/link/draftPlan';
+import { getPolarization } from '@/lib/link/polarization';
 import { SITE_IDS } from '@/lib/link/sites';
 import { listLowerBandsGHz } from '@/lib/radios/bands';
 
@@ -72,7 +72,7 @@ function searchChanges(
     return findFirstAcceptable(combinations.slice(-1)).length > 0 ? combinations : [];
   };
 
-  const isHorizontal = (plan.polarization ?? PLAN_DEFAULTS.polarization) === 'horizontal';
+  const isHorizontal = getPolarization(plan) === 'horizontal';
   const polarizationChanges: PlanChange[] = [
     { polarization: isHorizontal ? 'vertical' : 'horizontal' },
   ];

@@ -1,9 +1,8 @@
 import { computeDistanceKm } from '@/lib/geo/geodesy';
 import type { DraftPlan, DraftSite } from '@/lib/link/draftPlan';
 import { addFetchedValues, getFetchedValues } from '@/lib/link/fetchedValues';
-import { hasSwappedSites } from '@/lib/link/mergeVersions';
 import type { Link } from '@/lib/link/schema';
-import { getOtherSiteId, getPath, type Path, SITE_IDS, type SiteId } from '@/lib/link/sites';
+import { getMatchingSiteId, getPath, type Path, SITE_IDS, type SiteId } from '@/lib/link/sites';
 import { validatePlan } from '@/lib/link/validatePlan';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import type { WriteResult } from '@/lib/storage/writeResult';
@@ -27,20 +26,18 @@ export interface FieldDataTarget {
   siteId: SiteId;
 }
 
-export function applyEdit<T extends DraftPlan>(plan: T, siteId: SiteId, edit: FieldDataEdit): T {
+export function applyFieldDataEdit<T extends DraftPlan>(
+  plan: T,
+  siteId: SiteId,
+  edit: FieldDataEdit,
+): T {
   const siteKey = `site${siteId}` as const;
   return { ...plan, [siteKey]: { ...plan[siteKey], ...edit(plan[siteKey]) } };
 }
 
-/** The id in `plan` of the site `siteId` of `path`. They differ after an unsaved swap. */
-function matchSiteId(plan: DraftPlan, path: Path, siteId: SiteId): SiteId {
-  const planPath = getPath(plan);
-  return planPath && hasSwappedSites(path, planPath) ? getOtherSiteId(siteId) : siteId;
-}
-
 function hasSameSites(link: Link, path: Path): boolean {
   return SITE_IDS.every((siteId) => {
-    const savedSite = link[`site${matchSiteId(link, path, siteId)}`];
+    const savedSite = link[`site${getMatchingSiteId(path, siteId, link)}`];
     return computeDistanceKm(savedSite, path[`site${siteId}`]) <= MAX_POSITION_CORRECTION_KM;
   });
 }
@@ -58,7 +55,7 @@ export async function saveFieldData(
   if (!baseline || !path || !hasSameSites(baseline, path)) return { ok: false, error: 'notFound' };
 
   const editVersion = <T extends DraftPlan>(version: T): T =>
-    applyEdit(version, matchSiteId(version, path, siteId), edit);
+    applyFieldDataEdit(version, getMatchingSiteId(path, siteId, getPath(version) ?? path), edit);
   const validation = validatePlan(plan);
   // The draft follows the stored link, and could not fetch its elevations again offline.
   const fetchedValues = getFetchedValues(validation.ok ? validation.plan : baseline);
@@ -85,6 +82,6 @@ export async function updateFieldData(
 ): Promise<WriteResult<unknown>> {
   const result = await saveFieldData(target, edit);
   if (result.ok || result.error !== 'notFound') return result;
-  target.draftActions.updatePlan((plan) => applyEdit(plan, target.siteId, edit));
+  target.draftActions.updatePlan((plan) => applyFieldDataEdit(plan, target.siteId, edit));
   return { ok: true, value: null };
 }

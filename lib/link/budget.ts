@@ -132,3 +132,8 @@ export function computeLinkBudget(
     ...computeMargins(plan, expectedRxDbm),
   };
 }
+
+/** The threshold behind `fadeMarginDb`: the typed one, otherwise that of `thresholdMode`. */
+export function getThresholdDbm(plan: DraftPlan, { thresholdMode }: LinkBudget): number | null {
+  return getEntryValue(plan.rxThresholdDbm, thresholdMode?.mode.rxThresholdDbm);
+}

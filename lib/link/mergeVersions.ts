@@ -5,12 +5,10 @@ import orderBy from 'lodash/orderBy';
 import takeRight from 'lodash/takeRight';
 import union from 'lodash/union';
 
-import { computeDistanceKm } from '@/lib/geo/geodesy';
-
 import { getLinkContent, hasSameContent, type LinkContent } from './content';
 import { MAX_MEASUREMENT_COUNT } from './limits';
 import type { Measurement, Site } from './schema';
-import { getOtherSiteId, type Path, type SiteId } from './sites';
+import { getMatchingSiteId, type SiteId } from './sites';
 
 type Side = 'local' | 'remote';
 
@@ -95,19 +93,6 @@ function getContentWithoutFieldData(content: LinkContent): LinkContent {
   };
 }
 
-/** Decided by the closest pair of sites, because either version may also have moved a site. */
-export function hasSwappedSites(first: Path, second: Path): boolean {
-  const sameEndDistanceKm = Math.min(
-    computeDistanceKm(first.siteA, second.siteA),
-    computeDistanceKm(first.siteB, second.siteB),
-  );
-  const oppositeEndDistanceKm = Math.min(
-    computeDistanceKm(first.siteA, second.siteB),
-    computeDistanceKm(first.siteB, second.siteA),
-  );
-  return oppositeEndDistanceKm < sameEndDistanceKm;
-}
-
 /** Adds the field data of both versions to the site `siteId` of `plan`. */
 function mergeSite(
   plan: LinkContent,
@@ -115,7 +100,7 @@ function mergeSite(
   versions: Versions<LinkContent>,
 ): Merge<Site> {
   const sites = mapVersions(versions, (version) => {
-    const matchingSiteId = hasSwappedSites(plan, version) ? getOtherSiteId(siteId) : siteId;
+    const matchingSiteId = getMatchingSiteId(plan, siteId, version);
     return version[`site${matchingSiteId}`];
   });
   const landmark = mergeOptionalValue(mapVersions(sites, (site) => site.landmark));

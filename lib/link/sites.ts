@@ -1,5 +1,5 @@
-import type { Coordinates } from '@/lib/geo/coordinates';
-import { computeDistanceM } from '@/lib/geo/geodesy';
+import { type Coordinates, isSamePosition } from '@/lib/geo/coordinates';
+import { computeDistanceKm, computeDistanceM } from '@/lib/geo/geodesy';
 
 import type { DraftPlan, DraftSite } from './draftPlan';
 import { MIN_PATH_LENGTH_M } from './limits';
@@ -17,6 +17,11 @@ export interface Path {
 
 export function getOtherSiteId(siteId: SiteId): SiteId {
   return siteId === 'A' ? 'B' : 'A';
+}
+
+/** Reads a route parameter. */
+export function parseSiteId(value: unknown): SiteId | null {
+  return SITE_IDS.find((siteId) => siteId === value) ?? null;
 }
 
 /** The site's name, or "Site A" or "Site B" when it has none. */
@@ -47,4 +52,30 @@ export function getPath(plan: DraftPlan): Path | null {
 export function areSitesTooClose(plan: DraftPlan): boolean {
   const hasPositions = getSitePosition(plan.siteA) !== null && getSitePosition(plan.siteB) !== null;
   return hasPositions && getPath(plan) === null;
+}
+
+export function isSamePath(first: Path, second: Path): boolean {
+  return isSamePosition(first.siteA, second.siteA) && isSamePosition(first.siteB, second.siteB);
+}
+
+export function reversePath({ siteA, siteB }: Path): Path {
+  return { siteA: siteB, siteB: siteA };
+}
+
+/** Decided by the closest pair of sites, because either version may also have moved a site. */
+function hasSwappedSites(first: Path, second: Path): boolean {
+  const sameEndDistanceKm = Math.min(
+    computeDistanceKm(first.siteA, second.siteA),
+    computeDistanceKm(first.siteB, second.siteB),
+  );
+  const oppositeEndDistanceKm = Math.min(
+    computeDistanceKm(first.siteA, second.siteB),
+    computeDistanceKm(first.siteB, second.siteA),
+  );
+  return oppositeEndDistanceKm < sameEndDistanceKm;
+}
+
+/** The id in `otherPath` of the site `siteId` of `path`. The ids differ after a swap. */
+export function getMatchingSiteId(path: Path, siteId: SiteId, otherPath: Path): SiteId {
+  return hasSwappedSites(path, otherPath) ? getOtherSiteId(siteId) : siteId;
 }

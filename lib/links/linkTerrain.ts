@@ -1,8 +1,7 @@
-import { isSamePosition } from '@/lib/geo/coordinates';
 import type { FetchedValues } from '@/lib/link/fetchedValues';
 import { needsAutomaticElevation } from '@/lib/link/groundElevation';
 import type { Link, Site } from '@/lib/link/schema';
-import type { Path } from '@/lib/link/sites';
+import { isSamePath } from '@/lib/link/sites';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import { isTooLongForProfile, type Profile } from '@/lib/terrain/profile';
 
@@ -24,10 +23,6 @@ type Values = Omit<FetchedValues, 'path'>;
 
 function lacksElevation({ siteA, siteB }: Link): boolean {
   return needsAutomaticElevation(siteA) || needsAutomaticElevation(siteB);
-}
-
-export function isSamePath(first: Path, second: Path): boolean {
-  return isSamePosition(first.siteA, second.siteA) && isSamePosition(first.siteB, second.siteB);
 }
 
 /** Whether an automatic elevation was cleared, or replaced by one that may not fit the profile. */

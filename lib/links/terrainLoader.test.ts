@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/query-core';
 
-import { hasGaps, reversePath } from '@/lib/terrain/profile';
+import { reversePath } from '@/lib/link/sites';
+import { hasGaps } from '@/lib/terrain/profile';
 import { readProfile } from '@/lib/terrain/profileFiles';
 import { createProfileQuery } from '@/lib/terrain/queries';
 import { changeSite, createLinkContent, createLinkContents } from '@/test/linkFixtures';

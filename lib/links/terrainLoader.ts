@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Link } from '@/lib/link/schema';
+import { isSamePath } from '@/lib/link/sites';
 import type { FileStorage } from '@/lib/storage/fileStorage';
 import type { LinkChange } from '@/lib/storage/linkDiff';
 import type { LinkStore } from '@/lib/storage/linkStore';
@@ -15,7 +16,6 @@ import { subscribeToLinkChanges } from './linkChanges';
 import {
   applyLocalTerrain,
   downloadTerrain,
-  isSamePath,
   needsDownload,
   needsNewTerrain,
   storeCachedProfile,

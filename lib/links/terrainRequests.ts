@@ -4,8 +4,8 @@ import type { ApiClient } from '@/lib/api/client';
 import { hasErrorCode, isConnectionProblem } from '@/lib/api/problem';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import type { Climate } from '@/lib/link/schema';
-import type { Path } from '@/lib/link/sites';
-import { hasGaps, type Profile, reversePath, reverseProfile } from '@/lib/terrain/profile';
+import { type Path, reversePath } from '@/lib/link/sites';
+import { hasGaps, type Profile, reverseProfile } from '@/lib/terrain/profile';
 import {
   createClimateQuery,
   createElevationQuery,

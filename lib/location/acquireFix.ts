@@ -29,6 +29,11 @@ export async function acquireFix(location: LocationService): Promise<FixResult> 
   }
 }
 
+/** As `acquireFix`, but never prompts: a permission that is undetermined counts as denied. */
+export function acquireFixIfAllowed(location: LocationService): Promise<FixResult> {
+  return acquireFix({ ...location, requestPermission: location.getPermission });
+}
+
 /** Repeats the request while the system answers from its cache. Resolves to null on timeout. */
 async function waitForCurrentFix(location: LocationService): Promise<LocationFix | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -28,10 +28,6 @@ export function hasGaps(profile: Profile): boolean {
   return profile.points.some((point) => point.elevationM === null);
 }
 
-export function reversePath({ siteA, siteB }: Path): Path {
-  return { siteA: siteB, siteB: siteA };
-}
-
 export function reverseProfile({ points, sources }: Profile): Profile {
   const distanceKm = points[points.length - 1].distKm;
   const mirroredPoints = points.map(({ distKm, elevationM }) => ({

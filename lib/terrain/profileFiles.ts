@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { Path } from '@/lib/link/sites';
+import { type Path, reversePath } from '@/lib/link/sites';
 import type { FileStorage } from '@/lib/storage/fileStorage';
 import { decodeRecord, encodeRecord } from '@/lib/storage/record';
 
-import { type Profile, reversePath, reverseProfile } from './profile';
+import { type Profile, reverseProfile } from './profile';
 
 const profileRecordSchema = z
   .object({

@@ -9,11 +9,6 @@ import type { LinkContent } from '@/lib/link/content';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
 
-export interface AnalyzedLink {
-  link: LinkContent;
-  analysis: LinkAnalysis;
-}
-
 /** Values by column header, in metric units whatever the settings. Nullish is an empty cell. */
 export type ColumnValues = Record<string, string | number | null | undefined>;
 

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { type AnalyzedLink, getInputValues, getListValues, getResultValues } from './columns';
+import type { AnalyzedLink } from '../analyzedLink';
+import { getInputValues, getListValues, getResultValues } from './columns';
 
 /** Leading apostrophes are included, so that an import can remove exactly the one that was added. */
 const FORMULA_PATTERN = /^('*[=+\-@]|[\t\r])/;

@@ -8,13 +8,8 @@ import { getSiteLabel, SITE_IDS, type SiteId } from '@/lib/link/sites';
 import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
 import { PALETTES } from '@/lib/theme/palettes';
 
-import {
-  type AnalyzedLink,
-  type ColumnValues,
-  getInputValues,
-  getListValues,
-  getResultValues,
-} from './columns';
+import type { AnalyzedLink } from '../analyzedLink';
+import { type ColumnValues, getInputValues, getListValues, getResultValues } from './columns';
 
 /** The dark theme's colors are the brighter ones, which stand out on satellite imagery. */
 const BEAM_COLORS: Record<ClearanceStatus, string> = {

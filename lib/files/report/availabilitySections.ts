@@ -20,6 +20,7 @@ import {
 } from '@/lib/availability/formatAvailability';
 import { formatCapacity, formatFigure } from '@/lib/format/figures';
 import { getNumberFormat } from '@/lib/input/numberFormats';
+import { getThresholdDbm } from '@/lib/link/budget';
 
 import {
   renderBadge,
@@ -53,7 +54,7 @@ export function renderAvailabilitySection(report: Report): Markup {
   const { availability, budget } = report.analysis;
   const { annual, targetPct } = availability;
   const target = annual?.target;
-  const thresholdDbm = report.link.rxThresholdDbm ?? budget.thresholdMode?.mode.rxThresholdDbm;
+  const thresholdDbm = getThresholdDbm(report.link, budget);
   return renderSection('Availability', [
     renderTable('values', [
       renderBoldRow('Over an average year', describeAvailability(availability)),
@@ -63,7 +64,7 @@ export function renderAvailabilitySection(report: Report): Markup {
           ? renderBadge(TARGET_COLORS[target.status], formatTargetStatus(target))
           : formatTarget(targetPct),
       ),
-      renderRow('Receiver threshold', formatFigure(thresholdDbm ?? null, 'dBm', 1)),
+      renderRow('Receiver threshold', formatFigure(thresholdDbm, 'dBm', 1)),
       renderRow('Fade margin', formatFigure(budget.fadeMarginDb, 'dB', 1)),
       renderRow('Downtime from rain', formatDowntime(annual?.rainOutage)),
       renderRow('Downtime from multipath', formatDowntime(annual?.multipathOutage)),

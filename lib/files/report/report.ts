@@ -1,6 +1,6 @@
 import type { Settings } from '@/lib/settings/settings';
 
-import type { AnalyzedLink } from '../export/columns';
+import type { AnalyzedLink } from '../analyzedLink';
 
 /** Everything that a report shows. */
 export interface Report extends AnalyzedLink {

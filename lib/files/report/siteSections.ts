@@ -2,7 +2,6 @@ import uniq from 'lodash/uniq';
 
 import { listMagneticWarnings } from '@/lib/align/describeAlignment';
 import { describeLandmark } from '@/lib/align/landmark';
-import { POLARIZATION_LABELS } from '@/lib/availability/describeAvailability';
 import { formatCoordinate } from '@/lib/format/coordinates';
 import {
   formatAngle,
@@ -13,7 +12,7 @@ import {
 } from '@/lib/format/figures';
 import { UNKNOWN_TEXT } from '@/lib/format/numbers';
 import { computeMagneticAzimuthDeg, computeMagneticField } from '@/lib/geo/magneticAzimuth';
-import { PLAN_DEFAULTS } from '@/lib/link/defaults';
+import { getPolarization, POLARIZATION_LABELS } from '@/lib/link/polarization';
 import type { SiteResults } from '@/lib/link/results';
 import type { Site } from '@/lib/link/schema';
 import { SITE_IDS } from '@/lib/link/sites';
@@ -89,7 +88,7 @@ export function renderAimingSection(report: Report): Markup {
     );
   const formatBeamwidth: SiteFormatter = (site) =>
     formatAngle(computeBeamwidthDeg(site.antennaDiameterM, link.freqGHz));
-  const polarization = POLARIZATION_LABELS[link.polarization ?? PLAN_DEFAULTS.polarization];
+  const polarization = POLARIZATION_LABELS[getPolarization(link)];
   return renderSiteTable(
     'Aiming',
     [

@@ -1,9 +1,9 @@
 import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 
+import { createDefaultName } from '@/lib/link/defaultName';
 import { RADIO_DEFAULTS } from '@/lib/link/defaults';
 import { hasMinimumLength, SITES_TOO_CLOSE_MESSAGE } from '@/lib/link/sites';
-import { createDefaultName } from '@/lib/links/defaultName';
 
 import type { DefaultedField, Survey, SurveyLink, SurveySite } from './survey';
 

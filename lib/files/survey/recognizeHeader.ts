@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 
-import type { SiteId } from '@/lib/link/sites';
+import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
 import { type Assignment, FIELD_IDS, type FieldId, FIELDS, isSiteField } from './fields';
 import { findUnit } from './parseCell';
@@ -62,7 +62,7 @@ function matchField(words: string[], siteId: SiteId | null): HeaderMatch | null 
 }
 
 function matchFieldAtMarker(words: string[], markerIndex: number): HeaderMatch | null {
-  const siteId = (['A', 'B'] as const).find((id) => SITE_MARKERS[id].includes(words[markerIndex]));
+  const siteId = SITE_IDS.find((id) => SITE_MARKERS[id].includes(words[markerIndex]));
   if (!siteId) return null;
   const otherWords = words.filter(
     (word, index) =>

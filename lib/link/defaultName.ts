@@ -1,7 +1,7 @@
-import { MAX_NAME_LENGTH } from '@/lib/link/limits';
-import { truncateName } from '@/lib/link/names';
-import type { LinkPlan } from '@/lib/link/schema';
-import { getSiteLabel } from '@/lib/link/sites';
+import { MAX_NAME_LENGTH } from './limits';
+import { truncateName } from './names';
+import type { LinkPlan } from './schema';
+import { getSiteLabel } from './sites';
 
 const SEPARATOR = ' – ';
 

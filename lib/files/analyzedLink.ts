@@ -1,0 +1,7 @@
+import type { LinkAnalysis } from '@/lib/link/analyzeLink';
+import type { LinkContent } from '@/lib/link/content';
+
+export interface AnalyzedLink {
+  link: LinkContent;
+  analysis: LinkAnalysis;
+}
