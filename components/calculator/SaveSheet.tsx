@@ -10,20 +10,13 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { useDraft } from '@/context/draft';
 import { useLinkStore } from '@/context/links';
 import { useAccount } from '@/context/session';
-import { createDefaultName } from '@/lib/link/defaultName';
 import { type LinkPlan, nameSchema } from '@/lib/link/schema';
-import { findLinkByName } from '@/lib/links/saveDraft';
-import { belongsToOtherAccount } from '@/lib/storage/linkOwnership';
+import { findOverwriteTarget, suggestName } from '@/lib/links/saveDraft';
 import type { WriteError } from '@/lib/storage/writeResult';
 
 interface SaveSheetProps {
   plan: LinkPlan;
   onClose: () => void;
-}
-
-function suggestName(draftName: string, plan: LinkPlan): string {
-  const hasSiteName = [plan.siteA, plan.siteB].some((site) => site.name.trim() !== '');
-  return draftName.trim() || (hasSiteName ? createDefaultName(plan) : '');
 }
 
 interface SaveChoicesProps {
@@ -66,11 +59,7 @@ export function SaveSheet({ plan, onClose }: SaveSheetProps): ReactElement {
     },
   });
   const { values, isDefaultValue, isSubmitting } = useSelector(form.store, (state) => state);
-  // Overwriting another account's link would upload this plan to that account.
-  const targetLinks = links.filter(
-    (link) => link.id === openLinkId || !belongsToOtherAccount(link, userId),
-  );
-  const existingLink = findLinkByName(targetLinks, values.name, openLinkId);
+  const existingLink = findOverwriteTarget(links, values.name, { openLinkId, userId });
   const isOpenLink = existingLink?.id === openLinkId;
 
   function submitForm(targetId: string | null): void {

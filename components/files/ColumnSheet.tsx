@@ -16,6 +16,7 @@ import {
   isSiteField,
   UNUSED_COLUMN_LABEL,
 } from '@/lib/files/survey/fields';
+import { changeField, confirmUnit } from '@/lib/files/table/columnMapping';
 
 interface ControlProps {
   assignment: Assignment;
@@ -61,20 +62,6 @@ function UnitControl({ assignment, onChange }: ControlProps): ReactElement | nul
 
 function getFieldLabel(fieldId: FieldId | null): string {
   return fieldId ? FIELDS[fieldId].label : UNUSED_COLUMN_LABEL;
-}
-
-function changeField(assignment: Assignment | null, fieldId: FieldId | null): Assignment | null {
-  if (!fieldId) return null;
-  return {
-    fieldId,
-    siteId: isSiteField(fieldId) ? (assignment?.siteId ?? null) : null,
-    unit: FIELDS[fieldId].units?.find((unit) => unit === assignment?.unit) ?? null,
-  };
-}
-
-/** The unit that the sheet shows counts as the user's choice, and is no longer an assumption. */
-function confirmUnit(assignment: Assignment): Assignment {
-  return { ...assignment, unit: assignment.unit ?? FIELDS[assignment.fieldId].units?.[0] ?? null };
 }
 
 interface ColumnSheetProps {

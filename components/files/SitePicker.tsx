@@ -1,9 +1,13 @@
-import xor from 'lodash/xor';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { useSettings } from '@/context/settings';
+import {
+  EMPTY_SITE_SELECTION,
+  type SiteSelection,
+  toggleSite,
+} from '@/lib/files/survey/siteSelection';
 import type { SurveySite } from '@/lib/files/survey/survey';
 import { formatPosition } from '@/lib/format/coordinates';
 import { formatCount } from '@/lib/format/count';
@@ -15,14 +19,6 @@ import { CheckRow } from './CheckRow';
 import { ListHeading } from './ListHeading';
 import { useListSearch } from './useListSearch';
 
-/** A pair is a hub with one remote. */
-export interface SiteSelection {
-  hub: SurveySite | null;
-  remotes: readonly SurveySite[];
-}
-
-export const EMPTY_SITE_SELECTION: SiteSelection = { hub: null, remotes: [] };
-
 interface SitePickerProps {
   sites: readonly SurveySite[];
   selection: SiteSelection;
@@ -31,11 +27,6 @@ interface SitePickerProps {
 
 function getSiteName(site: SurveySite): string {
   return site.name || 'Unnamed site';
-}
-
-function toggleSite({ hub, remotes }: SiteSelection, site: SurveySite): SiteSelection {
-  if (site === hub) return EMPTY_SITE_SELECTION;
-  return hub ? { hub, remotes: xor(remotes, [site]) } : { hub: site, remotes: [] };
 }
 
 export function SitePicker({ sites, selection, onChange }: SitePickerProps): ReactElement {

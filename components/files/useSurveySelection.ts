@@ -1,12 +1,15 @@
 import { useMemo, useState } from 'react';
 
 import { useLinkStore } from '@/context/links';
-import { connectSites } from '@/lib/files/survey/createLinks';
+import { connectSites } from '@/lib/files/survey/connectSites';
 import { separateDuplicates } from '@/lib/files/survey/duplicates';
-import type { RejectedRow, Survey, SurveyLink, SurveySite } from '@/lib/files/survey/survey';
+import {
+  EMPTY_SITE_SELECTION,
+  resolveSiteSelection,
+  type SiteSelection,
+} from '@/lib/files/survey/siteSelection';
+import type { RejectedRow, Survey, SurveyLink } from '@/lib/files/survey/survey';
 import { MAX_LINK_COUNT } from '@/lib/link/limits';
-
-import { EMPTY_SITE_SELECTION, type SiteSelection } from './SitePicker';
 
 interface SurveySelection {
   siteSelection: SiteSelection;
@@ -18,17 +21,6 @@ interface SurveySelection {
   capacity: number;
   rejectedRows: RejectedRow[];
   duplicates: RejectedRow[];
-}
-
-/** A change of the column mapping creates new site objects, which are found again by their row. */
-function resolveSiteSelection({ hub, remotes }: SiteSelection, sites: SurveySite[]): SiteSelection {
-  if (!hub || sites.includes(hub)) return { hub, remotes };
-  const sitesByRow = new Map(sites.map((site) => [site.provenance.rowNumber, site]));
-  const findSite = (site: SurveySite): SurveySite | undefined =>
-    sitesByRow.get(site.provenance.rowNumber);
-  const currentHub = findSite(hub);
-  if (!currentHub) return EMPTY_SITE_SELECTION;
-  return { hub: currentHub, remotes: remotes.flatMap((site) => findSite(site) ?? []) };
 }
 
 export function useSurveySelection(survey: Survey): SurveySelection {

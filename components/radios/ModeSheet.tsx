@@ -10,9 +10,7 @@ import { useSettings } from '@/context/settings';
 import type { NumberEntry } from '@/lib/input/numberEntry';
 import { getNumberFormat } from '@/lib/input/numberFormats';
 import { MAX_MODULATION_LENGTH } from '@/lib/link/limits';
-import { type RadioMode, radioSchema } from '@/lib/link/schema';
-
-const modeSchema = radioSchema.shape.modes.element;
+import { type RadioMode, radioModeSchema } from '@/lib/link/schema';
 
 const NUMBER_FIELDS = [
   { name: 'capacityMbps', quantity: 'capacityMbps', label: 'Capacity', placeholder: '' },
@@ -39,7 +37,7 @@ interface ModeSheetProps {
 
 /** A `NumberField` replaces this message with its own when its text is invalid. */
 function validateField(name: keyof RadioMode, value: unknown): string | undefined {
-  return modeSchema.shape[name].safeParse(value).success ? undefined : 'Enter a value';
+  return radioModeSchema.shape[name].safeParse(value).success ? undefined : 'Enter a value';
 }
 
 export function ModeSheet({ mode, onSave, onDelete, onClose }: ModeSheetProps): ReactElement {
@@ -48,7 +46,7 @@ export function ModeSheet({ mode, onSave, onDelete, onClose }: ModeSheetProps): 
   const form = useForm({
     defaultValues,
     onSubmit: ({ value }) => {
-      onSave(modeSchema.parse(value));
+      onSave(radioModeSchema.parse(value));
       onClose();
     },
   });

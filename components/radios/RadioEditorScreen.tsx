@@ -7,64 +7,15 @@ import { Card } from '@/components/ui/Card';
 import { navigateBack, StackScreen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { TextField } from '@/components/ui/TextField';
-import { useConfirm } from '@/components/ui/useConfirm';
-import { useShowToast } from '@/components/ui/useShowToast';
-import { useDraftActions } from '@/context/draft';
-import { useRadios, useRadioStore } from '@/context/radios';
-import { useServices } from '@/context/services';
+import { useRadios } from '@/context/radios';
 import { MAX_NAME_LENGTH } from '@/lib/link/limits';
-import { nameSchema, type Radio } from '@/lib/link/schema';
-import { copyRadio, type SavedRadio } from '@/lib/radios/radioStore';
-import { WRITE_ERROR_MESSAGES, type WriteResult } from '@/lib/storage/writeResult';
+import { nameSchema, type Radio, radioSchema } from '@/lib/link/schema';
 
 import { ModesCard } from './ModesCard';
 import { useConfirmBeforeLeaving } from './useConfirmBeforeLeaving';
+import { useRadioWrites } from './useRadioWrites';
 
 const EMPTY_RADIO: Radio = { name: '', modes: [] };
-
-interface RadioWrites {
-  /** A save or a delete has succeeded. */
-  isFinished: boolean;
-  saveRadio: (radio: Radio, id?: string) => Promise<void>;
-  deleteRadio: (radio: SavedRadio) => Promise<void>;
-}
-
-function useRadioWrites(): RadioWrites {
-  const store = useRadioStore();
-  const { updatePlan } = useDraftActions();
-  const { haptics } = useServices();
-  const confirm = useConfirm();
-  const showToast = useShowToast();
-  const [isFinished, setIsFinished] = useState(false);
-
-  function reportResult(result: WriteResult<unknown>, successMessage: string): void {
-    if (!result.ok)
-      return showToast({ tone: 'danger', message: WRITE_ERROR_MESSAGES[result.error] });
-    haptics.playFeedback('success');
-    showToast({ tone: 'success', message: successMessage });
-    setIsFinished(true);
-  }
-
-  async function saveRadio(radio: Radio, id?: string): Promise<void> {
-    const result = await store.saveRadio(radio, id);
-    if (result.ok && id === undefined) {
-      updatePlan((plan) => ({ ...plan, radio: plan.radio ?? copyRadio(result.value) }));
-    }
-    reportResult(result, 'Radio saved');
-  }
-
-  async function deleteRadio({ id, name }: SavedRadio): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Delete this radio?',
-      message: `Links that use “${name}” keep their own copy.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) reportResult(await store.deleteRadio(id), 'Radio deleted');
-  }
-
-  return { isFinished, saveRadio, deleteRadio };
-}
 
 export function RadioEditorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -75,10 +26,10 @@ export function RadioEditorScreen(): ReactElement {
     defaultValues: savedRadio ?? EMPTY_RADIO,
     onSubmit: ({ value }) => saveRadio(value, savedRadio?.id),
   });
-  const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
+  const hasUnsavedInput = useStore(form.store, (state) => !state.isDefaultValue);
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
 
-  useConfirmBeforeLeaving(isEdited && !isFinished);
+  useConfirmBeforeLeaving(hasUnsavedInput && !isFinished);
   // An effect, because the confirmation is lifted only by the next render.
   useEffect(() => {
     if (isFinished) navigateBack();
@@ -102,14 +53,13 @@ export function RadioEditorScreen(): ReactElement {
             )}
           </form.Field>
         </Card>
-        <form.Field
-          name="modes"
-          validators={{
-            onSubmit: ({ value }) => (value.length === 0 ? 'Add at least one mode' : undefined),
-          }}
-        >
+        <form.Field name="modes" validators={{ onSubmit: radioSchema.shape.modes }}>
           {({ state, handleChange }) => (
-            <ModesCard modes={state.value} error={state.meta.errors[0]} onChange={handleChange} />
+            <ModesCard
+              modes={state.value}
+              error={state.meta.errors[0]?.message}
+              onChange={handleChange}
+            />
           )}
         </form.Field>
         <Button

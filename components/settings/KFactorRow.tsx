@@ -5,7 +5,7 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { Row } from '@/components/ui/Row';
 import { TextField } from '@/components/ui/TextField';
 import { useSettings, useUpdateSettings } from '@/context/settings';
-import { formatKFactor, parseKFactor } from '@/lib/input/kFactor';
+import { formatKFactor, isIncompleteKFactor, parseKFactor } from '@/lib/input/kFactor';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 
 interface Edit {
@@ -19,14 +19,11 @@ function getErrorMessage({ text, initialKFactor }: Edit): string | null {
   return result.ok ? null : `${result.error}. Still using ${formatKFactor(initialKFactor)}.`;
 }
 
-/** Empty text, or the start of "0.67" or "4/3". */
-const INCOMPLETE_PATTERN = /^\s*(0?[.,]?|\d+\s*\/)\s*$/;
-
 export function KFactorRow(): ReactElement {
   const { kFactor } = useSettings();
   const updateSettings = useUpdateSettings();
   const [edit, setEdit] = useState<Edit | null>(null);
-  const error = edit && !INCOMPLETE_PATTERN.test(edit.text) ? getErrorMessage(edit) : null;
+  const error = edit && !isIncompleteKFactor(edit.text) ? getErrorMessage(edit) : null;
   const isStandard = kFactor === DEFAULT_SETTINGS.kFactor;
 
   function changeText(text: string): void {

@@ -71,7 +71,7 @@ const obstacleSchema = coordinatesSchema.extend({
   heightM: createQuantitySchema('obstacleHeightM'),
 });
 
-const radioModeSchema = z.object({
+export const radioModeSchema = z.object({
   modulation: z.string().trim().min(1).max(MAX_MODULATION_LENGTH),
   capacityMbps: createQuantitySchema('capacityMbps'),
   rxThresholdDbm: createQuantitySchema('rxThresholdDbm'),
@@ -80,7 +80,7 @@ const radioModeSchema = z.object({
 
 export const radioSchema = z.object({
   name: nameSchema,
-  modes: z.array(radioModeSchema).min(1).max(MAX_RADIO_MODE_COUNT),
+  modes: z.array(radioModeSchema).min(1, 'Add at least one mode').max(MAX_RADIO_MODE_COUNT),
 });
 
 const climateSchema = z.object({

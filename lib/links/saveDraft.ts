@@ -1,9 +1,11 @@
 import type { Draft } from '@/lib/draft/draft';
 import type { LinkContent } from '@/lib/link/content';
+import { createDefaultName } from '@/lib/link/defaultName';
 import { createUniqueName, isSameName } from '@/lib/link/names';
-import type { Link } from '@/lib/link/schema';
+import type { Link, LinkPlan } from '@/lib/link/schema';
 import { validatePlan } from '@/lib/link/validatePlan';
 import type { SavedEdits } from '@/lib/storage/linkEdits';
+import { belongsToOtherAccount } from '@/lib/storage/linkOwnership';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import type { WriteResult } from '@/lib/storage/writeResult';
 
@@ -14,6 +16,11 @@ interface SaveRequest {
   targetId: string | null;
 }
 
+export function suggestName(draftName: string, plan: LinkPlan): string {
+  const hasSiteName = [plan.siteA, plan.siteB].some((site) => site.name.trim() !== '');
+  return draftName.trim() || (hasSiteName ? createDefaultName(plan) : '');
+}
+
 /** Sync can leave several links with one name. The one with `preferredId` then comes first. */
 export function findLinkByName(
   links: readonly Link[],
@@ -22,6 +29,18 @@ export function findLinkByName(
 ): Link | null {
   const matches = links.filter((link) => isSameName(link.name, name));
   return matches.find((link) => link.id === preferredId) ?? matches.at(0) ?? null;
+}
+
+/** Skips other accounts' links: overwriting one would upload the plan to that account. */
+export function findOverwriteTarget(
+  links: readonly Link[],
+  name: string,
+  { openLinkId, userId }: { openLinkId: string | null; userId: string | null },
+): Link | null {
+  const candidates = links.filter(
+    (link) => link.id === openLinkId || !belongsToOtherAccount(link, userId),
+  );
+  return findLinkByName(candidates, name, openLinkId);
 }
 
 /** Creates a link, and numbers its name if another link has it. */

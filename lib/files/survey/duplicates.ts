@@ -4,8 +4,7 @@ import { formatNumber } from '@/lib/format/numbers';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import type { LinkPlan } from '@/lib/link/schema';
 
-import { getLinkName } from './createLinks';
-import type { RejectedRow, SurveyLink } from './survey';
+import { getLinkName, type RejectedRow, type SurveyLink } from './survey';
 
 /** Five decimals are about 1 m, so the same position in another notation has the same key. */
 export function getPositionKey({ lat, lng }: Coordinates): string {

@@ -4,7 +4,7 @@ import { getValue } from '@/test/fileFixtures';
 import { createLinkContent } from '@/test/linkFixtures';
 
 import { parseSurveyCsv } from '../parseSurveyCsv';
-import { connectSites } from './createLinks';
+import { connectSites } from './connectSites';
 import { storeLinks } from './storeLinks';
 
 function connectRows(...rows: string[]) {

@@ -5,9 +5,8 @@ import type { Link } from '@/lib/link/schema';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import type { WriteResult } from '@/lib/storage/writeResult';
 
-import { getLinkName } from './createLinks';
 import { separateDuplicates } from './duplicates';
-import type { SurveyLink } from './survey';
+import { getLinkName, type SurveyLink } from './survey';
 
 /** Saves those of `links` that are not saved yet. A name that is taken gets a number. */
 export function storeLinks(

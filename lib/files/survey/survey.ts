@@ -1,3 +1,4 @@
+import { createDefaultName } from '@/lib/link/defaultName';
 import type { LinkPlan, Site } from '@/lib/link/schema';
 
 /** The fields that take a default value where a file gives none. */
@@ -34,4 +35,8 @@ export interface Survey {
   links: SurveyLink[];
   sites: SurveySite[];
   rejectedRows: RejectedRow[];
+}
+
+export function getLinkName(link: SurveyLink): string {
+  return link.name || createDefaultName(link);
 }

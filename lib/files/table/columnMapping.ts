@@ -1,14 +1,15 @@
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
-import { getColumnLabel, type Table } from './table';
 import {
   type Assignment,
   type FieldId,
   FIELDS,
   getAssignmentLabel,
   isCoordinateField,
+  isSiteField,
 } from '../survey/fields';
 import { HEIGHT_UNITS } from '../survey/units';
+import { getColumnLabel, type Table } from './table';
 
 /** The meaning of each column of a table. Null for a column that is not used. */
 export type ColumnMapping = (Assignment | null)[];
@@ -47,6 +48,23 @@ export function assignColumn(
     if (index === columnIndex) return assignment;
     return column && assignment && isConflicting(column, assignment) ? null : column;
   });
+}
+
+export function changeField(
+  assignment: Assignment | null,
+  fieldId: FieldId | null,
+): Assignment | null {
+  if (!fieldId) return null;
+  return {
+    fieldId,
+    siteId: isSiteField(fieldId) ? (assignment?.siteId ?? null) : null,
+    unit: FIELDS[fieldId].units?.find((unit) => unit === assignment?.unit) ?? null,
+  };
+}
+
+/** A unit that was shown for editing counts as the user's choice, and is no longer an assumption. */
+export function confirmUnit(assignment: Assignment): Assignment {
+  return { ...assignment, unit: assignment.unit ?? FIELDS[assignment.fieldId].units?.[0] ?? null };
 }
 
 function isUnitlessLength(column: Assignment | null): boolean {

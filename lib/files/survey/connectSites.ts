@@ -1,17 +1,12 @@
 import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 
-import { createDefaultName } from '@/lib/link/defaultName';
 import { RADIO_DEFAULTS } from '@/lib/link/defaults';
 import { hasMinimumLength, SITES_TOO_CLOSE_MESSAGE } from '@/lib/link/sites';
 
-import type { DefaultedField, Survey, SurveyLink, SurveySite } from './survey';
+import type { DefaultedField, Survey, SurveySite } from './survey';
 
 const RADIO_FIELDS = Object.keys(RADIO_DEFAULTS) as DefaultedField[];
-
-export function getLinkName(link: SurveyLink): string {
-  return link.name || createDefaultName(link);
-}
 
 /** One link from `hub` to each of `remotes`, with the default radio. */
 export function connectSites(
