@@ -1,7 +1,7 @@
 import os
 from collections.abc import Mapping
 
-from flask import Flask
+from flask import Flask, Response
 from flask_cors import CORS
 from flask_mail import Mail
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -23,6 +23,12 @@ from clearhop.terrain.extension import init_terrain
 MAX_BODY_SIZE_BYTES = 640 * 1024
 
 
+def _disable_caching(response: Response) -> Response:
+    """Keep `response` out of a phone's disk cache, where iOS also stores the request's token."""
+    response.headers["Cache-Control"] = "no-store"
+    return response
+
+
 def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     """Create the application from the variables in `environment`."""
     app = Flask("clearhop", static_folder=None)
@@ -41,6 +47,7 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     create_api(app)
     # After create_api, in order to replace flask-smorest's error handler.
     register_error_handlers(app)
+    app.after_request(_disable_caching)
 
     if app.config["CORS_ORIGINS"]:
         CORS(app, expose_headers=["Retry-After"], max_age=600)
