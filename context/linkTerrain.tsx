@@ -14,29 +14,21 @@ import { useLinkStore } from './links';
 import { useStoreWhileFocused } from './screenFocus';
 import { useServices } from './services';
 import { useRequiredContext } from './useRequiredContext';
+import { useRetryOnReconnect } from './useRetryOnReconnect';
 
 const LinkTerrainContext = createContext<TerrainLoader | null>(null);
 
 /** Loads the terrain of the saved links in the background, so that they open offline. */
 export function LinkTerrainProvider({ children }: PropsWithChildren): ReactElement {
-  const { api, profileFiles, network, appState } = useServices();
+  const { api, profileFiles } = useServices();
   const queryClient = useQueryClient();
   const linkStore = useLinkStore();
   const [loader] = useState(() =>
     createTerrainLoader({ api, queryClient, linkStore, profileFiles }),
   );
 
-  useEffect(() => {
-    function retryWhenAvailable(isAvailable: boolean): void {
-      if (isAvailable) loader.retryFailedDownloads();
-    }
-    const cleanups = [
-      loader.start(),
-      network.subscribe(retryWhenAvailable),
-      appState.subscribe(retryWhenAvailable),
-    ];
-    return () => cleanups.forEach((cleanUp) => cleanUp());
-  }, [appState, loader, network]);
+  useEffect(() => loader.start(), [loader]);
+  useRetryOnReconnect(loader.retryFailedDownloads);
 
   return <LinkTerrainContext value={loader}>{children}</LinkTerrainContext>;
 }

@@ -1,17 +1,18 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
-const RESOLUTION_MS = 30_000;
+const DEFAULT_RESOLUTION_MS = 30_000;
 
-function subscribeToClock(listener: () => void): () => void {
-  const timer = setInterval(listener, RESOLUTION_MS);
-  return () => clearInterval(timer);
-}
-
-function getRoundedTimeMs(): number {
-  return Math.floor(Date.now() / RESOLUTION_MS) * RESOLUTION_MS;
-}
-
-/** Milliseconds since the epoch, in steps of 30 s, for texts such as "2 min ago". */
-export function useCurrentTime(): number {
-  return useSyncExternalStore(subscribeToClock, getRoundedTimeMs);
+/** Milliseconds since the epoch, in steps of `resolutionMs`. It lags by less than two steps. */
+export function useCurrentTime(resolutionMs = DEFAULT_RESOLUTION_MS): number {
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const timer = setInterval(listener, resolutionMs);
+      return () => clearInterval(timer);
+    },
+    [resolutionMs],
+  );
+  return useSyncExternalStore(
+    subscribe,
+    () => Math.floor(Date.now() / resolutionMs) * resolutionMs,
+  );
 }

@@ -1,15 +1,14 @@
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useShowToast } from '@/components/ui/useShowToast';
+import { useShowWriteError } from '@/components/ui/useShowWriteError';
 import { useLinkStore } from '@/context/links';
 import { formatCount } from '@/lib/format/count';
 import { countUnownedLinks } from '@/lib/storage/linkOwnership';
-import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
 
 /** Returns a function that asks whether to upload the unowned links, if there are any. */
 export function useOfferUpload(): () => Promise<void> {
   const linkStore = useLinkStore();
   const confirm = useConfirm();
-  const showToast = useShowToast();
+  const showWriteError = useShowWriteError();
 
   return async () => {
     const unownedCount = countUnownedLinks(linkStore.getLinks());
@@ -23,6 +22,6 @@ export function useOfferUpload(): () => Promise<void> {
     });
     if (!isConfirmed) return;
     const result = await linkStore.claimUnownedLinks();
-    if (!result.ok) showToast({ tone: 'danger', message: WRITE_ERROR_MESSAGES[result.error] });
+    if (!result.ok) showWriteError(result.error);
   };
 }

@@ -10,7 +10,7 @@ import { RowList } from '@/components/ui/Row';
 import { SiteBadge } from '@/components/ui/SiteBadge';
 import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useShowToast } from '@/components/ui/useShowToast';
+import { useShowWriteError } from '@/components/ui/useShowWriteError';
 import { useDraft, useDraftActions } from '@/context/draft';
 import { useLinkStore } from '@/context/links';
 import { describeDifference } from '@/lib/align/diagnosis';
@@ -19,7 +19,6 @@ import { formatDateTime } from '@/lib/format/dateTime';
 import { bindUnitsToNumbers, formatFigure } from '@/lib/format/figures';
 import type { Measurement } from '@/lib/link/schema';
 import { getSiteLabel, type SiteId } from '@/lib/link/sites';
-import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -70,7 +69,7 @@ export function MeasurementsCard({ siteId }: { siteId: SiteId }): ReactNode {
   const site = useDraft(({ plan }) => plan[`site${siteId}`]);
   const target = { linkStore: useLinkStore(), draftActions: useDraftActions(), siteId };
   const confirm = useConfirm();
-  const showToast = useShowToast();
+  const showWriteError = useShowWriteError();
   const [isExpanded, setIsExpanded] = useState(false);
   const { measurements = [] } = site;
   if (measurements.length === 0) return null;
@@ -84,7 +83,7 @@ export function MeasurementsCard({ siteId }: { siteId: SiteId }): ReactNode {
     });
     if (!isConfirmed) return;
     const result = await deleteMeasurement(target, measurement.id);
-    if (!result.ok) showToast({ tone: 'danger', message: WRITE_ERROR_MESSAGES[result.error] });
+    if (!result.ok) showWriteError(result.error);
   }
 
   return (

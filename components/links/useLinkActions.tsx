@@ -6,13 +6,14 @@ import { useLinkExportMenuItems } from '@/components/files/useExportMenuItems';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { useShowToast } from '@/components/ui/useShowToast';
+import { useShowWriteError } from '@/components/ui/useShowWriteError';
 import { useLinkStore } from '@/context/links';
 import { useServices } from '@/context/services';
 import { useShowSheet } from '@/context/sheets';
 import { createDraftFromLink } from '@/lib/draft/draft';
 import type { Link } from '@/lib/link/schema';
 import { createUniquelyNamedLink } from '@/lib/links/saveDraft';
-import { WRITE_ERROR_MESSAGES, type WriteResult } from '@/lib/storage/writeResult';
+import type { WriteResult } from '@/lib/storage/writeResult';
 
 import { RenameSheet } from './RenameSheet';
 import { useOpenInCalculator } from './useOpenInCalculator';
@@ -32,11 +33,12 @@ export function useLinkActions(link: Link): LinkActions {
   const showMenu = useShowMenu();
   const showSheet = useShowSheet();
   const showToast = useShowToast();
+  const showWriteError = useShowWriteError();
 
   function reportResult<T>(result: WriteResult<T>, describe: (value: T) => string): void {
     haptics.playFeedback(result.ok ? 'success' : 'warning');
     if (result.ok) showToast({ tone: 'success', message: describe(result.value) });
-    else showToast({ tone: 'danger', message: WRITE_ERROR_MESSAGES[result.error] });
+    else showWriteError(result.error);
   }
 
   function showRenameSheet(): void {

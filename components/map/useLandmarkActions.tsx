@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { useShowToast } from '@/components/ui/useShowToast';
+import { useShowWriteError } from '@/components/ui/useShowWriteError';
 import { useDraftActions } from '@/context/draft';
 import { useSettings } from '@/context/settings';
 import { useShowSheet } from '@/context/sheets';
@@ -12,7 +13,6 @@ import { formatHeight } from '@/lib/format/figures';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import type { Landmark } from '@/lib/link/schema';
 import { getSitePosition, type SiteId } from '@/lib/link/sites';
-import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
 
 import { LandmarkSheet } from './LandmarkSheet';
 import { useSetLandmark } from './useSetLandmark';
@@ -31,6 +31,7 @@ export function useLandmarkActions(): LandmarkActions {
   const showMenu = useShowMenu();
   const showSheet = useShowSheet();
   const showToast = useShowToast();
+  const showWriteError = useShowWriteError();
 
   function showNameSheet(siteId: SiteId, landmark: Landmark, onSaved?: () => void): void {
     showSheet((close) => (
@@ -60,7 +61,7 @@ export function useLandmarkActions(): LandmarkActions {
     });
     if (!isConfirmed) return;
     const result = await setLandmark(siteId, undefined);
-    if (!result.ok) showToast({ tone: 'danger', message: WRITE_ERROR_MESSAGES[result.error] });
+    if (!result.ok) showWriteError(result.error);
   }
 
   function showLandmarkMenu(siteId: SiteId, landmark: Landmark): void {

@@ -6,13 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { Row, RowList } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useShowToast } from '@/components/ui/useShowToast';
+import { useShowWriteError } from '@/components/ui/useShowWriteError';
 import { useDraft, useDraftActions } from '@/context/draft';
 import { useRadios, useRadioStore } from '@/context/radios';
 import type { Radio } from '@/lib/link/schema';
 import { describeModes } from '@/lib/radios/describeRadio';
 import { isSameRadio } from '@/lib/radios/radioStore';
-import { WRITE_ERROR_MESSAGES } from '@/lib/storage/writeResult';
 
 /** The open link's own copy of a radio, which the library may lack if the link was synced. */
 export function LinkRadioSection(): ReactNode {
@@ -21,7 +20,7 @@ export function LinkRadioSection(): ReactNode {
   const { saveRadio } = useRadioStore();
   const isInLibrary = useRadios().some((savedRadio) => radio && isSameRadio(savedRadio, radio));
   const confirm = useConfirm();
-  const showToast = useShowToast();
+  const showWriteError = useShowWriteError();
   if (!radio) return null;
 
   async function addToLibrary(linkRadio: Radio): Promise<void> {
@@ -29,7 +28,7 @@ export function LinkRadioSection(): ReactNode {
     // The library may have numbered the name.
     if (result.ok)
       updatePlan((plan) => ({ ...plan, radio: { ...linkRadio, name: result.value.name } }));
-    else showToast({ tone: 'danger', message: WRITE_ERROR_MESSAGES[result.error] });
+    else showWriteError(result.error);
   }
 
   async function removeFromLink(): Promise<void> {

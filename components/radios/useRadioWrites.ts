@@ -2,12 +2,13 @@ import { useState } from 'react';
 
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useShowToast } from '@/components/ui/useShowToast';
+import { useShowWriteError } from '@/components/ui/useShowWriteError';
 import { useDraftActions } from '@/context/draft';
 import { useRadioStore } from '@/context/radios';
 import { useServices } from '@/context/services';
 import type { Radio } from '@/lib/link/schema';
 import { copyRadio, type SavedRadio } from '@/lib/radios/radioStore';
-import { WRITE_ERROR_MESSAGES, type WriteResult } from '@/lib/storage/writeResult';
+import type { WriteResult } from '@/lib/storage/writeResult';
 
 interface RadioWrites {
   /** A save or a delete has succeeded. */
@@ -22,11 +23,11 @@ export function useRadioWrites(): RadioWrites {
   const { haptics } = useServices();
   const confirm = useConfirm();
   const showToast = useShowToast();
+  const showWriteError = useShowWriteError();
   const [isFinished, setIsFinished] = useState(false);
 
   function reportResult(result: WriteResult<unknown>, successMessage: string): void {
-    if (!result.ok)
-      return showToast({ tone: 'danger', message: WRITE_ERROR_MESSAGES[result.error] });
+    if (!result.ok) return showWriteError(result.error);
     haptics.playFeedback('success');
     showToast({ tone: 'success', message: successMessage });
     setIsFinished(true);
