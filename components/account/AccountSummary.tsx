@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
-import { type Tone, TONES } from '@/components/ui/theme';
+import type { Tone } from '@/components/ui/theme';
 
 interface AccountSummaryProps {
   icon: LucideIcon;
@@ -25,12 +25,9 @@ export function AccountSummary({
   detail,
   children,
 }: AccountSummaryProps): ReactElement {
-  const { color, backgroundClass } = TONES[tone];
   return (
     <View className="flex-row items-center gap-3">
-      <View className={`h-11 w-11 items-center justify-center rounded-full ${backgroundClass}`}>
-        <Icon icon={icon} color={color} size={22} />
-      </View>
+      <IconCircle icon={icon} tone={tone} size="small" />
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={isTitleTruncated ? 1 : undefined}>
           {title}

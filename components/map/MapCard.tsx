@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { useDraft, useDraftPath } from '@/context/draft';
 import type { DraftPlan } from '@/lib/link/draftPlan';
@@ -61,9 +61,7 @@ function HintCard({
   return (
     <Card>
       <View aria-live="polite" className="flex-row items-center gap-3">
-        <View className="h-11 w-11 items-center justify-center rounded-full bg-input">
-          <Icon icon={icon} color={color} />
-        </View>
+        <IconCircle icon={icon} tone="neutral" size="small" color={color} />
         <View className="flex-1 gap-0.5">
           <Text role="heading" weight="semibold">
             {title}

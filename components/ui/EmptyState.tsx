@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type Action, Button } from './Button';
-import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
 import { LinkIllustration } from './LinkIllustration';
 import { Text } from './Text';
 
@@ -26,13 +26,7 @@ export function EmptyState({
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-10">
       <View className="pb-2">
-        {icon ? (
-          <View className="h-16 w-16 items-center justify-center rounded-full bg-primarySubtle">
-            <Icon icon={icon} color="primary" size={28} />
-          </View>
-        ) : (
-          <LinkIllustration />
-        )}
+        {icon ? <IconCircle icon={icon} tone="info" size="large" /> : <LinkIllustration />}
       </View>
       <Text role="heading" variant="cardTitle" className="max-w-full text-center">
         {title}
