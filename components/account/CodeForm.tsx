@@ -1,4 +1,4 @@
-import { useForm, useStore } from '@tanstack/react-form';
+import { useForm, useSelector } from '@tanstack/react-form';
 import Mail from 'lucide-react-native/icons/mail';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ import {
   CODE_LENGTH,
   CODE_LIFETIME_MIN,
   codeSchema,
-  describeRefusedCode,
+  describeRejectedCode,
 } from '@/lib/session/signInInput';
 
 import { AccountProblemNotice } from './AccountProblemNotice';
@@ -46,10 +46,10 @@ export function CodeForm({ email, onSignedIn, onChangeEmail }: CodeFormProps): R
       if (!hasErrorCode(newProblem, 'invalid_code')) return setProblem(newProblem);
       formApi.reset();
       setProblem(null);
-      setCodeError(describeRefusedCode(Date.now() - mail.sentAtMs));
+      setCodeError(describeRejectedCode(Date.now() - mail.sentAtMs));
     },
   });
-  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
 
   function updateCode(code: string): void {
     // A further submit of the same code would use up one of the five attempts.

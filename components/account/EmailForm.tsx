@@ -1,4 +1,4 @@
-import { useForm, useStore } from '@tanstack/react-form';
+import { useForm, useSelector } from '@tanstack/react-form';
 import Cloud from 'lucide-react-native/icons/cloud';
 import { type ReactElement, useState } from 'react';
 
@@ -31,8 +31,8 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
       if (!newProblem) onCodeSent(email);
     },
   });
-  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
-  const isEmailRefused = problem !== null && hasErrorCode(problem, 'validation_failed');
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
+  const isEmailRejected = problem !== null && hasErrorCode(problem, 'validation_failed');
 
   function submitForm(): void {
     // A second request would invalidate the first code.
@@ -57,13 +57,13 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
               inputMode="email"
               enterKeyHint="send"
               value={state.value}
-              error={isEmailRefused ? INVALID_EMAIL_MESSAGE : state.meta.errors[0]?.message}
+              error={isEmailRejected ? INVALID_EMAIL_MESSAGE : state.meta.errors[0]?.message}
               onChangeText={handleChange}
               onSubmitEditing={submitForm}
             />
           )}
         </form.Field>
-        {problem && !isEmailRefused && <AccountProblemNotice problem={problem} />}
+        {problem && !isEmailRejected && <AccountProblemNotice problem={problem} />}
         <Button label="Send code" isLoading={isSubmitting} onPress={submitForm} />
       </Card>
     </>

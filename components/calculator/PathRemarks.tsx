@@ -7,7 +7,7 @@ import { describeClearance, describeTerrainSources } from '@/lib/path/describeCl
 import type { PathAnalysis } from '@/lib/path/pathAnalysis';
 import { listPathWarnings } from '@/lib/path/pathWarnings';
 
-/** The data behind a clear verdict or the cause of any other, and what the verdict may have missed. */
+/** The terrain sources of a clear path or the cause of any other status, and the path warnings. */
 export function PathRemarks({ pathAnalysis }: { pathAnalysis: PathAnalysis }): ReactElement {
   const settings = useSettings();
   const remark =

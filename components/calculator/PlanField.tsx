@@ -33,7 +33,7 @@ export function PlanField({
   const settings = useSettings();
   const { updatePlan, clearFieldToFocus } = useDraftActions();
   const entry = useDraft(({ plan }) => getEntry(plan, fieldPath));
-  const isSaveRefused = useDraftFormState((state) => state.isSaveRefused);
+  const isSaveRejected = useDraftFormState((state) => state.isSaveRejected);
   const needsFocus = useDraftFormState((state) => state.fieldToFocus === fieldPath);
   const [editPhase, setEditPhase] = useState<'untouched' | 'editing' | 'edited'>('untouched');
   const revealInput = useRevealInput();
@@ -45,7 +45,8 @@ export function PlanField({
     clearFieldToFocus();
   }, [needsFocus, revealInput, clearFieldToFocus]);
 
-  const isMissing = !isOptional && entry === undefined && (isSaveRefused || editPhase === 'edited');
+  const isMissing =
+    !isOptional && entry === undefined && (isSaveRejected || editPhase === 'edited');
   return (
     <NumberField
       ref={inputRef}

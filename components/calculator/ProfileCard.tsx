@@ -73,7 +73,7 @@ function PathPreview({ pathAnalysis }: { pathAnalysis: PathAnalysis | null }): R
   );
 }
 
-/** The answer at the top of the Calculator: profile, verdict and three key figures. */
+/** The first card of the Calculator: profile, clearance status and three key figures. */
 export function ProfileCard(): ReactElement {
   const settings = useSettings();
   const analysis = useLinkAnalysis();

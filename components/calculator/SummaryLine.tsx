@@ -9,7 +9,7 @@ import { useSettings } from '@/context/settings';
 
 import { listKeyFigures } from './keyFigures';
 
-/** The verdict and key figures in one line, for when the profile card has scrolled away. */
+/** The clearance status and key figures in one line, shown once the profile card has scrolled away. */
 export function SummaryLine(): ReactElement {
   const settings = useSettings();
   const analysis = useLinkAnalysis();

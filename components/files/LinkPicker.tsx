@@ -26,7 +26,7 @@ import { useListSearch } from './useListSearch';
 interface LinkPickerProps extends PropsWithChildren {
   links: readonly SurveyLink[];
   /** How many more links the device can store. */
-  capacity: number;
+  maxImportCount: number;
   selection: readonly SurveyLink[];
   onChange: (selection: readonly SurveyLink[]) => void;
 }
@@ -37,15 +37,17 @@ function describeLink({ siteA, siteB, freqGHz }: SurveyLink, settings: DisplaySe
   return [`${distance} · ${formatFrequency(freqGHz)}`, `Antennas ${heights.join(' and ')}`];
 }
 
-function LimitNotice({ capacity }: { capacity: number }): ReactElement {
+function LimitNotice({ maxImportCount }: { maxImportCount: number }): ReactElement {
   return (
     <Notice
       tone="warning"
       icon={ListChecks}
       title={
-        capacity > 0 ? `Room for ${formatCount(capacity, 'more link')}` : 'No room for more links'
+        maxImportCount > 0
+          ? `Room for ${formatCount(maxImportCount, 'more link')}`
+          : 'No room for more links'
       }
-      message={`Clearhop keeps up to ${MAX_LINK_COUNT} links. ${capacity > 0 ? 'Pick the ones to import.' : 'Delete some saved links first.'}`}
+      message={`Clearhop keeps up to ${MAX_LINK_COUNT} links. ${maxImportCount > 0 ? 'Pick the ones to import.' : 'Delete some saved links first.'}`}
     />
   );
 }
@@ -53,7 +55,7 @@ function LimitNotice({ capacity }: { capacity: number }): ReactElement {
 /** The links that will be created, and the button that stores them. `children` are notices. */
 export function LinkPicker({
   links,
-  capacity,
+  maxImportCount,
   selection,
   onChange,
   children,
@@ -65,7 +67,7 @@ export function LinkPicker({
     links,
     getLinkName,
   );
-  const excessCount = selection.length - capacity;
+  const excessCount = selection.length - maxImportCount;
   const confirmation = useConfirmImport(async () => {
     const result = await storeLinks(linkStore, intersection(links, selection));
     return result.ok
@@ -75,10 +77,10 @@ export function LinkPicker({
 
   function getBulkAction(): Action | null {
     const allLinks = union(selection, matches);
-    const nextSelection = allLinks.slice(0, capacity);
+    const nextSelection = allLinks.slice(0, maxImportCount);
     const addedCount = nextSelection.length - selection.length;
     if (addedCount > 0) {
-      const label = allLinks.length > capacity ? `Select next ${addedCount}` : 'Select all';
+      const label = allLinks.length > maxImportCount ? `Select next ${addedCount}` : 'Select all';
       return { label, onPress: () => onChange(nextSelection) };
     }
     return selection.length > 0 ? { label: 'Select none', onPress: () => onChange([]) } : null;
@@ -100,7 +102,7 @@ export function LinkPicker({
       >
         {!isSearching && (
           <>
-            {links.length > capacity && <LimitNotice capacity={capacity} />}
+            {links.length > maxImportCount && <LimitNotice maxImportCount={maxImportCount} />}
             {children}
           </>
         )}

@@ -102,7 +102,7 @@ export function SurveyPreview({
       {tab === 'links' && newLinks.length > 0 && (
         <LinkPicker
           links={newLinks}
-          capacity={selection.capacity}
+          maxImportCount={selection.maxImportCount}
           selection={selection.linkSelection}
           onChange={selection.setLinkSelection}
         >

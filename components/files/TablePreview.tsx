@@ -19,7 +19,7 @@ import { SurveyPreview } from './SurveyPreview';
 
 const EMPTY_SURVEY: Survey = { links: [], sites: [], rejectedRows: [] };
 
-function SheetPreview({ table }: { table: Table }): ReactElement {
+function WorksheetPreview({ table }: { table: Table }): ReactElement {
   const [mapping, setMapping] = useState<ColumnMapping>(() => detectMapping(table));
   // Reading thousands of rows blocks the thread, so the progress indicator is rendered first.
   const appliedMapping = useDeferredValue(mapping);
@@ -66,7 +66,11 @@ export function TablePreview({ tables }: { tables: Table[] }): ReactElement {
           />
         </Card>
       )}
-      {table === deferredTable ? <SheetPreview key={table.name} table={table} /> : <ReadProgress />}
+      {table === deferredTable ? (
+        <WorksheetPreview key={table.name} table={table} />
+      ) : (
+        <ReadProgress />
+      )}
     </>
   );
 }

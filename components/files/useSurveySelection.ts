@@ -18,7 +18,7 @@ interface SurveySelection {
   newLinks: SurveyLink[];
   linkSelection: readonly SurveyLink[];
   setLinkSelection: (selection: readonly SurveyLink[]) => void;
-  capacity: number;
+  maxImportCount: number;
   rejectedRows: RejectedRow[];
   duplicates: RejectedRow[];
 }
@@ -26,7 +26,7 @@ interface SurveySelection {
 export function useSurveySelection(survey: Survey): SurveySelection {
   // A snapshot, so that background updates do not reset the selection. `storeLinks` checks again.
   const [savedLinks] = useState(useLinkStore().getLinks);
-  const capacity = Math.max(0, MAX_LINK_COUNT - savedLinks.length);
+  const maxImportCount = Math.max(0, MAX_LINK_COUNT - savedLinks.length);
   const [pickedSites, setSiteSelection] = useState(EMPTY_SITE_SELECTION);
   const siteSelection = useMemo(
     () => resolveSiteSelection(pickedSites, survey.sites),
@@ -43,7 +43,7 @@ export function useSurveySelection(survey: Survey): SurveySelection {
   }, [survey, siteSelection, savedLinks]);
 
   const { newLinks } = candidates;
-  const defaultLinks = newLinks.length <= capacity ? newLinks : [];
+  const defaultLinks = newLinks.length <= maxImportCount ? newLinks : [];
   // A selection applies only to the list that it was made in.
   const [pickedLinks, setPickedLinks] = useState<{
     source: SurveyLink[];
@@ -55,6 +55,6 @@ export function useSurveySelection(survey: Survey): SurveySelection {
     setSiteSelection,
     linkSelection: pickedLinks?.source === newLinks ? pickedLinks.links : defaultLinks,
     setLinkSelection: (links) => setPickedLinks({ source: newLinks, links }),
-    capacity,
+    maxImportCount,
   };
 }

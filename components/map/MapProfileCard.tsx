@@ -18,7 +18,7 @@ import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
 
 const CHART_HEIGHT_PT = 88;
 
-/** The profile and its verdict. It repeats the line's label, which is only a bitmap on the map. */
+/** The profile and clearance status. It repeats the line's label, which the map draws as a bitmap. */
 export function MapProfileCard({ path }: { path: Path }): ReactElement {
   const { pathAnalysis } = useLinkAnalysis();
   const isNarrow = useIsNarrowScreen();

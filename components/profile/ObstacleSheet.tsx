@@ -1,4 +1,4 @@
-import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+import { revalidateLogic, useForm, useSelector } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -49,9 +49,9 @@ export function ObstacleSheet({ context, onClose }: ObstacleSheetProps): ReactEl
       onClose();
     },
   });
-  const positionMode = useStore(form.store, (state) => state.values.positionMode);
-  const errors = useStore(form.store, (state) => state.errorMap.onDynamic);
-  const hasUnsavedInput = useStore(form.store, (state) => !state.isDefaultValue);
+  const positionMode = useSelector(form.store, (state) => state.values.positionMode);
+  const errors = useSelector(form.store, (state) => state.errorMap.onDynamic);
+  const hasUnsavedInput = useSelector(form.store, (state) => !state.isDefaultValue);
 
   function removeAndClose(): void {
     updatePlan((plan) => removeObstacle(plan, id));

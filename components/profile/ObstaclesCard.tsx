@@ -5,7 +5,7 @@ import Trees from 'lucide-react-native/icons/trees';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UtilityPole from 'lucide-react-native/icons/utility-pole';
 import type { ReactElement } from 'react';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createRandomUuid } from 'uuid';
 
 import { Button } from '@/components/ui/Button';
 import { Card, CardHeader } from '@/components/ui/Card';
@@ -64,7 +64,7 @@ export function ObstaclesCard({ path }: { path: Path }): ReactElement {
 
   function openSheet(original: LocatedObstacle | null): void {
     const context = {
-      id: original?.obstacle.id ?? createUuid(),
+      id: original?.obstacle.id ?? createRandomUuid(),
       original,
       path,
       freqGHz,

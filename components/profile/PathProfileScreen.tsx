@@ -7,8 +7,8 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useDraft, useDraftPath } from '@/context/draft';
 import { getDraftTitle } from '@/lib/draft/draft';
 
-import { AllowancesCard } from './AllowancesCard';
 import { ChartCard } from './ChartCard';
+import { ClearanceInputsCard } from './ClearanceInputsCard';
 import { CriticalPointCard } from './CriticalPointCard';
 import { GapNotice } from './GapNotice';
 import { HeightsCard } from './HeightsCard';
@@ -45,7 +45,7 @@ export function PathProfileScreen(): ReactElement {
         {path ? (
           <AnalysisCards>
             <ObstaclesCard path={path} />
-            <AllowancesCard />
+            <ClearanceInputsCard />
           </AnalysisCards>
         ) : (
           <EmptyState

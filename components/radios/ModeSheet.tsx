@@ -1,4 +1,4 @@
-import { useForm, useStore } from '@tanstack/react-form';
+import { useForm, useSelector } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -50,7 +50,7 @@ export function ModeSheet({ mode, onSave, onDelete, onClose }: ModeSheetProps): 
       onClose();
     },
   });
-  const hasUnsavedInput = useStore(form.store, (state) => state.isDirty);
+  const hasUnsavedInput = useSelector(form.store, (state) => state.isDirty);
 
   return (
     <FormSheet

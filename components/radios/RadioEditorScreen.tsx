@@ -1,4 +1,4 @@
-import { useForm, useStore } from '@tanstack/react-form';
+import { useForm, useSelector } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
@@ -26,8 +26,8 @@ export function RadioEditorScreen(): ReactElement {
     defaultValues: savedRadio ?? EMPTY_RADIO,
     onSubmit: ({ value }) => saveRadio(value, savedRadio?.id),
   });
-  const hasUnsavedInput = useStore(form.store, (state) => !state.isDefaultValue);
-  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  const hasUnsavedInput = useSelector(form.store, (state) => !state.isDefaultValue);
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
 
   useConfirmBeforeLeaving(hasUnsavedInput && !isFinished);
   // An effect, because the confirmation is lifted only by the next render.

@@ -17,7 +17,7 @@ const VARIANTS = {
   link: { containerClass: 'min-h-11 min-w-11', color: 'primary' },
 } satisfies Record<string, { containerClass: string; color: ColorToken }>;
 
-/** A labelled callback that a notice, toast or empty state shows as a button. */
+/** A labeled callback that a notice, toast or empty state shows as a button. */
 export interface Action {
   label: string;
   onPress: () => void;

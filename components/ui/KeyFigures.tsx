@@ -15,7 +15,7 @@ const MAX_LARGE_CHARACTER_COUNT = 26;
 /** Fits a label and a large figure. Smaller figures keep it, so that nothing below moves. */
 const LARGE_ROW_HEIGHT_PT = 50;
 
-/** A row of two or three large labelled figures. Long figures get smaller, and then wrap. */
+/** A row of two or three large labeled figures. Long figures get smaller, and then wrap. */
 export function KeyFigures({ figures }: KeyFiguresProps): ReactElement {
   const isNarrow = useIsNarrowScreen();
   const isLong = sumBy(figures, ({ text }) => text.length) > MAX_LARGE_CHARACTER_COUNT;

@@ -19,7 +19,7 @@ export function getBorderClass(hasError: boolean, isFocused: boolean): string {
   return isFocused ? 'border-primary bg-surface' : 'border-input bg-input';
 }
 
-/** A labelled input with its error below it. `className` lays out the whole field. */
+/** A labeled input with its error below it. `className` lays out the whole field. */
 export function TextField({
   label,
   accessibilityLabel = label,

@@ -18,44 +18,48 @@ import type {
 
 const TERRAIN_TIMEOUT_MS = 8000;
 
-type Response<T> = Promise<ApiResult<T>>;
+type ApiResponse<T> = Promise<ApiResult<T>>;
 
 /** The server's routes. No method rejects. */
 export interface ApiClient {
-  getConfig: () => Response<RemoteConfig>;
+  getConfig: () => ApiResponse<RemoteConfig>;
 
-  requestCode: (email: string) => Response<void>;
-  verifyCode: (email: string, code: string) => Response<Session>;
-  signOut: (token: string) => Response<void>;
-  deleteAccount: (token: string) => Response<void>;
+  requestCode: (email: string) => ApiResponse<void>;
+  verifyCode: (email: string, code: string) => ApiResponse<Session>;
+  signOut: (token: string) => ApiResponse<void>;
+  deleteAccount: (token: string) => ApiResponse<void>;
 
   /** Returns the entries written after `cursor`, or all entries when it is null. */
-  getLinkChanges: (token: string, cursor: string | null) => Response<LinkChanges>;
+  getLinkChanges: (token: string, cursor: string | null) => ApiResponse<LinkChanges>;
   /**
    * Returns the stored entry. That is another version when `link` is not the later one, or when
    * the stored `updatedAt` differs from `baseUpdatedAt`.
    */
-  putLink: (token: string, link: LinkInput, baseUpdatedAt: string) => Response<LinkEntry>;
+  putLink: (token: string, link: LinkInput, baseUpdatedAt: string) => ApiResponse<LinkEntry>;
   /** Competes with the stored entry as `putLink` does. */
   deleteLink: (
     token: string,
     deletion: { id: string; deletedAt: string },
     baseUpdatedAt: string,
-  ) => Response<LinkEntry>;
+  ) => ApiResponse<LinkEntry>;
 
-  getElevation: (position: Coordinates, signal?: AbortSignal) => Response<ElevationResponse>;
-  getProfile: (path: Path, sampleCount: number, signal?: AbortSignal) => Response<ProfileResponse>;
-  getClimate: (position: Coordinates, signal?: AbortSignal) => Response<ClimateResponse>;
+  getElevation: (position: Coordinates, signal?: AbortSignal) => ApiResponse<ElevationResponse>;
+  getProfile: (
+    path: Path,
+    sampleCount: number,
+    signal?: AbortSignal,
+  ) => ApiResponse<ProfileResponse>;
+  getClimate: (position: Coordinates, signal?: AbortSignal) => ApiResponse<ClimateResponse>;
 }
 
 export function createApiClient({ baseUrl }: { baseUrl: string }): ApiClient {
   const httpClient = createHttpClient({ baseURL: baseUrl });
 
-  function callRoute<T>(method: string, url: string, request?: ApiRequest): Response<T> {
+  function callRoute<T>(method: string, url: string, request?: ApiRequest): ApiResponse<T> {
     return sendRequest(httpClient, { method, url, ...request });
   }
 
-  function getTerrainData<T>(url: string, params: object, signal?: AbortSignal): Response<T> {
+  function getTerrainData<T>(url: string, params: object, signal?: AbortSignal): ApiResponse<T> {
     return callRoute('GET', url, { params, signal, timeoutMs: TERRAIN_TIMEOUT_MS });
   }
 

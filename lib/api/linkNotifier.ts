@@ -26,7 +26,7 @@ export function createLinkNotifier({ baseUrl }: { baseUrl: string }): LinkNotifi
 
       // Socket.IO does not reconnect after the server refuses or closes a socket. The listener's
       // sync finds out whether the cause was a revoked token or the cloud switch.
-      function recoverFromRefusal(): void {
+      function recoverFromRejection(): void {
         if (socket.active) return;
         reconnectionTimer = setTimeout(() => socket.connect(), MAX_RECONNECTION_DELAY_MS);
         listener();
@@ -35,8 +35,8 @@ export function createLinkNotifier({ baseUrl }: { baseUrl: string }): LinkNotifi
       socket.on('links_changed', listener);
       // Events sent while the socket was disconnected are not replayed.
       socket.on('connect', listener);
-      socket.on('connect_error', recoverFromRefusal);
-      socket.on('disconnect', recoverFromRefusal);
+      socket.on('connect_error', recoverFromRejection);
+      socket.on('disconnect', recoverFromRejection);
 
       return () => {
         clearTimeout(reconnectionTimer);

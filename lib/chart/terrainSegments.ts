@@ -5,7 +5,7 @@ import { findPointIndex } from '@/lib/path/surface';
 function downsamplePoints(points: SurfacePoint[], bucketSize: number): SurfacePoint[] {
   if (bucketSize <= 2 || points.length <= 2) return points;
   const lastIndex = points.length - 1;
-  const kept = [points[0]];
+  const selectedPoints = [points[0]];
   for (let start = 1; start < lastIndex; start += bucketSize) {
     const end = Math.min(start + bucketSize, lastIndex);
     let minIndex = start;
@@ -14,11 +14,11 @@ function downsamplePoints(points: SurfacePoint[], bucketSize: number): SurfacePo
       if (points[index].groundElevM < points[minIndex].groundElevM) minIndex = index;
       if (points[index].groundElevM > points[maxIndex].groundElevM) maxIndex = index;
     }
-    kept.push(points[Math.min(minIndex, maxIndex)]);
-    if (minIndex !== maxIndex) kept.push(points[Math.max(minIndex, maxIndex)]);
+    selectedPoints.push(points[Math.min(minIndex, maxIndex)]);
+    if (minIndex !== maxIndex) selectedPoints.push(points[Math.max(minIndex, maxIndex)]);
   }
-  kept.push(points[lastIndex]);
-  return kept;
+  selectedPoints.push(points[lastIndex]);
+  return selectedPoints;
 }
 
 /** The known terrain, split at its gaps and thinned to about `maxPointCount` points for drawing. */

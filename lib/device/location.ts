@@ -5,7 +5,7 @@ import type { Coordinates } from '@/lib/geo/coordinates';
 
 export interface LocationPermission {
   status: 'granted' | 'denied' | 'undetermined';
-  /** The user granted only an approximate location, which can be kilometres off. */
+  /** The user granted only an approximate location, which can be kilometers off. */
   isApproximate: boolean;
 }
 

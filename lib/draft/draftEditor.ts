@@ -16,7 +16,7 @@ export interface FormState {
    */
   draftKey: number;
   /** Empty required fields show an error only after a save was refused. */
-  isSaveRefused: boolean;
+  isSaveRejected: boolean;
   fieldToFocus: FieldPath | null;
 }
 
@@ -39,7 +39,7 @@ export interface DraftEditor {
 }
 
 function createFormState(draftKey: number): FormState {
-  return { draftKey, isSaveRefused: false, fieldToFocus: null };
+  return { draftKey, isSaveRejected: false, fieldToFocus: null };
 }
 
 export async function loadDraftEditor(storage: KeyValueStorage): Promise<DraftEditor> {
@@ -80,7 +80,8 @@ export async function loadDraftEditor(storage: KeyValueStorage): Promise<DraftEd
       updatePlan(swapSites);
       resetFormState();
     },
-    revealInvalidField: (fieldToFocus) => formStore.setState({ isSaveRefused: true, fieldToFocus }),
+    revealInvalidField: (fieldToFocus) =>
+      formStore.setState({ isSaveRejected: true, fieldToFocus }),
     clearFieldToFocus: () => formStore.setState({ fieldToFocus: null }),
   };
   return { draftStore, formStore, actions };

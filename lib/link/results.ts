@@ -15,7 +15,7 @@ export interface SiteResults {
   azimuthDeg: number | null;
   tiltDeg: number | null;
   groundElevM: number | null;
-  /** The antenna centre above sea level. */
+  /** The antenna center above sea level. */
   antennaElevationM: number | null;
   gainDbi: number | null;
 }

@@ -63,7 +63,11 @@ function shiftHeights(heights: AntennaHeights, changeM: number): AntennaHeights 
   return { A: round(heights.A + changeM, 9), B: round(heights.B + changeM, 9) };
 }
 
-function raiseOne(solver: Solver, siteId: SiteId, required: AntennaHeights): AntennaHeights | null {
+function raiseAntenna(
+  solver: Solver,
+  siteId: SiteId,
+  required: AntennaHeights,
+): AntennaHeights | null {
   const { current } = solver;
   if (required[siteId] > MAX_HEIGHT_M) return null;
   const heightM = clamp(solver.roundUp(required[siteId]), current[siteId], MAX_HEIGHT_M);
@@ -71,7 +75,7 @@ function raiseOne(solver: Solver, siteId: SiteId, required: AntennaHeights): Ant
 }
 
 /** Both rise by the same amount. Once the higher one is at the limit, the other rises alone. */
-function raiseBoth(solver: Solver): AntennaHeights | null {
+function raiseBothAntennas(solver: Solver): AntennaHeights | null {
   const { current } = solver;
   if (Math.min(current.A, current.B) - solver.excessClearanceM > MAX_HEIGHT_M) return null;
 
@@ -80,18 +84,18 @@ function raiseBoth(solver: Solver): AntennaHeights | null {
   if (heights[higherSiteId] <= MAX_HEIGHT_M) return heights;
 
   const capped = { ...current, [higherSiteId]: MAX_HEIGHT_M };
-  const raised = raiseOne(solver, getOtherSiteId(higherSiteId), solver.solveHeights(capped));
+  const raised = raiseAntenna(solver, getOtherSiteId(higherSiteId), solver.solveHeights(capped));
   return raised && { ...raised, [higherSiteId]: MAX_HEIGHT_M };
 }
 
 /** A lowered antenna keeps the height margin above its own ground too. */
-function lowerOne(solver: Solver, siteId: SiteId, required: AntennaHeights): AntennaHeights {
+function lowerAntenna(solver: Solver, siteId: SiteId, required: AntennaHeights): AntennaHeights {
   const { current, clearanceMarginM } = solver;
   const lowestM = Math.max(solver.roundUp(required[siteId]), clearanceMarginM);
   return { ...current, [siteId]: Math.min(lowestM, current[siteId]) };
 }
 
-function lowerBoth(solver: Solver): AntennaHeights {
+function lowerBothAntennas(solver: Solver): AntennaHeights {
   const { current, clearanceMarginM } = solver;
   const changeToGroundM = clearanceMarginM - Math.min(current.A, current.B);
   const changeM = solver.roundUp(Math.max(-solver.excessClearanceM, changeToGroundM));
@@ -118,14 +122,14 @@ export function suggestHeights(
   const required = solver.solveHeights(current);
   const suggested = isClear
     ? {
-        A: lowerOne(solver, 'A', required),
-        B: lowerOne(solver, 'B', required),
-        both: lowerBoth(solver),
+        A: lowerAntenna(solver, 'A', required),
+        B: lowerAntenna(solver, 'B', required),
+        both: lowerBothAntennas(solver),
       }
     : {
-        A: raiseOne(solver, 'A', required),
-        B: raiseOne(solver, 'B', required),
-        both: raiseBoth(solver),
+        A: raiseAntenna(solver, 'A', required),
+        B: raiseAntenna(solver, 'B', required),
+        both: raiseBothAntennas(solver),
       };
   return { kind: isClear ? 'lower' : 'raise', current, suggested };
 }

@@ -3,7 +3,7 @@ import { EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
 
 interface TiltParameters {
   distanceKm: number;
-  /** Antenna centres above sea level. */
+  /** Antenna centers above sea level. */
   localElevationM: number;
   remoteElevationM: number;
   curvatureOn: boolean;

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createRandomUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createUniqueName } from '@/lib/link/names';
@@ -78,7 +78,7 @@ export async function loadRadioStore(storage: KeyValueStorage): Promise<RadioSto
 
   async function saveRadio(
     radio: Radio,
-    id: string = createUuid(),
+    id: string = createRandomUuid(),
   ): Promise<WriteResult<SavedRadio>> {
     const otherNames = listOtherRadios(id).map((other) => other.name);
     const record = copyRadio({ ...radio, name: createUniqueName(radio.name, otherNames) });

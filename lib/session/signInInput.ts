@@ -25,7 +25,7 @@ export function extractCodeDigits(text: string): string {
 }
 
 /** The server answers alike for a wrong and an expired code, so `codeAgeMs` tells them apart. */
-export function describeRefusedCode(codeAgeMs: number): string {
+export function describeRejectedCode(codeAgeMs: number): string {
   return codeAgeMs >= CODE_LIFETIME_MIN * 60_000
     ? 'That code has expired. Send a new one.'
     : 'That code isn’t right. Check your latest email.';

@@ -41,8 +41,8 @@ function planRestoreStep(transaction: LinkTransaction, version: LinkVersion): Re
     const newRecord = createRecord(version, transaction.ownerId);
     return { counter: 'restoredCount', write: () => insertRecord(transaction, newRecord) };
   }
-  const isForeign = belongsToOtherAccount(record.link, transaction.ownerId);
-  if (!isLive(record) && !isForeign) {
+  const hasOtherOwner = belongsToOtherAccount(record.link, transaction.ownerId);
+  if (!isLive(record) && !hasOtherOwner) {
     const updatedAt = getTimestampAfter(record.link.updatedAt, transaction.timeMs);
     const liveRecord = setRecordContent(record, version, updatedAt);
     return { counter: 'restoredCount', write: () => transaction.writeRecord(liveRecord) };
@@ -51,7 +51,7 @@ function planRestoreStep(transaction: LinkTransaction, version: LinkVersion): Re
   const hasVersion = isLive(record) && hasSameContent(record.link, version);
   if (hasCopy || hasVersion) return { counter: 'unchangedCount' };
   // A backup names no owner, so its version may be either account's and goes to neither.
-  const ownerId = isForeign ? null : transaction.ownerId;
+  const ownerId = hasOtherOwner ? null : transaction.ownerId;
   return {
     counter: 'conflictCount',
     write: () => insertConflictCopy(transaction, record, version, ownerId),

@@ -82,7 +82,7 @@ async function applyResponse(run: SyncRun, sent: LinkRecord, entry: RemoteEntry)
 }
 
 /** Removes the mark of `prepareUpload` from a refused upload, and applies `update`. */
-async function applyRefusal(
+async function applyRejection(
   run: SyncRun,
   { link, unacknowledgedUploads }: LinkRecord,
   update: (record: LinkRecord) => LinkRecord,
@@ -106,7 +106,7 @@ async function pushRecord(run: SyncRun, id: string, canRestamp = true): Promise<
 
   const { problem } = response;
   if (problem.kind === 'clockAhead' && canRestamp) {
-    await applyRefusal(run, sent, (record) =>
+    await applyRejection(run, sent, (record) =>
       restampRecord(record, Date.parse(problem.serverTime)),
     );
     return pushRecord(run, id, false);
@@ -114,7 +114,7 @@ async function pushRecord(run: SyncRun, id: string, canRestamp = true): Promise<
   if (isOutcomeUnknown(problem)) throw new SyncError(problem);
 
   const rejection = getRejection(problem);
-  await applyRefusal(run, sent, (record) => ({ ...record, rejection }));
+  await applyRejection(run, sent, (record) => ({ ...record, rejection }));
   if (!rejection) throw new SyncError(problem);
   return false;
 }
@@ -135,12 +135,12 @@ function listPendingIds(run: SyncRun): Promise<string[]> {
 
 /** Uploads the signed-in account's pending saves and deletes. */
 export async function pushChanges(run: SyncRun): Promise<void> {
-  const refusedIds = new Set<string>();
+  const rejectedIds = new Set<string>();
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex += 1) {
-    const ids = (await listPendingIds(run)).filter((id) => !refusedIds.has(id));
+    const ids = (await listPendingIds(run)).filter((id) => !rejectedIds.has(id));
     if (ids.length === 0) return;
     for (const id of ids) {
-      if (!(await pushRecord(run, id))) refusedIds.add(id);
+      if (!(await pushRecord(run, id))) rejectedIds.add(id);
     }
   }
 }

@@ -57,7 +57,7 @@ interface Resolution {
   /** Null removes the record. */
   record: LinkRecord | null;
   /** The version to keep as a conflict copy. */
-  loser?: Link;
+  supersededVersion?: Link;
 }
 
 function resolveRemoteDelete(record: LinkRecord, entry: RemoteEntry): Resolution {
@@ -65,11 +65,12 @@ function resolveRemoteDelete(record: LinkRecord, entry: RemoteEntry): Resolution
   // Only a restored backup has the id of a deleted link without ever having been uploaded.
   const isRestored = record.baseUpdatedAt === null && record.unacknowledgedUploads.length === 0;
   if (isRestored || isLocalLater(record, entry)) return { record: rebaseRecord(record, entry) };
-  return { record: null, loser: record.link };
+  return { record: null, supersededVersion: record.link };
 }
 
 function resolveLocalDelete(record: LinkRecord, entry: RemoteEntry, remote: Link): Resolution {
-  if (isLocalLater(record, entry)) return { record: rebaseRecord(record, entry), loser: remote };
+  if (isLocalLater(record, entry))
+    return { record: rebaseRecord(record, entry), supersededVersion: remote };
   return { record: acceptEntry(record, entry) };
 }
 
@@ -89,7 +90,7 @@ function resolveEdits(record: LinkRecord, entry: RemoteEntry, remote: Link): Res
     record: hasSameContent(merge.value, remote)
       ? acceptEntry(record, entry)
       : rebaseRecord(setRecordContent(record, merge.value, local.updatedAt), entry),
-    loser: merge.hasConflict ? earlierVersion : undefined,
+    supersededVersion: merge.hasConflict ? earlierVersion : undefined,
   };
 }
 
@@ -113,9 +114,11 @@ export async function reconcileRecord(
 ): Promise<Link | null> {
   if (entry.updatedAt === record.baseUpdatedAt) return null;
 
-  const { record: resolvedRecord, loser } = resolveEntry(record, entry);
+  const { record: resolvedRecord, supersededVersion } = resolveEntry(record, entry);
   // The copy is written first, so that a crash between the two writes loses neither version.
-  const conflictCopy = loser ? await insertConflictCopy(transaction, record, loser) : null;
+  const conflictCopy = supersededVersion
+    ? await insertConflictCopy(transaction, record, supersededVersion)
+    : null;
   if (resolvedRecord) await transaction.writeRecord(resolvedRecord);
   else await transaction.removeRecord(record.link.id);
   return conflictCopy;

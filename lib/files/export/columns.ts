@@ -57,7 +57,7 @@ export function getInputValues(link: LinkContent): ColumnValues {
   };
 }
 
-/** The inputs that are lists. Without them, an imported link could get another verdict. */
+/** The inputs that are lists. Without them, an import could change the clearance status. */
 export function getListValues({ radio, obstacles }: LinkContent): ColumnValues {
   return {
     'Radio (JSON)': JSON.stringify(radio),

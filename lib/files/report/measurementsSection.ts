@@ -47,7 +47,7 @@ export function renderMeasurementsSection({ link }: Report): Markup | null {
   if (rows.length === 0) return null;
   const omittedCount = sumBy(SITE_IDS, (siteId) => getMeasurements(siteId).length) - rows.length;
   return renderSection('Recorded readings', [
-    renderTable('readings', [
+    renderTable('measurements', [
       renderHeaderRow('End', 'Time', 'Measured', 'Expected', 'Difference', 'Note'),
       rows,
     ]),

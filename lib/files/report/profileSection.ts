@@ -51,7 +51,7 @@ export function renderProfileSection({ analysis: { pathAnalysis }, settings }: R
   const color = CLEARANCE_COLORS[status];
   const sentence = pathAnalysis ? describeClearance(pathAnalysis, settings) : NO_PROFILE_TEXT;
   return renderSection('Path profile', [
-    html`<p class="verdict">${renderBadge(color, CLEARANCE_LABELS[status].long)} ${sentence}</p>`,
+    html`<p class="clearance">${renderBadge(color, CLEARANCE_LABELS[status].long)} ${sentence}</p>`,
     pathAnalysis && [
       listPathWarnings(pathAnalysis, settings).map(renderWarning),
       renderProfileChart(pathAnalysis, color, settings),

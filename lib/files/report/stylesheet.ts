@@ -26,13 +26,13 @@ section { margin-top: 14px; break-inside: avoid; }
 svg { display: block; width: 100%; }
 strong { color: ${colors.foreground}; }
 
-.masthead { display: flex; justify-content: space-between; color: ${colors.muted}; }
+.page-label { display: flex; justify-content: space-between; color: ${colors.muted}; }
 footer { margin-top: 8px; padding-top: 5px; border-top: 1px solid ${colors.border}; font-size: 9.5px; break-before: avoid; }
-.masthead strong { color: ${colors.primary}; }
+.page-label strong { color: ${colors.primary}; }
 .figures { display: flex; justify-content: space-between; gap: 12px; padding: 9px 14px; border-radius: 8px; background: ${colors.input}; }
 .figures dt { color: ${colors.muted}; font-size: 10px; }
 .figures dd { font-size: 16px; font-weight: 700; white-space: nowrap; }
-.verdict { display: flex; align-items: center; gap: 8px; margin: 8px 0 2px; }
+.clearance { display: flex; align-items: center; gap: 8px; margin: 8px 0 2px; }
 .columns { display: flex; align-items: flex-start; gap: 24px; break-inside: avoid; }
 .columns > * { flex: 1; min-width: 0; }
 
@@ -43,13 +43,13 @@ th:first-child, td:first-child { padding-left: 0; text-align: left; }
 .values td:first-child, .ends td:first-child { color: ${colors.muted}; }
 .ends { table-layout: fixed; }
 .ends th:first-child { width: 42%; }
-.modes, .readings { font-size: 10px; line-height: 1.2; }
+.modes, .measurements { font-size: 10px; line-height: 1.2; }
 .modes td:first-child { width: 100%; max-width: 0; overflow: hidden; text-overflow: ellipsis; }
 .modes:only-child { table-layout: fixed; }
-.modes td, .modes th, .readings td, .readings th { white-space: nowrap; }
-.readings td { vertical-align: baseline; }
-.readings tr > :nth-child(2) { text-align: left; }
-.readings tr > :last-child { width: 55%; padding-left: 18px; text-align: left; white-space: normal; }
+.modes td, .modes th, .measurements td, .measurements th { white-space: nowrap; }
+.measurements td { vertical-align: baseline; }
+.measurements tr > :nth-child(2) { text-align: left; }
+.measurements tr > :last-child { width: 55%; padding-left: 18px; text-align: left; white-space: normal; }
 
 .note { margin-top: 4px; color: ${colors.muted}; font-size: 9.5px; }
 .methods { margin-top: 5px; columns: 2; column-gap: 24px; }

@@ -15,8 +15,8 @@ import type { Report } from './report';
 import { renderAimingSection, renderSitesSection } from './siteSections';
 import { STYLESHEET } from './stylesheet';
 
-function renderMasthead(title: string, time: Date): Markup {
-  return html`<div class="masthead">
+function renderPageLabel(title: string, time: Date): Markup {
+  return html`<div class="page-label">
     <p><strong>Clearhop</strong> · ${title}</p>
     <p>${format(time, 'd MMMM yyyy')}</p>
   </div>`;
@@ -33,7 +33,7 @@ function renderHeader(report: Report): Markup {
   ];
   return html`
     <header>
-      ${renderMasthead('Microwave link report', time)}
+      ${renderPageLabel('Microwave link report', time)}
       <h1>${link.name}</h1>
       <div class="names">
         ${SITE_IDS.map((id) => html`<p>${renderSiteBadge(id)} ${getSiteLabel(link[`site${id}`], id)}</p>`)}
@@ -64,7 +64,7 @@ export function writeReport(report: Report): string {
     renderMeasurementsSection(report),
     renderMethodsSection(report),
     // Identifies the second page.
-    html`<footer>${renderMasthead(report.link.name, report.time)}</footer>`,
+    html`<footer>${renderPageLabel(report.link.name, report.time)}</footer>`,
   ];
   return html`<!doctype html>
     <html lang="en-GB">

@@ -38,7 +38,7 @@ function convertErrorCellsToText(entry: Uint8Array): Uint8Array {
   return xml.includes(' t="e"') ? strToU8(xml.replace(ERROR_CELL_PATTERN, '$1 t="str"')) : entry;
 }
 
-async function readSheets(entries: Unzipped): Promise<{ name: string; rows: TableRow[] }[]> {
+async function readWorksheets(entries: Unzipped): Promise<{ name: string; rows: TableRow[] }[]> {
   // The reader inflates large entries in a Worker, which Hermes lacks, so it gets them stored.
   const archive = zipSync(mapValues(entries, convertErrorCellsToText), { level: 0 });
   const sheets = await readXlsxFile(archive);
@@ -52,7 +52,7 @@ async function readSheets(entries: Unzipped): Promise<{ name: string; rows: Tabl
 export async function readWorkbook(entries: Unzipped): Promise<ParseResult<Table[]>> {
   const dimensionError = Object.values(entries).map(findDimensionError).find(Boolean);
   if (dimensionError) return { ok: false, error: dimensionError };
-  const sheets = await readSheets(entries).catch(() => []);
+  const sheets = await readWorksheets(entries).catch(() => []);
   if (sheets.length === 0) return { ok: false, error: DAMAGED_FILE_MESSAGE };
 
   const results = sheets.map(({ name, rows }) => createTable(name, rows));

@@ -13,7 +13,7 @@ const FIELDS = [
   { name: 'clearanceMarginM', label: 'Height margin' },
 ] as const;
 
-export function AllowancesCard(): ReactElement {
+export function ClearanceInputsCard(): ReactElement {
   const settings = useSettings();
   return (
     <Card>
