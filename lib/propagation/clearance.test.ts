@@ -1,4 +1,9 @@
-import { computeEarthBulgeM, computeRequiredHeights, computeWorstCaseCriterion } from './clearance';
+import {
+  computeEarthBulgeM,
+  computeRequiredHeightM,
+  computeRequiredHeights,
+  computeWorstCaseCriterion,
+} from './clearance';
 
 test('the bulge in the middle of 50 km is 36.8 m at k = 4/3', () => {
   expect(computeEarthBulgeM(25, 50, 4 / 3)).toBeCloseTo(36.8, 1);
@@ -48,5 +53,28 @@ describe('computeRequiredHeights', () => {
 
   test('a path over a valley needs no height', () => {
     expect(computeRequiredHeights(createInput(0))).toEqual({ A: 0, B: 0 });
+  });
+});
+
+describe('computeRequiredHeightM', () => {
+  function createInput(ridgeElevationM: number | null) {
+    const points = [
+      { distKm: 0, elevationM: 100 },
+      { distKm: 2, elevationM: ridgeElevationM },
+      { distKm: 10, elevationM: 120 },
+    ];
+    return { points, otherAntennaHeightM: 30, freqGHz: 10, kFactor: 4 / 3, fresnelFraction: 1 };
+  }
+
+  // The ray must pass 150 m + 0.942 m of bulge + 6.920 m of Fresnel radius = 157.862 m.
+  test.each([
+    ['A', 150 + (7.862 * 10) / 8 - 100],
+    ['B', 130 + (27.862 * 10) / 2 - 120],
+  ] as const)('site %s rises until the ray clears the ridge', (raisedSite, expectedM) => {
+    expect(computeRequiredHeightM({ ...createInput(150), raisedSite })).toBeCloseTo(expectedM, 2);
+  });
+
+  test('an unknown point gives no height', () => {
+    expect(computeRequiredHeightM({ ...createInput(null), raisedSite: 'A' })).toBeNull();
   });
 });

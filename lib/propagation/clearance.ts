@@ -1,5 +1,6 @@
 import { EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
 import type { SiteId } from '@/lib/link/sites';
+import type { ProfilePoint } from '@/lib/terrain/profile';
 
 import { computeFresnelCoefficient } from './fresnel';
 import type { TerrainPoint } from './terrainPoint';
@@ -23,6 +24,14 @@ interface RequiredHeightsInput extends ClearanceCriterion {
   freqGHz: number;
   /** The clearance needed beyond the criterion. */
   marginM: number;
+}
+
+interface RequiredHeightInput extends ClearanceCriterion {
+  /** From site A to site B, with manual elevations, obstacles and margins already applied. */
+  points: readonly ProfilePoint[];
+  raisedSite: SiteId;
+  otherAntennaHeightM: number;
+  freqGHz: number;
 }
 
 /** The bulge in meters is this coefficient times d1·d2, the distances to both ends in kilometers. */
@@ -86,4 +95,13 @@ export function computeRequiredHeights(input: RequiredHeightsInput): AntennaHeig
     A: Math.max(0, antennaElevBM + maxSlopeFromB * distanceKm - groundElevAM),
     B: Math.max(0, antennaElevAM + maxSlopeFromA * distanceKm - groundElevBM),
   };
+}
+
+/** `computeRequiredHeights` for one antenna and a raw profile. Null when a point is unknown. */
+export function computeRequiredHeightM(input: RequiredHeightInput): number | null {
+  const { points, raisedSite, otherAntennaHeightM } = input;
+  if (!points.every((point): point is TerrainPoint => point.elevationM !== null)) return null;
+  // The result for `raisedSite` depends only on the other antenna's height.
+  const heights = { A: otherAntennaHeightM, B: otherAntennaHeightM };
+  return computeRequiredHeights({ ...input, points, heights, marginM: 0 })[raisedSite];
 }
