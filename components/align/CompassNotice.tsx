@@ -11,6 +11,7 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { useServices } from '@/context/services';
 import type { CompassStatus } from '@/lib/align/guidance';
+import { LOCATION_FAILURE_TEXTS } from '@/lib/location/locationFailure';
 
 /** One line each: these states alternate as the phone moves, and must not shift the layout. */
 const HINTS = {
@@ -40,13 +41,13 @@ const NOTICES: Record<Exclude<CompassStatus, keyof typeof HINTS>, NoticeProps> =
   permissionDenied: {
     tone: 'warning',
     icon: MapPinOff,
-    title: 'Location is off for Clearhop',
+    title: LOCATION_FAILURE_TEXTS.denied.title,
     message: 'Only the compass needs it.',
   },
   servicesOff: {
     tone: 'warning',
     icon: MapPinOff,
-    title: 'Location is switched off on this phone',
+    title: LOCATION_FAILURE_TEXTS.servicesOff.title,
     message: 'Turn it on in the phone’s settings to use the compass.',
   },
   noHeading: {

@@ -2,8 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { type LocationFailure, LocationNotice } from '@/components/calculator/LocationNotice';
+import { LocationNotice } from '@/components/calculator/LocationNotice';
 import { IconButton } from '@/components/ui/IconButton';
+import type { LocationFailure } from '@/lib/location/locationFailure';
 
 interface MapLocationNoticeProps {
   failure: LocationFailure;

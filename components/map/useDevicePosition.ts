@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { LocationFailure } from '@/components/calculator/LocationNotice';
 import { useIsScreenFocused } from '@/context/screenFocus';
 import { useServices } from '@/context/services';
 import { acquireFix, acquireFixIfAllowed, type FixResult } from '@/lib/location/acquireFix';
+import type { LocationFailure } from '@/lib/location/locationFailure';
 
 import type { MapCamera } from './useMapCamera';
 

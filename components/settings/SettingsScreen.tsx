@@ -11,13 +11,14 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { Switch } from '@/components/ui/Switch';
 import { useSettings, useSettingsStorageProblem, useUpdateSettings } from '@/context/settings';
+import type { ProblemText } from '@/lib/format/problemText';
 import type { StorageProblem } from '@/lib/storage/persistedStore';
 
 import { getAppVersion } from './appVersion';
 import { DisplaySection } from './DisplaySection';
 import { KFactorRow } from './KFactorRow';
 
-const STORAGE_PROBLEM_TEXTS: Record<StorageProblem, { title: string; message: string }> = {
+const STORAGE_PROBLEM_TEXTS: Record<StorageProblem, ProblemText> = {
   unreadable: {
     title: 'Your settings could not be read',
     message: 'The defaults are in use. Check the units and the k-factor.',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { LinkAnalysis } from '@/lib/link/analyzeLink';
+import { NEAR_FIELD_CLAUSE } from '@/lib/link/levelCaveats';
 
 const levelCaveatSchema = z.enum(['pathBlocked', 'terrainNotChecked', 'nearField']);
 
@@ -26,7 +27,7 @@ export const CAVEAT_TEXTS: Record<LevelCaveat, { clause: string; sentence: strin
   },
   nearField: {
     clause: 'in the near field',
-    sentence: 'The antennas are in each other’s near field, so the expected level does not apply.',
+    sentence: `${NEAR_FIELD_CLAUSE}, so the expected level does not apply.`,
   },
 };
 

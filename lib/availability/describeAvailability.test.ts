@@ -13,7 +13,7 @@ test('a path inside the range of every method has no notes', () => {
 
 test.each<[string, PathScenario]>([
   ['Terrain not checked', { computeElevationM: createSpikes({ 5: null }) }],
-  ['too close for the free-space level', { distanceKm: 0.02 }],
+  ['in each other’s near field', { distanceKm: 0.02 }],
   ['uses the typed threshold', { rxThresholdDbm: -70 }],
   ['cannot reach the transmit power', { txPowerDbm: 30 }],
   ['Rain outage is below 0.001%', { freqGHz: 6 }],

@@ -1,4 +1,5 @@
 import type { LinkAnalysis } from '@/lib/link/analyzeLink';
+import { NEAR_FIELD_CLAUSE } from '@/lib/link/levelCaveats';
 import {
   listExtrapolatedVariables,
   type MultipathVariable,
@@ -47,7 +48,7 @@ function listBudgetNotes({ results, budget }: LinkAnalysis): string[] {
     notes.push('Terrain not checked: these figures hold only if the path is clear.');
   }
   if (results.isNearField) {
-    notes.push('The antennas are too close for the free-space level, so the margin is uncertain.');
+    notes.push(`${NEAR_FIELD_CLAUSE}, so the margin is uncertain.`);
   }
   return notes;
 }

@@ -6,14 +6,10 @@ import {
   isTokenProblem,
   type TokenProblem,
 } from '@/lib/api/problem';
+import type { ProblemText } from '@/lib/format/problemText';
+import { STORAGE_FAILED_TEXT } from '@/lib/storage/writeResult';
 
 import type { AccountProblem } from './sessionStore';
-
-export interface ProblemText {
-  title: string;
-  /** What to do next. */
-  message: string;
-}
 
 export const CLOUD_DISABLED_TEXT: ProblemText = {
   title: 'Cloud saving is currently unavailable.',
@@ -47,12 +43,7 @@ export function describeAccountProblem(problem: AccountProblem): ProblemText {
     const delay = formatRetryDelay(problem.retryAfterMs);
     return { title: 'Too many requests', message: `Try again in ${delay}.` };
   }
-  if (problem.kind === 'storageFailed') {
-    return {
-      title: 'Couldn’t save to this device',
-      message: 'Free up some storage and try again.',
-    };
-  }
+  if (problem.kind === 'storageFailed') return STORAGE_FAILED_TEXT;
   if (isTokenProblem(problem)) return TOKEN_PROBLEM_TEXTS[problem.kind];
   if (hasErrorCode(problem, 'cloud_disabled')) return CLOUD_DISABLED_TEXT;
   return { title: 'The server had a problem', message: 'Try again in a few minutes.' };

@@ -1,7 +1,8 @@
 import { isOutcomeUnknown } from '@/lib/api/problem';
 import { formatCount } from '@/lib/format/count';
+import type { ProblemText } from '@/lib/format/problemText';
 import { formatRelativeTime } from '@/lib/format/relativeTime';
-import { describeAccountProblem, type ProblemText } from '@/lib/session/describeAccountProblem';
+import { describeAccountProblem } from '@/lib/session/describeAccountProblem';
 import type { LinkRecord } from '@/lib/storage/linkRecord';
 
 import { REJECTION_MESSAGES } from './linkSyncStatus';

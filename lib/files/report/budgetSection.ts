@@ -2,6 +2,7 @@ import { formatFigure } from '@/lib/format/figures';
 import { formatCompactNumber } from '@/lib/format/numbers';
 import { formatObstructionLoss } from '@/lib/format/obstructionLoss';
 import { getApplicableDatasheetGain } from '@/lib/link/antennaGain';
+import { NEAR_FIELD_WARNING } from '@/lib/link/levelCaveats';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
 import { renderBoldRow, renderRow, renderSection, renderTable, renderWarning } from './elements';
@@ -42,7 +43,6 @@ export function renderBudgetSection(report: Report): Markup {
       renderBoldRow(getExpectedLevelLabel(report), formatFigure(budget.expectedRxDbm, 'dBm')),
       renderRow('EIRP at A / B', eirpTexts.join(' / ')),
     ]),
-    results.isNearField &&
-      renderWarning('The antennas are too close together for the free-space figure to apply.'),
+    results.isNearField && renderWarning(`${NEAR_FIELD_WARNING}.`),
   ]);
 }

@@ -1,0 +1,5 @@
+export interface ProblemText {
+  title: string;
+  /** What to do next. */
+  message: string;
+}
