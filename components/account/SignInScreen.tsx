@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { navigateBack, StackScreen } from '@/components/ui/Screen';
+import { navigateBack } from '@/components/ui/navigation';
+import { StackScreen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useAccount } from '@/context/session';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { CALCULATOR_ACTION } from '@/components/ui/navigation';
 import { StackScreen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,6 @@ import { getDraftTitle } from '@/lib/draft/draft';
 import { AntennaComparisonCard } from './AntennaComparisonCard';
 import { CapacityCard } from './CapacityCard';
 import { InputsCard } from './InputsCard';
-import { CALCULATOR_ACTION } from './StatusNotice';
 import { SuggestionsCard } from './SuggestionsCard';
 import { SummaryCard } from './SummaryCard';
 

@@ -5,18 +5,14 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 
-import { type Action, Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
+import { CALCULATOR_ACTION } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { useDraft } from '@/context/draft';
 import { useClimateRequest, useProfileRequest } from '@/context/draftTerrain';
 import type { AvailabilityStatus } from '@/lib/availability/analyzeAvailability';
 
 import { useShowInputSheet } from './useShowInputSheet';
-
-export const CALCULATOR_ACTION: Action = {
-  label: 'Open the Calculator',
-  onPress: () => router.dismissTo('/'),
-};
 
 function ClimateNotice(): ReactElement {
   const showInputSheet = useShowInputSheet();

@@ -2,7 +2,8 @@ import { Stack } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { navigateBack, StackScreen } from '@/components/ui/Screen';
+import { navigateBack } from '@/components/ui/navigation';
+import { StackScreen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useDraft, useDraftPath } from '@/context/draft';
 import { getDraftTitle } from '@/lib/draft/draft';

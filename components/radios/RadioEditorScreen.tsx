@@ -4,7 +4,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { navigateBack, StackScreen } from '@/components/ui/Screen';
+import { navigateBack } from '@/components/ui/navigation';
+import { StackScreen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { TextField } from '@/components/ui/TextField';
 import { useRadios } from '@/context/radios';

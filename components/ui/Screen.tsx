@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigation';
 import { Text } from './Text';
 
 /** The background of a screen, clear of the status bar and limited in width on tablets. */
@@ -38,12 +38,6 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactEl
       {children}
     </Screen>
   );
-}
-
-/** A screen that a URL opened directly has no history, and returns to the Calculator. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 interface StackScreenProps extends TabScreenProps {
