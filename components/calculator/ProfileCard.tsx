@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useLinkAnalysis } from '@/context/analysis';
 import { useSettings } from '@/context/settings';
 import { SAMPLE_DRAFT } from '@/lib/draft/draft';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import { getClearanceStatus, type PathAnalysis } from '@/lib/path/pathAnalysis';
 
 import { listKeyFigures } from './keyFigures';
 import { LevelCaveats } from './LevelCaveats';
@@ -56,7 +56,7 @@ function PathPreview({ pathAnalysis }: { pathAnalysis: PathAnalysis | null }): R
         className="flex-row items-center justify-between px-3.5 pt-1"
         style={{ minHeight: HEADER_HEIGHT_PT }}
       >
-        <ClearanceBadge status={pathAnalysis?.clearanceStatus ?? 'unknown'} wording="long" />
+        <ClearanceBadge status={getClearanceStatus(pathAnalysis)} wording="long" />
         <Button
           variant="link"
           label="Profile"

@@ -6,6 +6,7 @@ import { Figure } from '@/components/ui/Figure';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useLinkAnalysis } from '@/context/analysis';
 import { useSettings } from '@/context/settings';
+import { getClearanceStatus } from '@/lib/path/pathAnalysis';
 
 import { listKeyFigures } from './keyFigures';
 
@@ -20,10 +21,7 @@ export function SummaryLine(): ReactElement {
       aria-label="Summary"
       className={`absolute inset-x-0 top-0 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-1 border-y border-border bg-surface py-1 ${isNarrow ? 'px-2' : 'px-4'}`}
     >
-      <ClearanceBadge
-        status={analysis.pathAnalysis?.clearanceStatus ?? 'unknown'}
-        wording="short"
-      />
+      <ClearanceBadge status={getClearanceStatus(analysis.pathAnalysis)} wording="short" />
       {listKeyFigures(analysis, settings).map(({ label, text }) => (
         <Figure
           key={label}

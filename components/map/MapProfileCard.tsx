@@ -15,6 +15,7 @@ import { useSettings } from '@/context/settings';
 import { formatDistanceAndAzimuth } from '@/lib/format/distanceAndAzimuth';
 import type { Path } from '@/lib/link/sites';
 import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
+import { getClearanceStatus } from '@/lib/path/pathAnalysis';
 
 const CHART_HEIGHT_PT = 88;
 
@@ -23,7 +24,7 @@ export function MapProfileCard({ path }: { path: Path }): ReactElement {
   const { pathAnalysis } = useLinkAnalysis();
   const isNarrow = useIsNarrowScreen();
   const figures = formatDistanceAndAzimuth(path.siteA, path.siteB, useSettings());
-  const status = pathAnalysis?.clearanceStatus ?? 'unknown';
+  const status = getClearanceStatus(pathAnalysis);
 
   return (
     <Card variant="flush">

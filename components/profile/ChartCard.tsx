@@ -12,7 +12,7 @@ import { useSettings } from '@/context/settings';
 import { formatFrequency } from '@/lib/format/figures';
 import { formatKFactor } from '@/lib/input/kFactor';
 import { describeClearance } from '@/lib/path/describeClearance';
-import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
+import { type ClearanceAnalysis, getClearanceStatus } from '@/lib/path/pathAnalysis';
 import { listPathWarnings } from '@/lib/path/pathWarnings';
 import { computeReadout } from '@/lib/path/readout';
 
@@ -96,7 +96,7 @@ export function ChartCard({
   return (
     <Card variant="flush">
       <View className="min-h-[52px] flex-row items-center justify-between gap-2 pl-3 pr-4">
-        <ClearanceBadge status={pathAnalysis?.clearanceStatus ?? 'unknown'} wording="short" />
+        <ClearanceBadge status={getClearanceStatus(pathAnalysis)} wording="short" />
         {selectedKm === null ? (
           <Text variant="label" color="muted">
             {pathAnalysis && formatConditions(pathAnalysis)}

@@ -119,7 +119,7 @@ function computeExcessClearanceM(
 }
 
 /** Missing terrain and invalid inputs can only make a path worse, so Blocked holds regardless. */
-function getClearanceStatus(
+function classifyClearance(
   { gaps, clutterHeightM, freqGHz, clearanceMarginM }: PathGeometry,
   failedCheck: ClearanceCheck | null,
 ): ClearanceStatus {
@@ -145,7 +145,7 @@ export function assessClearance(geometry: PathGeometry): ClearanceResult {
   const point = measureClearance(geometry, geometry.points[index]);
   const position = computePositionAlongPath(geometry.path.siteA, geometry.path.siteB, point.distKm);
   return {
-    clearanceStatus: getClearanceStatus(geometry, failedCheck),
+    clearanceStatus: classifyClearance(geometry, failedCheck),
     failedCheck,
     criticalPoint: { ...point, position },
     excessClearanceM: computeExcessClearanceM(geometry, minima),

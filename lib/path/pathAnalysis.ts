@@ -100,3 +100,8 @@ export interface PathAnalysis extends ClearanceAnalysis {
   /** With gaps, a lower bound from the known terrain. Null when an input is empty or invalid. */
   diffractionLossDb: number | null;
 }
+
+/** A path without a profile has no analysis, and its status is unknown. */
+export function getClearanceStatus(analysis: ClearanceResult | null): ClearanceStatus {
+  return analysis?.clearanceStatus ?? 'unknown';
+}

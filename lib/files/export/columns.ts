@@ -8,6 +8,7 @@ import { getApplicableDatasheetGain } from '@/lib/link/antennaGain';
 import type { LinkContent } from '@/lib/link/content';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
+import { getClearanceStatus } from '@/lib/path/pathAnalysis';
 
 /** Values by column header, in metric units whatever the settings. Nullish is an empty cell. */
 export type ColumnValues = Record<string, string | number | null | undefined>;
@@ -84,7 +85,7 @@ export function getResultValues(analysis: LinkAnalysis): ColumnValues {
   const annual = availability.annual && truncateAvailability(availability.annual);
   return {
     'Distance (km)': roundResult(results.distanceKm, 3),
-    Verdict: CLEARANCE_LABELS[pathAnalysis?.clearanceStatus ?? 'unknown'].short,
+    Verdict: CLEARANCE_LABELS[getClearanceStatus(pathAnalysis)].short,
     'Clearance at critical point (m)': roundResult(pathAnalysis?.criticalPoint?.clearanceM),
     ...siteValues,
     'Free-space path loss (dB)': roundResult(results.fsplDb),

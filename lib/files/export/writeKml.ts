@@ -5,7 +5,7 @@ import uniqBy from 'lodash/uniqBy';
 import { formatCompactNumber, toAsciiMinus } from '@/lib/format/numbers';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import { getSiteLabel, SITE_IDS, type SiteId } from '@/lib/link/sites';
-import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
+import { type ClearanceStatus, getClearanceStatus } from '@/lib/path/pathAnalysis';
 import { PALETTES } from '@/lib/theme/palettes';
 
 import type { AnalyzedLink } from '../analyzedLink';
@@ -63,7 +63,7 @@ function getBeamValues({ link, analysis }: AnalyzedLink): ColumnValues {
 function buildBeamPlacemark(analyzedLink: AnalyzedLink): object {
   return {
     name: analyzedLink.link.name,
-    styleUrl: `#${analyzedLink.analysis.pathAnalysis?.clearanceStatus ?? 'unknown'}`,
+    styleUrl: `#${getClearanceStatus(analyzedLink.analysis.pathAnalysis)}`,
     ExtendedData: buildExtendedData(getBeamValues(analyzedLink)),
     LineString: buildGeometry(analyzedLink, SITE_IDS),
   };

@@ -4,7 +4,11 @@ import { formatCompactHeight } from '@/lib/format/figures';
 import { formatCompactNumber } from '@/lib/format/numbers';
 import { formatKFactor } from '@/lib/input/kFactor';
 import { CLEARANCE_LABELS, describeClearance } from '@/lib/path/describeClearance';
-import type { ClearanceStatus, PathAnalysis } from '@/lib/path/pathAnalysis';
+import {
+  type ClearanceStatus,
+  getClearanceStatus,
+  type PathAnalysis,
+} from '@/lib/path/pathAnalysis';
 import { listPathWarnings } from '@/lib/path/pathWarnings';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
@@ -47,7 +51,7 @@ function describeChart(path: PathAnalysis, settings: DisplaySettings): string {
 }
 
 export function renderProfileSection({ analysis: { pathAnalysis }, settings }: Report): Markup {
-  const status = pathAnalysis?.clearanceStatus ?? 'unknown';
+  const status = getClearanceStatus(pathAnalysis);
   const color = CLEARANCE_COLORS[status];
   const sentence = pathAnalysis ? describeClearance(pathAnalysis, settings) : NO_PROFILE_TEXT;
   return renderSection('Path profile', [
