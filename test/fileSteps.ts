@@ -1,4 +1,5 @@
 import { createFakeServices } from '@/test/fakes/services';
+import { createPickedFile } from '@/test/fileFixtures';
 import { pressControl } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
@@ -8,7 +9,7 @@ export async function renderImportPreview(
   services = createFakeServices(),
 ) {
   const app = await renderApp({ initialUrl: '/import', services });
-  services.files.queuePickedFile('survey', content);
+  services.files.pickFile.mockResolvedValueOnce(createPickedFile('survey', content));
   await pressControl('button', 'Choose a file');
   await advanceTime(100);
   return app;

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import escapeRegExp from 'lodash/escapeRegExp';
 
+import type { Draft } from '@/lib/draft/draft';
 import { loadLinkStore } from '@/lib/storage/linkStore';
+import { encodeRecord } from '@/lib/storage/record';
 import { createFakeServices, type FakeServices } from '@/test/fakes/services';
 import { createLinkEntries, type LinkSeed } from '@/test/linkRecords';
 import { advanceTime } from '@/test/renderApp';
@@ -10,6 +12,11 @@ import { advanceTime } from '@/test/renderApp';
 export function seedLinks(seeds: LinkSeed[], services = createFakeServices()) {
   for (const [key, text] of createLinkEntries(seeds)) services.storage.items.set(key, text);
   return services;
+}
+
+/** Stores the open form on a device before the app starts. */
+export function seedDraft(draft: Draft, { storage }: FakeServices) {
+  storage.items.set('draft', encodeRecord(draft));
 }
 
 export async function readStoredLinks({ storage }: FakeServices) {

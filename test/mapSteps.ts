@@ -2,10 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { type Draft, EMPTY_DRAFT } from '@/lib/draft/draft';
 import type { DraftSite } from '@/lib/link/draftPlan';
-import { encodeRecord } from '@/lib/storage/record';
 import { waitForTerrain } from '@/test/calculator';
 import { createFakeServices } from '@/test/fakes/services';
-import { pressControl } from '@/test/linkSteps';
+import { pressControl, seedDraft } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 /** On the equator and 0.1° apart, which is 11.12 km at 111.195 km per degree. */
@@ -50,7 +49,7 @@ export async function renderMap({
     ...EMPTY_DRAFT,
     plan: { ...plan, siteA: { ...plan.siteA, ...siteA }, siteB: { ...plan.siteB, ...siteB } },
   };
-  services.storage.items.set('draft', encodeRecord(draft));
+  seedDraft(draft, services);
   const app = await renderApp({ initialUrl, services });
   if (isInitialized) await initializeMap();
   await waitForTerrain();

@@ -1,43 +1,22 @@
 import { act } from '@testing-library/react-native';
 
 import { createDraftFromLink } from '@/lib/draft/draft';
-import { encodeRecord } from '@/lib/storage/record';
 import { createLevelLink } from '@/test/alignFixtures';
-import { createFakeServices, type FakeServices } from '@/test/fakes/services';
-import { readStoredLinks, seedLinks } from '@/test/linkSteps';
+import { MID_2027 } from '@/test/clock';
+import { createServicesWithTerrain, type FakeServices } from '@/test/fakes/services';
+import { readStoredLinks, seedDraft, seedLinks } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
-
-/** The decimal year 2027.5, for which NOAA publishes test values. */
-export const MID_2027 = new Date('2027-07-02T12:00:00Z');
-
-export function createServicesWithLocation() {
-  const services = createFakeServices();
-  services.location.state.permissionStatus = 'granted';
-  return services;
-}
-
-export function createOfflineServices() {
-  const services = createFakeServices();
-  services.api.setOnline(false);
-  return services;
-}
-
-function createServicesWithLevelTerrain() {
-  const services = createFakeServices();
-  services.api.server.terrain.computeElevationM = () => 100;
-  return services;
-}
 
 /** Starts the app on Align, with `link` saved and open. */
 export async function renderAlign({
   link = createLevelLink(),
-  services = createServicesWithLevelTerrain(),
+  services = createServicesWithTerrain(() => 100),
   initialUrl = '/align?site=A',
   time = MID_2027,
 } = {}) {
-  jest.useFakeTimers({ now: time });
+  jest.setSystemTime(time);
   const [storedLink] = await readStoredLinks(seedLinks([link], services));
-  services.storage.items.set('draft', encodeRecord(createDraftFromLink(storedLink)));
+  seedDraft(createDraftFromLink(storedLink), services);
   const app = await renderApp({ initialUrl, services });
   await advanceTime(50);
   return app;

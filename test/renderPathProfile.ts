@@ -1,7 +1,7 @@
 import { computeDistanceKm } from '@/lib/geo/geodesy';
-import { encodeRecord } from '@/lib/storage/record';
 import { waitForTerrain } from '@/test/calculator';
-import { createFakeServices, type FakeServices } from '@/test/fakes/services';
+import { createServicesWithTerrain } from '@/test/fakes/services';
+import { seedDraft } from '@/test/linkSteps';
 import { createPlan, type PathScenario } from '@/test/pathFixtures';
 import { renderApp } from '@/test/renderApp';
 
@@ -9,11 +9,10 @@ import { renderApp } from '@/test/renderApp';
 const RIDGE_POSITION = { lat: 45.044966, lng: 0 };
 
 /** Services whose terrain is at sea level except for one ridge. Null makes the ridge a gap. */
-export function createRidgeServices(ridgeElevationM: number | null): FakeServices {
-  const services = createFakeServices();
-  services.api.server.terrain.computeElevationM = (position) =>
-    computeDistanceKm(position, RIDGE_POSITION) < 0.02 ? ridgeElevationM : 0;
-  return services;
+export function createRidgeServices(ridgeElevationM: number | null) {
+  return createServicesWithTerrain((position) =>
+    computeDistanceKm(position, RIDGE_POSITION) < 0.02 ? ridgeElevationM : 0,
+  );
 }
 
 /** Opens the Path profile screen with `scenario` as the draft, and waits for its terrain. */
@@ -21,8 +20,7 @@ export async function renderPathProfile(
   scenario: PathScenario = {},
   services = createRidgeServices(0),
 ) {
-  const draft = { name: 'Hill–Tower', plan: createPlan(scenario), baseline: null };
-  await services.storage.writeItem('draft', encodeRecord(draft));
+  seedDraft({ name: 'Hill–Tower', plan: createPlan(scenario), baseline: null }, services);
   const app = await renderApp({ initialUrl: '/profile', services });
   await waitForTerrain();
   return app;

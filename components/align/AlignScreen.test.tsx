@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 
 import { createLevelLink } from '@/test/alignFixtures';
 import { fillFields } from '@/test/calculator';
-import { createFakeServices } from '@/test/fakes/services';
+import { createFakeServices, createServicesWithLocation } from '@/test/fakes/services';
 import { changeSite } from '@/test/linkFixtures';
 import { pressControl } from '@/test/linkSteps';
-import { createServicesWithLocation, renderAlign } from '@/test/renderAlign';
+import { renderAlign } from '@/test/renderAlign';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 const NEAR_TOWER = { lat: 0, lng: 0.099 };
@@ -29,19 +29,14 @@ test('each end shows its own figures', async () => {
 });
 
 test('with location already allowed, the nearer end is preselected', async () => {
-  const services = createServicesWithLocation();
-  services.location.state.position = NEAR_TOWER;
+  const services = createServicesWithLocation({ position: NEAR_TOWER });
   await renderAlign({ services, initialUrl: '/align' });
 
   expect(screen.getByRole('radio', { name: 'At Tower' })).toBeChecked();
 });
 
 test('a late GPS fix does not change the end once the user types', async () => {
-  const services = createServicesWithLocation();
-  services.location.getCurrentFix.mockImplementation(async () => {
-    await new Promise((resolve) => setTimeout(resolve, 3000));
-    return { position: NEAR_TOWER, accuracyM: 5, timestampMs: Date.now() };
-  });
+  const services = createServicesWithLocation({ position: NEAR_TOWER, fixDelayMs: 3000 });
   await renderAlign({ services, initialUrl: '/align' });
 
   fireEvent(screen.getByLabelText('Measured level'), 'focus');

@@ -4,18 +4,18 @@ import { router } from 'expo-router';
 import { decodeHandoffCode, encodeHandoffUrl, extractHandoffCode } from '@/lib/align/handoffUrl';
 import { createTestHandoff, getHandoffRoute } from '@/test/alignFixtures';
 import { fillFields } from '@/test/calculator';
-import { createFakeServices, type FakeServices } from '@/test/fakes/services';
+import {
+  createFakeServices,
+  createOfflineServices,
+  type FakeServices,
+} from '@/test/fakes/services';
 import { openLink, pressControl, readStoredLinks, saveDraftAs } from '@/test/linkSteps';
-import { createOfflineServices, MID_2027, renderAlign } from '@/test/renderAlign';
+import { renderAlign } from '@/test/renderAlign';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 const SENDER_TILT = 'Tilt: 0.10° DOWN';
 const OWN_TILT = 'Tilt: 0.04° DOWN';
 const SENDER_LEVEL = 'Sender’s expected: −51.25 dBm';
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: MID_2027 });
-});
 
 async function openHandoff(handoff = createTestHandoff(), services = createOfflineServices()) {
   const app = await renderApp({ initialUrl: getHandoffRoute(handoff), services });

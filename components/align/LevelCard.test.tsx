@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { MAX_MEASUREMENT_COUNT } from '@/lib/link/limits';
 import { createLevelLink } from '@/test/alignFixtures';
 import { fillFields } from '@/test/calculator';
-import { createFakeServices } from '@/test/fakes/services';
+import { createOfflineServices, createServicesWithTerrain } from '@/test/fakes/services';
 import { addMeasurement, changeSite, createMeasurement } from '@/test/linkFixtures';
 import { pressControl, readStoredLinks } from '@/test/linkSteps';
-import { createOfflineServices, renderAlign } from '@/test/renderAlign';
+import { renderAlign } from '@/test/renderAlign';
 
 // 20 dBm + 2 × 38.48 dBi − 138.47 dB of free-space loss − 0.60 dB of gases (ITU-Rpy’s P.676 at 130 m).
 const EXPECTED_RX_DBM = -42.11;
@@ -38,9 +38,9 @@ test('without a profile, a matching level says that the terrain is not checked',
 });
 
 test('behind a hill, a matching level says that the path is blocked', async () => {
-  const services = createFakeServices();
-  services.api.server.terrain.computeElevationM = ({ lng }) =>
-    Math.abs(lng - 0.05) < 0.002 ? 140 : 100;
+  const services = createServicesWithTerrain(({ lng }) =>
+    Math.abs(lng - 0.05) < 0.002 ? 140 : 100,
+  );
   await renderAlign({ services });
   const [expectedText] = screen.getByLabelText(/^Expected on site/).props.children;
 

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 
 import { Text } from '@/components/ui/Text';
 import { createLevelLink } from '@/test/alignFixtures';
-import { createFakeServices } from '@/test/fakes/services';
+import { createFakeServices, createServicesWithLocation } from '@/test/fakes/services';
 import { changeSite } from '@/test/linkFixtures';
 import { pressControl } from '@/test/linkSteps';
-import { createServicesWithLocation, emitHeading, renderAlign } from '@/test/renderAlign';
+import { emitHeading, renderAlign } from '@/test/renderAlign';
 import { advanceTime } from '@/test/renderApp';
 
 function createNorthwardLink(lat: number, lng: number) {
@@ -162,6 +162,7 @@ test('the sensors stop and the screen may sleep while another screen is on top',
 
 test('the sensors stop in the background', async () => {
   const { appState, compass } = await renderCompass();
+  expect(compass.getListenerCount()).toBe(2);
 
   await act(async () => appState.setForeground(false));
 

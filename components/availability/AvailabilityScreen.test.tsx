@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
-import { createFakeServices } from '@/test/fakes/services';
+import { createFakeServices, createServicesWithTerrain } from '@/test/fakes/services';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 // The 10 km link expects −41.14 dBm: −40.60 dBm in free space, less 0.54 dB of gases.
@@ -18,7 +18,7 @@ async function enterThreshold(text: string) {
   await advanceTime(200);
 }
 
-test('without sites it leads back to the Calculator', async () => {
+test('without sites, the screen leads back to the Calculator', async () => {
   const { user, getPathname } = await renderApp({ initialUrl: '/availability' });
 
   await user.press(screen.getByRole('button', { name: 'Open the Calculator' }));
@@ -38,7 +38,7 @@ test('asks for a threshold, then shows the margin and the availability against t
   expect(screen.getByText('Below 99.99%')).toBeVisible();
 });
 
-test('applying a way meets the target, and Undo restores the link', async () => {
+test('applying a suggestion meets the target, and Undo restores the link', async () => {
   const user = await openAvailability();
   await enterThreshold('-65');
 
@@ -79,9 +79,7 @@ test('a negative margin has no availability', async () => {
 });
 
 test('a blocked path has no availability', async () => {
-  const services = createFakeServices();
-  services.api.server.terrain.computeElevationM = ({ lng }) =>
-    lng > 0.04 && lng < 0.05 ? 200 : 100;
+  const services = createServicesWithTerrain(({ lng }) => (lng > 0.04 && lng < 0.05 ? 200 : 100));
 
   await openAvailability(services);
 
@@ -109,9 +107,7 @@ test('without the climate service, a figure appears only once the climate is typ
 });
 
 test('with a gap in the terrain, the target is met only if the path is clear', async () => {
-  const services = createFakeServices();
-  services.api.server.terrain.computeElevationM = ({ lng }) =>
-    lng > 0.04 && lng < 0.05 ? null : 100;
+  const services = createServicesWithTerrain(({ lng }) => (lng > 0.04 && lng < 0.05 ? null : 100));
   await openAvailability(services);
 
   await enterThreshold('-80');
@@ -134,7 +130,7 @@ test.each([
   expect(await screen.findByText('Meets 99.99%')).toBeVisible();
 });
 
-test('without the terrain service it asks for the ground elevations', async () => {
+test('without the terrain service, the screen asks for the ground elevations', async () => {
   const services = createFakeServices();
   services.api.addFault({ method: 'getElevation', problem: { kind: 'unreachable' } });
   services.api.addFault({ method: 'getProfile', problem: { kind: 'unreachable' } });
@@ -167,7 +163,7 @@ test.each([
   expect(screen.getByText(expectedTitle)).toBeVisible();
 });
 
-test('Try again loads a climate whose first request failed', async () => {
+test('"Try again" loads a climate whose first request failed', async () => {
   const services = createFakeServices();
   services.api.addFault({ method: 'getClimate', times: 1, problem: { kind: 'unreachable' } });
   const user = await openAvailability(services);

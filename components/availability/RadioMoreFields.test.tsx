@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
-import { createFakeServices } from '@/test/fakes/services';
+import { createFakeServices, createOfflineServices } from '@/test/fakes/services';
 import { renderApp } from '@/test/renderApp';
 
 const RAIN_RATE_LABEL = 'Rain rate R0.01';
@@ -36,8 +36,7 @@ test('a cleared climate field stays empty during the edit and is automatic again
 });
 
 test('offline, the climate fields are empty and ask for values', async () => {
-  const services = createFakeServices();
-  services.api.setOnline(false);
+  const services = createOfflineServices();
 
   await openRadioFields(services);
 

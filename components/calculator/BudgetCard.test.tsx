@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import sumBy from 'lodash/sumBy';
 
 import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
-import { createFakeServices } from '@/test/fakes/services';
+import { createServicesWithTerrain } from '@/test/fakes/services';
 import { renderApp } from '@/test/renderApp';
 
 function readFigure(label: string) {
@@ -11,11 +11,10 @@ function readFigure(label: string) {
 }
 
 test('the rows add up to the expected level on an obstructed profile with a gap', async () => {
-  const services = createFakeServices();
-  services.api.server.terrain.computeElevationM = ({ lng }) => {
+  const services = createServicesWithTerrain(({ lng }) => {
     if (lng > 0.02 && lng < 0.03) return null;
     return lng > 0.04 && lng < 0.05 ? 128 : 100;
-  };
+  });
   await renderApp({ services });
   await fillFields({ ...TEN_KILOMETER_SITES, 'Extra losses': '2' });
   await waitForTerrain();

@@ -4,14 +4,15 @@ import { fillFields, waitForTerrain } from '@/test/calculator';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 // The fake terrain is 100 m high plus 10 m per degree of longitude.
-const moveSiteTo = (lng: string) => fillFields({ 'Site A latitude': '0', 'Site A longitude': lng });
+const moveSiteToLongitude = (lng: string) =>
+  fillFields({ 'Site A latitude': '0', 'Site A longitude': lng });
 const getElevationField = () => screen.getByLabelText('Site A ground elevation');
 
 describe('automatic elevation', () => {
   test('is filled in from the server', async () => {
     await renderApp();
 
-    await moveSiteTo('2');
+    await moveSiteToLongitude('2');
     await waitForTerrain();
 
     expect(getElevationField()).toHaveDisplayValue('120');
@@ -19,9 +20,9 @@ describe('automatic elevation', () => {
 
   test('is requested once, 800 ms after the last edit', async () => {
     const { services } = await renderApp();
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await advanceTime(700);
-    await moveSiteTo('2');
+    await moveSiteToLongitude('2');
 
     await advanceTime(799);
     expect(services.api.countCalls('getElevation')).toBe(0);
@@ -31,10 +32,10 @@ describe('automatic elevation', () => {
 
   test('is cleared as soon as the coordinates change', async () => {
     await renderApp();
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await waitForTerrain();
 
-    await moveSiteTo('2');
+    await moveSiteToLongitude('2');
 
     expect(getElevationField()).toHaveDisplayValue('');
   });
@@ -42,10 +43,10 @@ describe('automatic elevation', () => {
   test('ignores a late response for earlier coordinates', async () => {
     const { services } = await renderApp();
     services.api.addFault({ method: 'getElevation', times: 1, delayMs: 5000 });
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await waitForTerrain();
 
-    await moveSiteTo('2');
+    await moveSiteToLongitude('2');
     await waitForTerrain();
     await advanceTime(5000);
 
@@ -59,7 +60,7 @@ describe('automatic elevation', () => {
       times: 2,
       problem: { kind: 'pending', retryAfterMs: 1000 },
     });
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await waitForTerrain();
     expect(screen.getByText('Downloading terrain…')).toBeVisible();
 
@@ -72,7 +73,7 @@ describe('automatic elevation', () => {
     const { services } = await renderApp();
     services.api.server.terrain.computeElevationM = () => null;
 
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await waitForTerrain();
 
     expect(getElevationField()).toHaveDisplayValue('');
@@ -82,7 +83,7 @@ describe('automatic elevation', () => {
   test('is requested again when the network returns', async () => {
     const { services } = await renderApp();
     services.api.setOnline(false);
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await waitForTerrain();
 
     services.api.setOnline(true);
@@ -97,7 +98,7 @@ describe('a typed elevation', () => {
   test('is not overwritten by a response that was under way', async () => {
     const { services } = await renderApp();
     services.api.addFault({ method: 'getElevation', delayMs: 3000 });
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await waitForTerrain();
 
     await fillFields({ 'Site A ground elevation': '55' });
@@ -108,10 +109,10 @@ describe('a typed elevation', () => {
 
   test('is kept and flagged when the site moves more than 100 m', async () => {
     await renderApp();
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await fillFields({ 'Site A ground elevation': '55' });
 
-    await moveSiteTo('1.001');
+    await moveSiteToLongitude('1.001');
     await waitForTerrain();
 
     expect(getElevationField()).toHaveDisplayValue('55');
@@ -121,27 +122,27 @@ describe('a typed elevation', () => {
   test('that was typed before the coordinates is flagged after a later move too', async () => {
     await renderApp();
     await fillFields({ 'Site A ground elevation': '55' });
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await waitForTerrain();
 
-    await moveSiteTo('1.001');
+    await moveSiteToLongitude('1.001');
 
     expect(screen.getByText('This elevation was typed for another position')).toBeVisible();
   });
 
   test('is not flagged when the site moves 89 m', async () => {
     await renderApp();
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await fillFields({ 'Site A ground elevation': '55' });
 
-    await moveSiteTo('1.0008');
+    await moveSiteToLongitude('1.0008');
 
     expect(screen.queryByText(/typed for another position/)).toBeNull();
   });
 
   test('is replaced after "Use terrain value"', async () => {
     const { user } = await renderApp();
-    await moveSiteTo('1');
+    await moveSiteToLongitude('1');
     await fillFields({ 'Site A ground elevation': '55' });
 
     await user.press(screen.getByRole('button', { name: 'Use terrain value for site A' }));

@@ -13,15 +13,6 @@ async function requestLocation(location = createFakeLocation()) {
   return app;
 }
 
-function createSlowLocation() {
-  const location = createFakeLocation();
-  location.getCurrentFix.mockImplementation(async () => {
-    await new Promise((resolve) => setTimeout(resolve, 5000));
-    return { position: { lat: 1, lng: 2 }, accuracyM: 6, timestampMs: Date.now() };
-  });
-  return location;
-}
-
 test('a fix fills in both coordinates', async () => {
   await requestLocation();
 
@@ -67,7 +58,7 @@ test('a fix worse than 50 m is accepted with a warning', async () => {
 });
 
 test('a late fix does not replace coordinates typed during the wait', async () => {
-  await requestLocation(createSlowLocation());
+  await requestLocation(createFakeLocation({ fixDelayMs: 5000 }));
 
   await fillFields({ 'Site A latitude': '47.42' });
   await advanceTime(5000);
@@ -78,13 +69,14 @@ test('a late fix does not replace coordinates typed during the wait', async () =
 test.each(['New link', 'Swap sites'])(
   'a fix that arrives after "%s" is discarded',
   async (name) => {
-    const { user } = await requestLocation(createSlowLocation());
+    const { user } = await requestLocation(createFakeLocation({ fixDelayMs: 5000 }));
 
     await user.press(screen.getByRole('button', { name: 'Link actions' }));
     await user.press(screen.getByRole('menuitem', { name }));
     await advanceTime(5000);
 
     expect(screen.getByLabelText('Site A latitude')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Site B latitude')).toHaveDisplayValue('');
   },
 );
 

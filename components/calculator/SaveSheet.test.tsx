@@ -17,6 +17,7 @@ import {
   seedLinks,
 } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
+import { summarizeLinks } from '@/test/sync/device';
 
 async function renderFilledForm(services = createFakeServices()) {
   const app = await renderApp({ services });
@@ -86,10 +87,9 @@ test('a loaded link saved under another name leaves the original unchanged', asy
   await fillFields({ Frequency: '23' });
   await saveDraftAs('Option 2');
 
-  const links = await readStoredLinks(services);
-  expect(links.map(({ name, freqGHz }) => [name, freqGHz]).sort()).toEqual([
-    ['Hill–Tower', 18],
-    ['Option 2', 23],
+  expect(summarizeLinks(await readStoredLinks(services))).toEqual([
+    'Hill–Tower: 18',
+    'Option 2: 23',
   ]);
 });
 

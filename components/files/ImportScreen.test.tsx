@@ -18,7 +18,7 @@ async function readStoredNames(services: Parameters<typeof readStoredLinks>[0]) 
 }
 
 describe('a sheet of links', () => {
-  it('previews links, defaults and the rejected row, and stores nothing', async () => {
+  test('previews links, defaults and the rejected row, and stores nothing', async () => {
     const { services } = await renderImportPreview(SURVEY_SHEET);
 
     expect(
@@ -31,7 +31,7 @@ describe('a sheet of links', () => {
     expect(await readStoredNames(services)).toEqual([]);
   });
 
-  it('stores the selected links and returns to Links', async () => {
+  test('stores the selected links and returns to Links', async () => {
     const { services, getPathname } = await renderImportPreview(SURVEY_SHEET);
 
     await pressControl('checkbox', /^Trunk/);
@@ -41,7 +41,7 @@ describe('a sheet of links', () => {
     expect(getPathname()).toBe('/links');
   });
 
-  it('lists a link that is already saved beside the rejected rows', async () => {
+  test('lists a link that is already saved beside the rejected rows', async () => {
     await renderImportPreview(
       'Lat A,Long A,Lat B,Long B\n0,0,0,0.1\n0,0,0,',
       seedLinks([createLinkContent()]),
@@ -54,7 +54,7 @@ describe('a sheet of links', () => {
     expect(screen.getByText('Longitude B is missing.')).toBeOnTheScreen();
   });
 
-  it('keeps the preview open when the storage fails', async () => {
+  test('keeps the preview open when the storage fails', async () => {
     const { services } = await renderImportPreview(SURVEY_SHEET);
     services.storage.failures.write = true;
 
@@ -64,7 +64,7 @@ describe('a sheet of links', () => {
     expect(screen.getByRole('button', { name: 'Import 2 links' })).toBeEnabled();
   });
 
-  it('allows only as many links as fit under the limit', async () => {
+  test('allows only as many links as fit under the limit', async () => {
     await renderImportPreview(SURVEY_SHEET, seedLinks(createLinkContents(499)));
     expect(screen.getByText('Room for 1 more link')).toBeOnTheScreen();
 
@@ -76,7 +76,7 @@ describe('a sheet of links', () => {
     expect(screen.getByText('That is 1 over the limit of 500 links.')).toBeOnTheScreen();
   });
 
-  it('selects the matches of a search', async () => {
+  test('selects the matches of a search', async () => {
     await renderImportPreview(createCandidatesCsv(600));
 
     fireEvent.changeText(screen.getByLabelText('Search this file'), 'candidate 599');
@@ -87,7 +87,7 @@ describe('a sheet of links', () => {
   });
 });
 
-it('links the first site picked to each of the others', async () => {
+test('links the first site picked to each of the others', async () => {
   const { services } = await renderImportPreview(SITE_SHEET);
 
   for (const name of [/^Mill/, /^Ridge/, /^Water tower/]) await pressControl('checkbox', name);
@@ -97,7 +97,7 @@ it('links the first site picked to each of the others', async () => {
   expect(await readStoredNames(services)).toEqual(['Mill – Ridge', 'Mill – Water tower']);
 });
 
-it('offers the lines and the points of a KMZ file', async () => {
+test('offers the lines and the points of a KMZ file', async () => {
   const kml = createKml(`
     <Placemark><name>Crête</name><Point><coordinates>0,0</coordinates></Point></Placemark>
     <Placemark><LineString><coordinates>0,0 0.1,0</coordinates></LineString></Placemark>`);
@@ -108,7 +108,7 @@ it('offers the lines and the points of a KMZ file', async () => {
 });
 
 describe('column mapping', () => {
-  it('asks for a coordinate column that it cannot find', async () => {
+  test('asks for a coordinate column that it cannot find', async () => {
     await renderImportPreview('Lat A,Long A,Lat B,Ost\n0,0,0,0.1');
     expect(screen.getByText(/^No column found for Longitude B\./)).toBeOnTheScreen();
 
@@ -122,7 +122,7 @@ describe('column mapping', () => {
     expect(screen.getByRole('checkbox', { name: /11.12 km/ })).toBeChecked();
   });
 
-  it('warns of an assumed unit until the user sets it, and keeps the picked sites', async () => {
+  test('warns of an assumed unit until the user sets it, and keeps the picked sites', async () => {
     await renderImportPreview('Name,Lat,Long,Height\nHill,0,0,100\nQuay,0,0.1,100');
     await pressControl('checkbox', /^Hill/);
     await pressControl('button', 'Link to all');
@@ -138,7 +138,7 @@ describe('column mapping', () => {
     expect(screen.queryByText('Metres assumed')).not.toBeOnTheScreen();
   });
 
-  it('opens the first sheet of a workbook that has coordinates', async () => {
+  test('opens the first sheet of a workbook that has coordinates', async () => {
     await renderImportPreview(
       createWorkbook({
         Cover: [['Survey'], ['Revision', 2]],
@@ -155,12 +155,12 @@ describe('column mapping', () => {
 });
 
 describe('a file that cannot be used', () => {
-  it('names the cause', async () => {
+  test('names the cause', async () => {
     await renderImportPreview(Buffer.from('Crête,47.5,3', 'latin1'));
     expect(screen.getByText(/^The file is not UTF-8 text/)).toBeOnTheScreen();
   });
 
-  it('says so when the system cannot open it', async () => {
+  test('says so when the system cannot open it', async () => {
     const { services } = await renderApp({ initialUrl: '/import' });
     services.files.pickFile.mockRejectedValueOnce(new Error('The provider is offline.'));
 

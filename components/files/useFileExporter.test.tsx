@@ -10,12 +10,13 @@ import { renderImportPreview } from '@/test/fileSteps';
 import { createLinkContent, createLinkContents } from '@/test/linkFixtures';
 import { pressControl, readStoredLinks, seedLinks } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
+import { summarizeLinks } from '@/test/sync/device';
 
 function renderLinks(services = seedLinks(createLinkContents(2))) {
   return renderApp({ initialUrl: '/links', services });
 }
 
-it('shares a report of the unsaved link with its profile', async () => {
+test('shares a report of the unsaved link with its profile', async () => {
   const { services } = await renderApp();
   await fillFields(TEN_KILOMETER_SITES);
   await waitForTerrain();
@@ -29,7 +30,7 @@ it('shares a report of the unsaved link with its profile', async () => {
   });
 });
 
-it('asks for valid sites before it exports the open link', async () => {
+test('asks for valid sites before it exports the open link', async () => {
   const { services } = await renderApp();
 
   await pressControl('button', 'Link actions');
@@ -39,7 +40,7 @@ it('asks for valid sites before it exports the open link', async () => {
   expect(services.files.shareFile).not.toHaveBeenCalled();
 });
 
-it('shares one saved link as KML', async () => {
+test('shares one saved link as KML', async () => {
   const { services } = await renderLinks();
 
   await pressControl('button', 'Actions for Link 2');
@@ -52,7 +53,7 @@ it('shares one saved link as KML', async () => {
   });
 });
 
-it('reports a failure of the share sheet', async () => {
+test('reports a failure of the share sheet', async () => {
   const { services } = await renderLinks();
   services.files.shareFile.mockRejectedValueOnce(new Error('No space left on device.'));
 
@@ -62,7 +63,7 @@ it('reports a failure of the share sheet', async () => {
   expect(screen.getByText(/^The file could not be shared/)).toBeOnTheScreen();
 });
 
-it('moves links and radios to another phone through a backup', async () => {
+test('moves links and radios to another phone through a backup', async () => {
   const services = seedLinks(createLinkContents(2));
   await (await loadRadioStore(services.storage)).saveRadio(createDetailedLink().radio!);
   await renderLinks(services);
@@ -76,7 +77,7 @@ it('moves links and radios to another phone through a backup', async () => {
   expect(screen.getByText('Restored 2 links and 1 radio')).toBeOnTheScreen();
 });
 
-it('keeps an edit that was made after the backup', async () => {
+test('keeps an edit that was made after the backup', async () => {
   const services = createFakeServices();
   const store = await loadLinkStore(services.storage);
   const link = getValue(await store.createLink(createLinkContent({ freqGHz: 18 })));
@@ -85,9 +86,8 @@ it('keeps an edit that was made after the backup', async () => {
   await renderImportPreview(writeBackup([link], [], new Date()), services);
   await pressControl('button', 'Restore backup');
 
-  const links = await readStoredLinks(services);
-  expect(links.map(({ name, freqGHz }) => [name, freqGHz]).sort()).toEqual([
-    ['Hill–Tower (conflict)', 18],
-    ['Hill–Tower', 23],
+  expect(summarizeLinks(await readStoredLinks(services))).toEqual([
+    'Hill–Tower: 23',
+    'Hill–Tower (conflict): 18',
   ]);
 });

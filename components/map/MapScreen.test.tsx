@@ -4,7 +4,11 @@ import { Polyline } from 'react-native-maps';
 
 import type { MapViewProps } from '@/context/mapView';
 import { fillFields, waitForTerrain } from '@/test/calculator';
-import { createFakeServices } from '@/test/fakes/services';
+import {
+  createFakeServices,
+  createOfflineServices,
+  createServicesWithTerrain,
+} from '@/test/fakes/services';
 import { pressControl } from '@/test/linkSteps';
 import { getMap, getMarker, HILL, matchCoordinate, pressMarker, renderMap } from '@/test/mapSteps';
 
@@ -119,10 +123,7 @@ describe('layers', () => {
 describe('terrain', () => {
   /** Level ground with a 200 m peak at longitude 0.03. */
   function createBlockedServices() {
-    const services = createFakeServices();
-    services.api.server.terrain.computeElevationM = ({ lng }) =>
-      Math.max(0, 200 - 20_000 * Math.abs(lng - 0.03));
-    return services;
+    return createServicesWithTerrain(({ lng }) => Math.max(0, 200 - 20_000 * Math.abs(lng - 0.03)));
   }
 
   test('the card gives the verdict and opens the path profile', async () => {
@@ -163,8 +164,7 @@ describe('terrain', () => {
   });
 
   test('offline, the link is drawn and the path is not checked', async () => {
-    const services = createFakeServices();
-    services.api.setOnline(false);
+    const services = createOfflineServices();
 
     await renderMap({ services });
 

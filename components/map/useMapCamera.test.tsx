@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import MapView from 'react-native-maps';
 
 import { fillFields } from '@/test/calculator';
-import { createFakeServices } from '@/test/fakes/services';
+import { createServicesWithLocation } from '@/test/fakes/services';
 import { createLinkContent } from '@/test/linkFixtures';
 import { openLink, pressControl, seedLinks } from '@/test/linkSteps';
 import {
@@ -114,8 +114,7 @@ describe('fitting', () => {
 
 describe('without sites', () => {
   test('the map centers on the device when location is already allowed', async () => {
-    const services = createFakeServices();
-    services.location.state.permissionStatus = 'granted';
+    const services = createServicesWithLocation();
 
     await renderMap({ ...NO_SITES, services });
 
@@ -132,12 +131,7 @@ describe('without sites', () => {
   });
 
   test('a fix that arrives after a pan adds the dot and leaves the camera alone', async () => {
-    const services = createFakeServices();
-    services.location.state.permissionStatus = 'granted';
-    services.location.getCurrentFix.mockImplementation(async () => {
-      await new Promise((resolve) => setTimeout(resolve, 5000));
-      return { position: { lat: 1, lng: 2 }, accuracyM: 6, timestampMs: Date.now() };
-    });
+    const services = createServicesWithLocation({ fixDelayMs: 5000 });
     await renderPannedMap({ ...NO_SITES, services });
 
     await advanceTime(5000);

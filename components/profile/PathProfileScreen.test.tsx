@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TYPED_GROUND } from '@/test/pathFixtures';
 import { renderApp } from '@/test/renderApp';
 import { createRidgeServices, renderPathProfile } from '@/test/renderPathProfile';
 
 // The path is 10 km at 18 GHz between 30 m masts. By ITU-R P.530, its middle needs 1.47 m for the
 // bulge and 6.45 m for the first Fresnel zone, and then the 3 m margin.
-const TYPED_GROUND = { groundElevM: 0, elevSource: 'manual' } as const;
 
 describe('a path over a 40 m ridge', () => {
   test('is blocked, with the distance, the depth and the terrain source', async () => {

@@ -9,7 +9,6 @@ import type { Action } from './Button';
 import { useShowToast } from './useShowToast';
 
 function renderToastHost() {
-  jest.useFakeTimers();
   const { result } = renderHook(useShowToast, {
     wrapper: ({ children }) => (
       <SystemThemeProvider>
@@ -27,7 +26,10 @@ test('a toast disappears after 3 s', async () => {
   const showToast = renderToastHost();
   await showToast('Saved');
 
-  await advanceTime(3000);
+  await advanceTime(2999);
+  expect(screen.getByRole('alert')).toHaveTextContent('Saved');
+
+  await advanceTime(1);
 
   expect(screen.queryByRole('alert')).toBeNull();
 });

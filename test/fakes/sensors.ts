@@ -3,7 +3,7 @@ import type { LocationPermission, LocationService } from '@/lib/device/location'
 import type { Coordinates } from '@/lib/geo/coordinates';
 import { createEmitter } from '@/test/fakes/emitter';
 
-interface FakeLocationState {
+export interface FakeLocationState {
   isEnabled: boolean;
   permissionStatus: LocationPermission['status'];
   /** The user's answer when prompted, which happens while the status is 'undetermined'. */
@@ -12,6 +12,7 @@ interface FakeLocationState {
   /** With null, no fix ever arrives. */
   position: Coordinates | null;
   accuracyM: number | null;
+  fixDelayMs: number;
 }
 
 /** Change `state` at any time. Every method is a Jest mock function. */
@@ -23,6 +24,7 @@ export function createFakeLocation(overrides: Partial<FakeLocationState> = {}) {
     isApproximate: false,
     position: { lat: 10.77652, lng: 106.70098 },
     accuracyM: 6,
+    fixDelayMs: 0,
     ...overrides,
   };
   const getPermission = async () => ({
@@ -38,8 +40,9 @@ export function createFakeLocation(overrides: Partial<FakeLocationState> = {}) {
       return getPermission();
     }),
     getCurrentFix: jest.fn(async () => {
-      const { position, accuracyM } = state;
+      const { position, accuracyM, fixDelayMs } = state;
       if (position === null) return new Promise<never>(() => {});
+      if (fixDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, fixDelayMs));
       return { position, accuracyM, timestampMs: Date.now() };
     }),
     openSettings: jest.fn(async () => {}),

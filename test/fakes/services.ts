@@ -6,9 +6,14 @@ import type { ClipboardService } from '@/lib/device/clipboard';
 import type { FileService } from '@/lib/device/files';
 import type { Haptics } from '@/lib/device/haptics';
 import type { ShareService } from '@/lib/device/share';
+import type { Coordinates } from '@/lib/geo/coordinates';
 import { createFakeApi } from '@/test/fakeApi';
 import { createFakeAppState, createFakeNetwork } from '@/test/fakes/monitors';
-import { createFakeCompass, createFakeLocation } from '@/test/fakes/sensors';
+import {
+  createFakeCompass,
+  createFakeLocation,
+  type FakeLocationState,
+} from '@/test/fakes/sensors';
 import {
   createFakeFileStorage,
   createFakeStorage,
@@ -16,20 +21,10 @@ import {
 } from '@/test/fakes/storage';
 
 function createFakeFiles() {
-  const pickFile = jest.fn<FileService['pickFile']>(async () => null);
   return {
-    pickFile,
+    pickFile: jest.fn<FileService['pickFile']>(async () => null),
     shareFile: jest.fn<FileService['shareFile']>(async () => {}),
     sharePdf: jest.fn<FileService['sharePdf']>(async () => {}),
-    /** Makes the user choose this file at the next pick. Otherwise the pick is canceled. */
-    queuePickedFile: (name: string, content: string | Uint8Array) => {
-      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-      pickFile.mockResolvedValueOnce({
-        name,
-        sizeBytes: bytes.length,
-        readBytes: async () => bytes,
-      });
-    },
   };
 }
 
@@ -67,3 +62,24 @@ export function createFakeServices(api = createFakeApi()) {
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
+
+export function createOfflineServices() {
+  const services = createFakeServices();
+  services.api.setOnline(false);
+  return services;
+}
+
+/** Location permission is already granted. */
+export function createServicesWithLocation(state?: Partial<FakeLocationState>) {
+  const location = createFakeLocation({ permissionStatus: 'granted', ...state });
+  return { ...createFakeServices(), location };
+}
+
+/** `computeElevationM` returns null for a gap in the terrain data. */
+export function createServicesWithTerrain(
+  computeElevationM: (position: Coordinates) => number | null,
+) {
+  const services = createFakeServices();
+  services.api.server.terrain.computeElevationM = computeElevationM;
+  return services;
+}
