@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/test/fakes/services';
+import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
 
 async function renderCrashedApp() {
@@ -20,11 +21,10 @@ test('an unexpected error shows the error screen', async () => {
 });
 
 test('"Try again" restarts the app', async () => {
-  const { user, repairFailure } = await renderCrashedApp();
-  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  const { repairFailure } = await renderCrashedApp();
   repairFailure();
 
-  await user.press(retryButton);
+  await pressControl('button', 'Try again');
 
   expect(await screen.findByText('Enter two sites to see the path')).toBeVisible();
 });

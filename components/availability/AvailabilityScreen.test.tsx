@@ -2,15 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
 import { createFakeServices, createServicesWithTerrain } from '@/test/fakes/services';
+import { pressControl } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 // The 10 km link expects −41.14 dBm: −40.60 dBm in free space, less 0.54 dB of gases.
 async function openAvailability(services = createFakeServices(), textsByLabel = {}) {
-  const { user } = await renderApp({ services });
+  await renderApp({ services });
   await fillFields({ ...TEN_KILOMETER_SITES, ...textsByLabel });
   await waitForTerrain();
-  await user.press(screen.getByRole('button', { name: /^Availability/ }));
-  return user;
+  await pressControl('button', /^Availability/);
 }
 
 async function enterThreshold(text: string) {
@@ -19,9 +19,9 @@ async function enterThreshold(text: string) {
 }
 
 test('without sites, the screen leads back to the Calculator', async () => {
-  const { user, getPathname } = await renderApp({ initialUrl: '/availability' });
+  const { getPathname } = await renderApp({ initialUrl: '/availability' });
 
-  await user.press(screen.getByRole('button', { name: 'Open the Calculator' }));
+  await pressControl('button', 'Open the Calculator');
 
   expect(getPathname()).toBe('/');
 });
@@ -39,23 +39,23 @@ test('asks for a threshold, then shows the margin and the availability against t
 });
 
 test('applying a suggestion meets the target, and Undo restores the link', async () => {
-  const user = await openAvailability();
+  await openAvailability();
   await enterThreshold('-65');
 
-  await user.press(screen.getByRole('button', { name: 'Apply: 0.9 m antennas at both ends' }));
+  await pressControl('button', 'Apply: 0.9 m antennas at both ends');
   await advanceTime(200);
   expect(screen.getByText('Meets 99.99%')).toBeVisible();
   expect(screen.queryByText('Ways to reach 99.99%')).toBeNull();
 
-  await user.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressControl('button', 'Undo');
   expect(screen.getByLabelText('Fade margin: 23.9 dB')).toBeVisible();
 });
 
 test('choosing twice the diameter in the comparison adds 12 dB of margin', async () => {
-  const user = await openAvailability();
+  await openAvailability();
   await enterThreshold('-65');
 
-  await user.press(screen.getByRole('radio', { name: /^1\.2 m antennas, Gain 44\.5 dBi/ }));
+  await pressControl('radio', /^1\.2 m antennas, Gain 44\.5 dBi/);
 
   expect(screen.getByLabelText('Fade margin: 35.9 dB')).toBeVisible();
 });
@@ -90,17 +90,17 @@ test('a blocked path has no availability', async () => {
 test('without the climate service, a figure appears only once the climate is typed', async () => {
   const services = createFakeServices();
   services.api.addFault({ method: 'getClimate', problem: { kind: 'unreachable' } });
-  const user = await openAvailability(services);
+  await openAvailability(services);
   await enterThreshold('-62.18');
   expect(screen.getByLabelText('Annual availability: —')).toBeVisible();
 
-  await user.press(screen.getByRole('button', { name: 'Enter the climate' }));
+  await pressControl('button', 'Enter the climate');
   await fillFields({
     'Rain rate R0.01': '105,5145',
     'Refractivity dN1': '-300',
     'Terrain roughness': '100',
   });
-  await user.press(screen.getByRole('button', { name: 'Done' }));
+  await pressControl('button', 'Done');
 
   // ITU-R Working Party 3M example: 21.04 dB is exceeded for 0.1 % of the year.
   expect(screen.getByLabelText('Rain: 526 min/yr')).toBeVisible();
@@ -153,12 +153,12 @@ test.each([
   ['The target is not valid', /^Threshold and target/, { 'Target availability': '100' }],
   ['A climate figure is not valid', /^Climate/, { 'Rain rate R0.01': '-1' }],
 ])('shows "%s" after its sheet is closed', async (expectedTitle, rowName, textsByLabel) => {
-  const user = await openAvailability();
+  await openAvailability();
   await enterThreshold('-80');
 
-  await user.press(screen.getByRole('button', { name: rowName }));
+  await pressControl('button', rowName);
   await fillFields(textsByLabel);
-  await user.press(screen.getByRole('button', { name: 'Done' }));
+  await pressControl('button', 'Done');
 
   expect(screen.getByText(expectedTitle)).toBeVisible();
 });
@@ -166,10 +166,10 @@ test.each([
 test('"Try again" loads a climate whose first request failed', async () => {
   const services = createFakeServices();
   services.api.addFault({ method: 'getClimate', times: 1, problem: { kind: 'unreachable' } });
-  const user = await openAvailability(services);
+  await openAvailability(services);
   await enterThreshold('-80');
 
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressControl('button', 'Try again');
 
   expect(await screen.findByText('Meets 99.99%')).toBeVisible();
 });

@@ -2,26 +2,26 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
 import { createFakeServices, createOfflineServices } from '@/test/fakes/services';
+import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
 
 const RAIN_RATE_LABEL = 'Rain rate R0.01';
 
 async function openRadioFields(services = createFakeServices()) {
-  const { user } = await renderApp({ services });
+  await renderApp({ services });
   await fillFields(TEN_KILOMETER_SITES);
   await waitForTerrain();
-  await user.press(screen.getByRole('button', { name: 'More for the radio' }));
-  return user;
+  await pressControl('button', 'More for the radio');
 }
 
 test('a typed rain rate survives the fetch for another position, until it is reset', async () => {
-  const user = await openRadioFields();
+  await openRadioFields();
 
   await fillFields({ [RAIN_RATE_LABEL]: '95', 'Site B longitude': '0.1' });
   await waitForTerrain();
   expect(screen.getByLabelText(RAIN_RATE_LABEL)).toHaveDisplayValue('95');
 
-  await user.press(screen.getByRole('button', { name: 'Use ITU map values' }));
+  await pressControl('button', 'Use ITU map values');
   expect(screen.getByLabelText(RAIN_RATE_LABEL)).toHaveDisplayValue('42');
 });
 

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillFields } from '@/test/calculator';
+import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
 
 async function enterDatasheetGain() {
-  const { user } = await renderApp();
-  await user.press(screen.getByRole('button', { name: 'More for site A' }));
+  await renderApp();
+  await pressControl('button', 'More for site A');
   await fillFields({ 'Site A datasheet gain': '39.4 dBi' });
 }
 

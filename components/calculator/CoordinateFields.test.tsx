@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillFields, TEN_KILOMETER_SITES } from '@/test/calculator';
+import { pressControl } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 const getLatitudeField = () => screen.getByLabelText('Site A latitude');
@@ -41,7 +42,7 @@ test('Save splits a typed pair that is still in its field', async () => {
   const { user } = await renderApp();
   await user.type(getLatitudeField(), '47.4, 10.9', { skipBlur: true });
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl('button', 'Save');
 
   expect(getLatitudeField()).toHaveDisplayValue('47.4');
   expect(getLongitudeField()).toHaveDisplayValue('10.9');

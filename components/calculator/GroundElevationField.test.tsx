@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { fillFields, waitForTerrain } from '@/test/calculator';
+import { pressControl } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 // The fake terrain is 100 m high plus 10 m per degree of longitude.
@@ -141,11 +142,11 @@ describe('a typed elevation', () => {
   });
 
   test('is replaced after "Use terrain value"', async () => {
-    const { user } = await renderApp();
+    await renderApp();
     await moveSiteToLongitude('1');
     await fillFields({ 'Site A ground elevation': '55' });
 
-    await user.press(screen.getByRole('button', { name: 'Use terrain value for site A' }));
+    await pressControl('button', 'Use terrain value for site A');
     await waitForTerrain();
 
     expect(getElevationField()).toHaveDisplayValue('110');

@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { fillFields } from '@/test/calculator';
 import { createFakeLocation } from '@/test/fakes/sensors';
 import { createFakeServices } from '@/test/fakes/services';
+import { pressControl } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 /** The fake's default fix is 10.77652, 106.70098 with an accuracy of 6 m. */
 async function requestLocation(location = createFakeLocation()) {
   const app = await renderApp({ services: { ...createFakeServices(), location } });
-  await app.user.press(screen.getByRole('button', { name: 'Use my location for site A' }));
+  await pressControl('button', 'Use my location for site A');
   await advanceTime(0);
   return app;
 }
@@ -41,11 +42,9 @@ test('location services that are off are named as the cause', async () => {
 });
 
 test('"Open settings" opens the system settings', async () => {
-  const { user, services } = await requestLocation(
-    createFakeLocation({ promptResponse: 'denied' }),
-  );
+  const { services } = await requestLocation(createFakeLocation({ promptResponse: 'denied' }));
 
-  await user.press(screen.getByRole('button', { name: 'Open settings' }));
+  await pressControl('button', 'Open settings');
 
   expect(services.location.openSettings).toHaveBeenCalledTimes(1);
 });
@@ -69,10 +68,10 @@ test('a late fix does not replace coordinates typed during the wait', async () =
 test.each(['New link', 'Swap sites'])(
   'a fix that arrives after "%s" is discarded',
   async (name) => {
-    const { user } = await requestLocation(createFakeLocation({ fixDelayMs: 5000 }));
+    await requestLocation(createFakeLocation({ fixDelayMs: 5000 }));
 
-    await user.press(screen.getByRole('button', { name: 'Link actions' }));
-    await user.press(screen.getByRole('menuitem', { name }));
+    await pressControl('button', 'Link actions');
+    await pressControl('menuitem', name);
     await advanceTime(5000);
 
     expect(screen.getByLabelText('Site A latitude')).toHaveDisplayValue('');
@@ -81,18 +80,18 @@ test.each(['New link', 'Swap sites'])(
 );
 
 test('the shared text of a fix has its accuracy', async () => {
-  const { user, services } = await requestLocation();
+  const { services } = await requestLocation();
 
-  await user.press(screen.getByRole('button', { name: 'Share site A' }));
+  await pressControl('button', 'Share site A');
 
   expect(services.share.shareText).toHaveBeenCalledWith('Site A: 10.77652, 106.70098 (±6 m)');
 });
 
 test('an edit removes the accuracy from the shared text', async () => {
-  const { user, services } = await requestLocation();
+  const { services } = await requestLocation();
   await fillFields({ 'Site A latitude': '−33.8688' });
 
-  await user.press(screen.getByRole('button', { name: 'Share site A' }));
+  await pressControl('button', 'Share site A');
 
   expect(services.share.shareText).toHaveBeenCalledWith('Site A: -33.86880, 106.70098');
 });

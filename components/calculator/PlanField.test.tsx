@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillFields } from '@/test/calculator';
+import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
 
 test('untouched empty fields show no error', async () => {
@@ -55,9 +56,9 @@ test('a value out of range shows the range with its unit', async () => {
 });
 
 test('Save marks the empty required fields instead of opening its sheet', async () => {
-  const { user } = await renderApp();
+  await renderApp();
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl('button', 'Save');
 
   expect(screen.getAllByText('Enter a value')).toHaveLength(4);
   expect(screen.queryByText('Save link')).toBeNull();

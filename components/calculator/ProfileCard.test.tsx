@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
+import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
 
 const queryChart = () => screen.queryByLabelText(/^Path profile over/);
@@ -11,9 +12,9 @@ async function enterTenKilometerLink() {
 }
 
 test('the empty state opens the sample link', async () => {
-  const { user } = await renderApp();
+  await renderApp();
 
-  await user.press(screen.getByRole('button', { name: 'Open a sample link' }));
+  await pressControl('button', 'Open a sample link');
 
   expect(await screen.findByLabelText('Distance: 12.19 km')).toBeVisible();
 });
@@ -47,11 +48,11 @@ test('without a profile, the expected level is labelled as not checked', async (
 });
 
 test('"Try again" loads a profile that was unavailable', async () => {
-  const { user, services } = await renderApp();
+  const { services } = await renderApp();
   services.api.addFault({ method: 'getProfile', times: 1, problem: { kind: 'serverError' } });
   await enterTenKilometerLink();
 
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressControl('button', 'Try again');
 
   expect(await screen.findByText('Path clear')).toBeVisible();
 });
@@ -67,12 +68,12 @@ test('a path over 300 km is explained without a request', async () => {
 });
 
 test('swapping the sites keeps the profile without a network', async () => {
-  const { user, services } = await renderApp();
+  const { services } = await renderApp();
   await enterTenKilometerLink();
   services.api.setOnline(false);
 
-  await user.press(screen.getByRole('button', { name: 'Link actions' }));
-  await user.press(screen.getByRole('menuitem', { name: 'Swap sites' }));
+  await pressControl('button', 'Link actions');
+  await pressControl('menuitem', 'Swap sites');
   await waitForTerrain();
 
   expect(screen.getByLabelText('Azimuth A→B: 270.00°')).toBeVisible();

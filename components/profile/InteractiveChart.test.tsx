@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { pressControl } from '@/test/linkSteps';
 import { createRidgeServices, renderPathProfile } from '@/test/renderPathProfile';
 
 /** At this width the 10 km of the plot run from x = 48 to x = 348. */
@@ -44,10 +45,10 @@ test('a touch that scrolls the screen leaves the cursor on the critical point', 
 });
 
 test('the cursor returns to the critical point on request', async () => {
-  const { user } = await renderPathProfile({}, createRidgeServices(40));
+  await renderPathProfile({}, createRidgeServices(40));
   await fireChartGesture('chartTap', [{ x: 108, state: State.ACTIVE }]);
 
-  await user.press(screen.getByRole('button', { name: 'To critical point' }));
+  await pressControl('button', 'To critical point');
 
   expect(screen.getByLabelText('Ground: 40 m')).toBeOnTheScreen();
 });

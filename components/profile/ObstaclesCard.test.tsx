@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '@/test/linkSteps';
 import { createObstacle } from '@/test/pathFixtures';
 import { renderPathProfile } from '@/test/renderPathProfile';
 
 test('an added building is listed and blocks the path', async () => {
   const { user } = await renderPathProfile();
 
-  await user.press(screen.getByRole('button', { name: 'Add obstacle' }));
-  await user.press(screen.getByRole('radio', { name: 'Building' }));
+  await pressControl('button', 'Add obstacle');
+  await pressControl('radio', 'Building');
   await user.paste(screen.getByLabelText('Height above ground'), '40');
   await user.paste(screen.getByLabelText('Distance from site A'), '3,43 km');
-  await user.press(screen.getByRole('button', { name: 'Add to path' }));
+  await pressControl('button', 'Add to path');
 
   expect(
     await screen.findByRole('button', { name: 'Building, 40 m, at 3.43 km' }),
@@ -22,20 +23,20 @@ test('an added building is listed and blocks the path', async () => {
 test('an obstacle can be placed by its coordinates', async () => {
   const { user } = await renderPathProfile();
 
-  await user.press(screen.getByRole('button', { name: 'Add obstacle' }));
+  await pressControl('button', 'Add obstacle');
   await user.paste(screen.getByLabelText('Height above ground'), '18');
-  await user.press(screen.getByRole('radio', { name: 'Coordinates' }));
+  await pressControl('radio', 'Coordinates');
   await user.paste(screen.getByLabelText('Latitude, longitude'), '45.027, 0.0');
-  await user.press(screen.getByRole('button', { name: 'Add to path' }));
+  await pressControl('button', 'Add to path');
 
   expect(await screen.findByRole('button', { name: 'Trees, 18 m, at 3.00 km' })).toBeOnTheScreen();
 });
 
 test('an empty form names both missing values', async () => {
-  const { user } = await renderPathProfile();
+  await renderPathProfile();
 
-  await user.press(screen.getByRole('button', { name: 'Add obstacle' }));
-  await user.press(screen.getByRole('button', { name: 'Add to path' }));
+  await pressControl('button', 'Add obstacle');
+  await pressControl('button', 'Add to path');
 
   expect(await screen.findByText('Enter a height')).toBeOnTheScreen();
   expect(screen.getByText('Enter a distance')).toBeOnTheScreen();
@@ -44,19 +45,19 @@ test('an empty form names both missing values', async () => {
 test('an edited height replaces the old one', async () => {
   const { user } = await renderPathProfile({ obstacles: [createObstacle(3, 40)] });
 
-  await user.press(screen.getByRole('button', { name: /^Trees, 40 m/ }));
+  await pressControl('button', /^Trees, 40 m/);
   await user.paste(screen.getByLabelText('Height above ground'), '12');
-  await user.press(screen.getByRole('button', { name: 'Update obstacle' }));
+  await pressControl('button', 'Update obstacle');
 
   expect(await screen.findByRole('button', { name: 'Trees, 12 m, at 3.00 km' })).toBeOnTheScreen();
   expect(screen.getByText('Clear')).toBeOnTheScreen();
 });
 
 test('a removed obstacle no longer blocks the path', async () => {
-  const { user } = await renderPathProfile({ obstacles: [createObstacle(3, 40)] });
+  await renderPathProfile({ obstacles: [createObstacle(3, 40)] });
 
-  await user.press(screen.getByRole('button', { name: /^Trees, 40 m/ }));
-  await user.press(screen.getByRole('button', { name: 'Remove obstacle' }));
+  await pressControl('button', /^Trees, 40 m/);
+  await pressControl('button', 'Remove obstacle');
 
   expect(await screen.findByText('Clear')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '@/test/linkSteps';
 import { TYPED_GROUND } from '@/test/pathFixtures';
 import { renderApp } from '@/test/renderApp';
 import { createRidgeServices, renderPathProfile } from '@/test/renderPathProfile';
@@ -19,9 +20,9 @@ describe('a path over a 40 m ridge', () => {
   });
 
   test('becomes clear with a tap on a suggested height', async () => {
-    const { user } = await renderPathProfile({}, createRidgeServices(40));
+    await renderPathProfile({}, createRidgeServices(40));
 
-    await user.press(await screen.findByRole('button', { name: 'Raise B to 71.9 m' }));
+    await pressControl('button', 'Raise B to 71.9 m');
 
     expect(screen.getByText('Clear')).toBeOnTheScreen();
     expect(screen.getByLabelText('Antenna B height')).toHaveDisplayValue('71.9');
@@ -37,9 +38,9 @@ describe('a path over a 40 m ridge', () => {
   });
 
   test('shares the coordinates of the ridge', async () => {
-    const { user, services } = await renderPathProfile({}, createRidgeServices(40));
+    const { services } = await renderPathProfile({}, createRidgeServices(40));
 
-    await user.press(await screen.findByRole('button', { name: 'Share critical point' }));
+    await pressControl('button', 'Share critical point');
 
     expect(services.share.shareText).toHaveBeenCalledWith('Critical point: 45.04497, 0.00000');
   });
@@ -60,9 +61,9 @@ test('a clear path with an automatic ground asks for typed ones before it offers
 });
 
 test('a clear path with typed grounds stays clear at the lowest heights', async () => {
-  const { user } = await renderPathProfile({ siteA: TYPED_GROUND, siteB: TYPED_GROUND });
+  await renderPathProfile({ siteA: TYPED_GROUND, siteB: TYPED_GROUND });
 
-  await user.press(await screen.findByRole('button', { name: 'Both by −19.0 m' }));
+  await pressControl('button', 'Both by −19.0 m');
 
   expect(screen.getByText('Clear')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Both At lowest' })).toBeDisabled();
@@ -86,11 +87,11 @@ test('a gap is reported, and the path is not checked', async () => {
 test('unavailable terrain loads after "Try again"', async () => {
   const services = createRidgeServices(0);
   services.api.setOnline(false);
-  const { user } = await renderPathProfile({}, services);
+  await renderPathProfile({}, services);
   await screen.findByText('Terrain unavailable');
 
   services.api.setOnline(true);
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressControl('button', 'Try again');
 
   expect(await screen.findByText('Clear')).toBeOnTheScreen();
 });
@@ -102,9 +103,9 @@ test('a path over 300 km says that it is too long', async () => {
 });
 
 test('without sites, the screen leads back to the Calculator', async () => {
-  const { user, getPathname } = await renderApp({ initialUrl: '/profile' });
+  const { getPathname } = await renderApp({ initialUrl: '/profile' });
 
-  await user.press(await screen.findByRole('button', { name: 'Enter sites' }));
+  await pressControl('button', 'Enter sites');
 
   expect(getPathname()).toBe('/');
 });

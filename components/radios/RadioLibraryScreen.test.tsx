@@ -4,20 +4,20 @@ import { loadRadioStore } from '@/lib/radios/radioStore';
 import { TEST_RADIO } from '@/test/availabilityFixtures';
 import { fillFields } from '@/test/calculator';
 import { createFakeServices } from '@/test/fakes/services';
-import { advanceTime, renderApp } from '@/test/renderApp';
+import { pressControl } from '@/test/linkSteps';
+import { renderApp } from '@/test/renderApp';
 
 async function openLibrary(services = createFakeServices()) {
   await (await loadRadioStore(services.storage)).saveRadio(TEST_RADIO);
-  const app = await renderApp({ initialUrl: '/radios', services });
-  async function pressButtons(...names: (string | RegExp)[]) {
-    for (const name of names) await app.user.press(screen.getByRole('button', { name }));
-    await advanceTime(0);
-  }
-  return { ...app, pressButtons };
+  return renderApp({ initialUrl: '/radios', services });
+}
+
+async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) await pressControl('button', name);
 }
 
 test('a pasted radio is chosen for a link that has none, and survives a restart', async () => {
-  const { pressButtons, restartApp, getPathname } = await openLibrary();
+  const { restartApp, getPathname } = await openLibrary();
   await pressButtons('New radio');
   await fillFields({ 'Radio name': 'Pasted' });
   await pressButtons('Paste a table');
@@ -33,8 +33,8 @@ test('a pasted radio is chosen for a link that has none, and survives a restart'
 });
 
 test('editing a radio leaves the copy in the link unchanged', async () => {
-  const { user, pressButtons, restartApp } = await openLibrary();
-  await user.press(screen.getByRole('radio', { name: 'Test radio' }));
+  const { restartApp } = await openLibrary();
+  await pressControl('radio', 'Test radio');
   await restartApp('/radios');
 
   await pressButtons('Edit Test radio', /^256 QAM/);
@@ -48,7 +48,7 @@ test('editing a radio leaves the copy in the link unchanged', async () => {
 });
 
 test('an empty radio is refused with a message at each field', async () => {
-  const { pressButtons } = await openLibrary();
+  await openLibrary();
 
   await pressButtons('New radio', 'Save radio');
 
@@ -57,7 +57,7 @@ test('an empty radio is refused with a message at each field', async () => {
 });
 
 test('a typed mode is accepted once it has a threshold', async () => {
-  const { pressButtons } = await openLibrary();
+  await openLibrary();
   await pressButtons('New radio', 'Add a mode');
   await fillFields({ Modulation: 'QPSK', Capacity: '80' });
   await pressButtons('Done');
@@ -70,7 +70,7 @@ test('a typed mode is accepted once it has a threshold', async () => {
 });
 
 test('a failed save is reported and keeps the input', async () => {
-  const { services, pressButtons } = await openLibrary();
+  const { services } = await openLibrary();
   await pressButtons('Edit Test radio');
   await fillFields({ 'Radio name': 'Renamed' });
   services.storage.failures.write = true;
@@ -82,7 +82,7 @@ test('a failed save is reported and keeps the input', async () => {
 });
 
 test('leaving the editor with changes needs a confirmation', async () => {
-  const { pressButtons, getPathname } = await openLibrary();
+  const { getPathname } = await openLibrary();
   await pressButtons('New radio');
   await fillFields({ 'Radio name': 'Unsaved' });
 
@@ -94,7 +94,7 @@ test('leaving the editor with changes needs a confirmation', async () => {
 });
 
 test('deleting the last radio shows the empty library', async () => {
-  const { pressButtons } = await openLibrary();
+  await openLibrary();
 
   await pressButtons('Edit Test radio', 'Delete radio', 'Delete');
 
@@ -112,13 +112,14 @@ test('an unreadable record is reported above the readable radios', async () => {
 });
 
 test('replacing a radio that only the link holds needs a confirmation', async () => {
-  const { user, pressButtons, restartApp } = await openLibrary();
+  const { restartApp } = await openLibrary();
   await restartApp('/');
   await pressButtons('Open a sample link', 'More for the radio', /^Example radio/);
 
-  await user.press(screen.getByRole('radio', { name: 'Test radio' }));
+  await pressControl('radio', 'Test radio');
   await pressButtons('Cancel');
-  await user.press(screen.getByRole('radio', { name: 'Test radio', checked: false }));
+  expect(screen.getByRole('radio', { name: 'Test radio' })).not.toBeChecked();
+  await pressControl('radio', 'Test radio');
   await pressButtons('Replace radio');
 
   expect(screen.getByRole('button', { name: /^Test radio, 2 modes/ })).toBeVisible();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
+import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
 
 test('check 1: one degree along the equator gives 111.20 km, 90.00째 and 270.00째', async () => {
@@ -14,9 +15,9 @@ test('check 1: one degree along the equator gives 111.20 km, 90.00째 and 270.00�
 });
 
 test('check 2: without curvature, 100 m over 10 km gives 0.57째 UP and 0.57째 DOWN', async () => {
-  const { user } = await renderApp({ initialUrl: '/settings' });
-  await user.press(screen.getByRole('switch', { name: 'Earth curvature in tilt' }));
-  await user.press(screen.getByRole('tab', { name: 'Calculator' }));
+  await renderApp({ initialUrl: '/settings' });
+  await pressControl('switch', 'Earth curvature in tilt');
+  await pressControl('tab', 'Calculator');
 
   await fillFields({
     ...TEN_KILOMETER_SITES,
@@ -80,11 +81,11 @@ test('check 5: a latitude of 95 shows an error and blanks the results that need 
 });
 
 test('check 6: denied location is explained and leaves the coordinates unchanged', async () => {
-  const { user, services } = await renderApp();
+  const { services } = await renderApp();
   services.location.state.promptResponse = 'denied';
   await fillFields({ 'Site A latitude': '47.42', 'Site A longitude': '10.98' });
 
-  await user.press(screen.getByRole('button', { name: 'Use my location for site A' }));
+  await pressControl('button', 'Use my location for site A');
 
   expect(await screen.findByText('Location is off for Clearhop')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
