@@ -3,7 +3,7 @@ import { EARTH_RADIUS_KM } from '@/lib/geo/geodesy';
 import { RADIO_DEFAULTS, SITE_DEFAULTS } from '@/lib/link/defaults';
 import type { DraftPlan, DraftSite } from '@/lib/link/draftPlan';
 import type { Obstacle } from '@/lib/link/schema';
-import { analyzePath } from '@/lib/path/analyzePath';
+import { createPathAnalyzer } from '@/lib/path/analyzePath';
 import type { Profile } from '@/lib/terrain/profile';
 
 const DEFAULT_START_LAT = 45;
@@ -80,5 +80,5 @@ export function analyzeScenario({
   ...scenario
 }: PathScenario = {}) {
   const profile = createProfile(scenario.distanceKm, computeElevationM, pointCount);
-  return analyzePath(createPlan(scenario), profile, kFactor)!;
+  return createPathAnalyzer(profile, kFactor)(createPlan(scenario))!;
 }

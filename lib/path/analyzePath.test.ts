@@ -7,17 +7,17 @@ import {
   createSpikes,
 } from '@/test/pathFixtures';
 
-import { analyzePath } from './analyzePath';
+import { createPathAnalyzer } from './analyzePath';
 
 // The default scenario is 10 km at 18 GHz between 30 m masts. In its middle, by ITU-R P.530, the
 // bulge is 1.47 m (5.14 m in the worst case) and the first Fresnel radius is 6.45 m.
 
 test('there is no analysis without a profile', () => {
-  expect(analyzePath(createPlan(), null, 4 / 3)).toBeNull();
+  expect(createPathAnalyzer(null, 4 / 3)(createPlan())).toBeNull();
 });
 
 test('there is no analysis without both sites', () => {
-  expect(analyzePath(createPlan({ siteB: { lat: undefined } }), createProfile(), 4 / 3)).toBeNull();
+  expect(analyzeScenario({ siteB: { lat: undefined } })).toBeNull();
 });
 
 describe('status', () => {
@@ -205,10 +205,9 @@ describe('an obstacle', () => {
     const plan = createPlan({ obstacles: [createObstacle(3, 40)] });
     const swappedPlan = { ...plan, siteA: plan.siteB, siteB: plan.siteA };
 
-    expect(analyzePath(swappedPlan, createProfile(), 4 / 3)?.criticalPoint?.distKm).toBeCloseTo(
-      7,
-      6,
-    );
+    expect(
+      createPathAnalyzer(createProfile(), 4 / 3)(swappedPlan)?.criticalPoint?.distKm,
+    ).toBeCloseTo(7, 6);
   });
 
   // At 45° N, 0.001° of longitude is 78.6 m.

@@ -144,11 +144,3 @@ export function createPathAnalyzer(
     return getAnalysis(geometry, profile.sources, polarization);
   };
 }
-
-export function analyzePath(
-  plan: DraftPlan,
-  profile: Profile | null,
-  kFactor: number,
-): PathAnalysis | null {
-  return createPathAnalyzer(profile, kFactor)(plan);
-}
