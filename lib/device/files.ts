@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { type FilePrintOptions, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 export interface PickedFile {
@@ -19,9 +19,15 @@ export interface FileService {
   sharePdf: (document: { fileName: string; html: string }) => Promise<void>;
 }
 
-const A4_SIZE_PT = { width: 595, height: 842 };
-/** For iOS. Android takes its margins from the document's `@page` rule. */
-const PAGE_MARGINS_PT = { top: 34, bottom: 34, left: 40, right: 40 };
+/** Lengths are in points. */
+const A4_PRINT_OPTIONS: FilePrintOptions = {
+  width: 595,
+  height: 842,
+  // For iOS. Android takes its margins from the document's `@page` rule.
+  margins: { top: 34, bottom: 34, left: 40, right: 40 },
+  // In percent. Without it, Android's WebView applies the system's font scale to the page.
+  textZoom: 100,
+};
 
 export const deviceFiles: FileService = {
   pickFile: async () => {
@@ -38,7 +44,7 @@ export const deviceFiles: FileService = {
     await shareAsync(file.uri, { mimeType });
   },
   sharePdf: async ({ fileName, html }) => {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_PT, margins: PAGE_MARGINS_PT });
+    const { uri } = await printToFileAsync({ html, ...A4_PRINT_OPTIONS });
     const file = new File(Paths.cache, fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
