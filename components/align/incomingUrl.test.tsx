@@ -24,17 +24,20 @@ const OTHER_HANDOFF_URL = encodeHandoffUrl(
 );
 
 /** Unlike `renderApp`, passes no location, so that expo-router asks the system for the URL. */
-async function launchApp(launchUrl: string | null) {
+async function launchApp(launchUrl: string | null, delayMs = 0) {
+  jest.useFakeTimers();
+  const delayedUrl = new Promise<string | null>((resolve) => {
+    setTimeout(() => resolve(launchUrl), delayMs);
+  });
   // expo-router reads the first on iOS, and the second on Android.
   jest.mocked(getLinkingURL).mockReturnValue(launchUrl);
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(launchUrl);
-  jest.useFakeTimers();
+  jest.spyOn(Linking, 'getInitialURL').mockReturnValue(delayedUrl);
   render(
     <ServicesProvider services={createFakeServices()}>
       <ExpoRoot context={getMockContext('./app')} />
     </ServicesProvider>,
   );
-  await advanceTime(0);
+  await advanceTime(delayMs);
 }
 
 async function emitUrl(url: string) {
@@ -49,6 +52,12 @@ test('a URL that launches the app shows its plan above the Calculator', async ()
   await pressControl('button', 'Not now');
 
   expect(screen.getByRole('tab', { name: 'Calculator' })).toBeSelected();
+});
+
+test('a launch URL that the system reports after two seconds shows its plan', async () => {
+  await launchApp(HANDOFF_URL, 2000);
+
+  expect(screen.getByRole('heading', { name: 'At Tower' })).toBeOnTheScreen();
 });
 
 test('a URL that reaches the running app shows its plan above the current tab', async () => {
