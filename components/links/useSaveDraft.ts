@@ -11,10 +11,14 @@ import type { WriteResult } from '@/lib/storage/writeResult';
 
 type SaveDraft = (name: string, targetId: string | null) => Promise<WriteResult<SavedEdits>>;
 
-function describeSave({ link, conflictCopy }: SavedEdits, hasProfileWriteFailed: boolean): string {
+function describeSave(
+  { link, conflictCopy, previousPathCopy }: SavedEdits,
+  hasProfileWriteFailed: boolean,
+): string {
   const sentences = [
     `Saved “${link.name}”`,
     conflictCopy && `Changes from another device were kept as “${conflictCopy.name}”`,
+    previousPathCopy && `Its readings are in “${previousPathCopy.name}”`,
     hasProfileWriteFailed && 'Free up some storage to keep its profile for offline use',
   ];
   return sentences.filter(Boolean).join('. ');

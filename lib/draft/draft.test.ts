@@ -1,6 +1,7 @@
 import { setEntry, updateSite } from '@/lib/link/editPlan';
 import { SAMPLE_LINK } from '@/lib/link/sampleLink';
 import type { Link } from '@/lib/link/schema';
+import { addMeasurement, createMeasurement } from '@/test/linkFixtures';
 
 import {
   createDraftFromLink,
@@ -55,6 +56,22 @@ describe('reconcileDraft', () => {
 
   test('keeps unsaved edits and their baseline when a change is pulled', () => {
     expect(reconcileDraft(EDITED_DRAFT, pulledLink)).toEqual(EDITED_DRAFT);
+  });
+
+  test('adds a pulled measurement to a draft with unsaved edits', () => {
+    const measurement = createMeasurement();
+
+    const { plan } = reconcileDraft(EDITED_DRAFT, addMeasurement(LINK, 'B', measurement));
+
+    expect(plan).toMatchObject({ freqGHz: 23, siteB: { measurements: [measurement] } });
+  });
+
+  test('keeps a pulled measurement out of a draft with another path', () => {
+    const draft = { ...SAVED_DRAFT, plan: updateSite(SAVED_DRAFT.plan, 'A', { lat: 36 }) };
+
+    const { plan } = reconcileDraft(draft, addMeasurement(LINK, 'B', createMeasurement()));
+
+    expect(plan.siteB.measurements).toBeUndefined();
   });
 
   test('applies a rename without replacing unsaved edits', () => {

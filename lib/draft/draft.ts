@@ -5,6 +5,9 @@ import { type DraftPlan, draftPlanSchema } from '@/lib/link/draftPlan';
 import { hasSameInputs } from '@/lib/link/hasSameInputs';
 import { SAMPLE_LINK } from '@/lib/link/sampleLink';
 import { type Link, linkSchema } from '@/lib/link/schema';
+import { hasSameSites } from '@/lib/link/sites';
+
+import { copyMeasurements } from './savedFieldData';
 
 export const draftSchema = z.object({
   name: z.string(),
@@ -63,9 +66,17 @@ export function reconcileDraft(draft: Draft, storedLink: Link | null): Draft {
   if (baseline === null) return draft;
   if (storedLink === null) return { ...draft, baseline: null };
 
-  if (hasSameInputs(baseline, storedLink)) {
-    const isNameEdited = draft.name.trim() !== baseline.name;
-    return { ...draft, name: isNameEdited ? draft.name : storedLink.name, baseline: storedLink };
+  if (getSaveStatus(draft) === 'saved' && !hasSameInputs(baseline, storedLink)) {
+    return createDraftFromLink(storedLink);
   }
-  return getSaveStatus(draft) === 'saved' ? createDraftFromLink(storedLink) : draft;
+  if (!hasSameSites(baseline, storedLink)) return draft;
+
+  // Measurements are stored when they are recorded, so they are never among the unsaved edits.
+  const plan = copyMeasurements(draft.plan, storedLink);
+  const updatedBaseline = copyMeasurements(baseline, storedLink);
+  if (!hasSameInputs(updatedBaseline, storedLink))
+    return { ...draft, plan, baseline: updatedBaseline };
+
+  const isNameEdited = draft.name.trim() !== baseline.name;
+  return { name: isNameEdited ? draft.name : storedLink.name, plan, baseline: storedLink };
 }

@@ -7,6 +7,7 @@ import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 import { loadPersistedStore, type PersistedStore } from '@/lib/storage/persistedStore';
 
 import { type Draft, draftSchema, EMPTY_DRAFT } from './draft';
+import { updateFieldDataAfterMove } from './savedFieldData';
 
 /** The state of the draft's fields, which is not persisted. */
 export interface FormState {
@@ -59,7 +60,8 @@ export async function loadDraftEditor(storage: KeyValueStorage): Promise<DraftEd
   function updatePlan(update: (plan: DraftPlan) => DraftPlan): void {
     updateDraft((draft) => {
       const plan = update(draft.plan);
-      return plan === draft.plan ? draft : { ...draft, plan };
+      if (plan === draft.plan) return draft;
+      return { ...draft, plan: updateFieldDataAfterMove(plan, draft.plan, draft.baseline) };
     });
   }
 

@@ -1,17 +1,13 @@
-import { computeDistanceKm } from '@/lib/geo/geodesy';
 import type { DraftPlan, DraftSite } from '@/lib/link/draftPlan';
 import { addFetchedValues, getFetchedValues } from '@/lib/link/fetchedValues';
 import type { Link } from '@/lib/link/schema';
-import { getMatchingSiteId, getPath, type Path, SITE_IDS, type SiteId } from '@/lib/link/sites';
+import { getMatchingSiteId, getPath, hasSameSites, type SiteId } from '@/lib/link/sites';
 import { validatePlan } from '@/lib/link/validatePlan';
 import type { LinkStore } from '@/lib/storage/linkStore';
 import type { WriteResult } from '@/lib/storage/writeResult';
 
 import { reconcileDraft } from './draft';
 import type { DraftActions } from './draftEditor';
-
-/** A site that moved by more is another site, not a corrected position of the saved one. */
-const MAX_POSITION_CORRECTION_KM = 0.2;
 
 /** What a crew adds at one end. */
 type FieldData = Pick<DraftSite, 'landmark' | 'measurements'>;
@@ -35,13 +31,6 @@ export function applyFieldDataEdit<T extends DraftPlan>(
   return { ...plan, [siteKey]: { ...plan[siteKey], ...edit(plan[siteKey]) } };
 }
 
-function hasSameSites(link: Link, path: Path): boolean {
-  return SITE_IDS.every((siteId) => {
-    const savedSite = link[`site${getMatchingSiteId(path, siteId, link)}`];
-    return computeDistanceKm(savedSite, path[`site${siteId}`]) <= MAX_POSITION_CORRECTION_KM;
-  });
-}
-
 /**
  * Applies `edit` to the saved link and the draft, whose other edits stay unsaved. Fails with
  * `notFound` unless the draft has a saved link between the same sites.
@@ -52,7 +41,10 @@ export async function saveFieldData(
 ): Promise<WriteResult<Link>> {
   const { plan, baseline } = draftActions.getDraft();
   const path = getPath(plan);
-  if (!baseline || !path || !hasSameSites(baseline, path)) return { ok: false, error: 'notFound' };
+  const storedLink = baseline && linkStore.getLink(baseline.id);
+  if (!storedLink || !path || ![baseline, storedLink].every((link) => hasSameSites(path, link))) {
+    return { ok: false, error: 'notFound' };
+  }
 
   const editVersion = <T extends DraftPlan>(version: T): T =>
     applyFieldDataEdit(version, getMatchingSiteId(path, siteId, getPath(version) ?? path), edit);

@@ -67,11 +67,18 @@ test('a measurement that one side removed stays removed', () => {
   expect(value).toEqual({ ...BASE, freqGHz: 23 });
 });
 
+test('a measurement conflicts with a move of a site by 5.6 km, and stays off the new path', () => {
+  const moved = changeSite(BASE, 'B', { lat: 0.05 });
+
+  const merge = mergeWithLaterLocal(moved, addMeasurement(BASE, 'A', createMeasurement()));
+
+  expect(merge).toEqual({ value: moved, hasConflict: true });
+});
+
 test.each([
-  ['swapped the sites', BASE.siteB],
-  ['swapped the sites and moved one', { ...BASE.siteB, lng: -0.02 }],
-])('field data follows its site when the other side %s', (_, siteA) => {
-  const fieldData = { landmark: CHURCH, measurements: [createMeasurement()] };
+  ['swapped the sites', BASE.siteB, { landmark: CHURCH, measurements: [createMeasurement()] }],
+  ['swapped the sites and moved one', { ...BASE.siteB, lng: -0.02 }, { landmark: CHURCH }],
+])('field data follows its site when the other side %s', (_, siteA, fieldData) => {
   const swapped = { ...BASE, siteA, siteB: BASE.siteA };
 
   const merge = mergeWithLaterLocal(changeSite(BASE, 'A', fieldData), swapped);

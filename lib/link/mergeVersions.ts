@@ -8,7 +8,7 @@ import union from 'lodash/union';
 import { getLinkContent, hasSameContent, type LinkContent } from './content';
 import { MAX_MEASUREMENT_COUNT } from './limits';
 import type { Measurement, Site } from './schema';
-import { getMatchingSiteId, type SiteId } from './sites';
+import { countMeasurements, getMatchingSiteId, hasSameSites, type SiteId } from './sites';
 
 type Side = 'local' | 'remote';
 
@@ -120,6 +120,11 @@ function mergeSite(
  * With `hasConflict`, the result lacks a change of the earlier side, which the caller must keep.
  */
 export function mergeVersions(versions: Versions<LinkContent>): Merge<LinkContent> {
+  const { local, remote } = versions;
+  const hasMeasurements = countMeasurements(local) + countMeasurements(remote) > 0;
+  // A measurement must stay with the version that has the path on which it was taken.
+  if (hasMeasurements && !hasSameSites(local, remote)) return mergeValue(versions, hasSameContent);
+
   const plan = mergeValue(mapVersions(versions, getContentWithoutFieldData), hasSameContent);
   const siteA = mergeSite(plan.value, 'A', versions);
   const siteB = mergeSite(plan.value, 'B', versions);

@@ -1,4 +1,4 @@
-import { createConflictName, createUniqueName, createUniqueNames, isSameName } from './names';
+import { createCopyName, createUniqueName, createUniqueNames, isSameName } from './names';
 import { nameSchema } from './schema';
 
 test.each([
@@ -25,11 +25,11 @@ test('names created together differ from each other', () => {
 });
 
 test('a second conflict copy is numbered', () => {
-  expect(createConflictName('Ridge', ['Ridge (conflict)'])).toBe('Ridge (conflict 2)');
+  expect(createCopyName('Ridge', ['Ridge (conflict)'], 'conflict')).toBe('Ridge (conflict 2)');
 });
 
 test('a conflict name is cut between emoji and stays valid', () => {
-  const name = createConflictName('📡'.repeat(60), []);
+  const name = createCopyName('📡'.repeat(60), [], 'conflict');
 
   expect(nameSchema.parse(name)).toBe(`${'📡'.repeat(49)} (conflict)`);
 });

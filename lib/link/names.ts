@@ -54,9 +54,15 @@ export function createUniqueName(name: string, existingNames: readonly string[])
   return createUniqueNames([name], existingNames)[0];
 }
 
-/** Returns "name (conflict)", or "name (conflict 2)", … if taken, cut to `MAX_NAME_LENGTH`. */
-export function createConflictName(name: string, existingNames: readonly string[]): string {
+export type CopyLabel = 'conflict' | 'previous path';
+
+/** Returns "name (label)", or "name (label 2)", … if taken, cut to `MAX_NAME_LENGTH`. */
+export function createCopyName(
+  name: string,
+  existingNames: readonly string[],
+  label: CopyLabel,
+): string {
   return findFreeName(new Set(existingNames.map(normalizeName)), (ordinal) =>
-    appendSuffix(name, ordinal === 1 ? ' (conflict)' : ` (conflict ${ordinal})`),
+    appendSuffix(name, ordinal === 1 ? ` (${label})` : ` (${label} ${ordinal})`),
   );
 }

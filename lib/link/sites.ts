@@ -4,6 +4,9 @@ import { computeDistanceKm, computeDistanceM } from '@/lib/geo/geodesy';
 import type { DraftPlan, DraftSite } from './draftPlan';
 import { MIN_PATH_LENGTH_M } from './limits';
 
+/** A site that moved by more is another site, not a corrected position of the same one. */
+const MAX_POSITION_CORRECTION_M = 200;
+
 export const SITE_IDS = ['A', 'B'] as const;
 
 /** One end of a link. A plan holds that end under the key `site${SiteId}`. */
@@ -78,4 +81,23 @@ function hasSwappedSites(first: Path, second: Path): boolean {
 /** The id in `otherPath` of the site `siteId` of `path`. The ids differ after a swap. */
 export function getMatchingSiteId(path: Path, siteId: SiteId, otherPath: Path): SiteId {
   return hasSwappedSites(path, otherPath) ? getOtherSiteId(siteId) : siteId;
+}
+
+export function isSameSite(first: Coordinates, second: Coordinates): boolean {
+  return computeDistanceM(first, second) <= MAX_POSITION_CORRECTION_M;
+}
+
+/** Unlike `isSamePath`, also true after a swap of the sites or a correction of their positions. */
+export function hasSameSites(first: Path, second: Path): boolean {
+  return SITE_IDS.every((siteId) =>
+    isSameSite(first[`site${siteId}`], second[`site${getMatchingSiteId(first, siteId, second)}`]),
+  );
+}
+
+export function countMeasurements({ siteA, siteB }: DraftPlan): number {
+  return (siteA.measurements?.length ?? 0) + (siteB.measurements?.length ?? 0);
+}
+
+export function hasMeasurementsOfOtherPath(link: DraftPlan & Path, path: Path): boolean {
+  return countMeasurements(link) > 0 && !hasSameSites(link, path);
 }

@@ -53,7 +53,7 @@ export function createUniquelyNamedLink(
 }
 
 function toSavedEdits(result: WriteResult<Link>): WriteResult<SavedEdits> {
-  return result.ok ? { ok: true, value: { link: result.value, conflictCopy: null } } : result;
+  return result.ok ? { ok: true, value: { link: result.value } } : result;
 }
 
 /** Stores the draft under `name`. A target that was deleted meanwhile is created anew. */

@@ -10,20 +10,23 @@ import {
 } from '@/lib/link/fetchedValues';
 import { mergeVersions } from '@/lib/link/mergeVersions';
 import type { Link } from '@/lib/link/schema';
+import { hasMeasurementsOfOtherPath } from '@/lib/link/sites';
 
 import { createRecord, getTimestampAfter, markRecordDeleted, setRecordContent } from './linkRecord';
 import {
   checkLinkLimit,
   claimRecord,
   getLiveRecord,
-  insertConflictCopy,
+  insertCopy,
   type LinkTransaction,
 } from './linkTransaction';
 
 export interface SavedEdits {
   link: Link;
   /** The stored version, if it had changes that the edits replaced. */
-  conflictCopy: Link | null;
+  conflictCopy?: Link;
+  /** The stored version, if it had measurements and the edits moved the link to another path. */
+  previousPathCopy?: Link;
 }
 
 export async function createLinks(
@@ -75,12 +78,15 @@ export async function saveEdits(
     ancestors: [{ ...baseline, name: storedName }],
     laterSide: 'local',
   });
-  const conflictCopy = merge.hasConflict
-    ? await insertConflictCopy(transaction, record, record.link)
-    : null;
+  const copies: Omit<SavedEdits, 'link'> = {};
+  if (merge.hasConflict) {
+    copies.conflictCopy = await insertCopy(transaction, record, record.link, 'conflict');
+  } else if (hasMeasurementsOfOtherPath(record.link, merge.value)) {
+    copies.previousPathCopy = await insertCopy(transaction, record, record.link, 'previous path');
+  }
   const name = content.name === baseline.name ? storedName : content.name;
   const link = await updateLink(transaction, baseline.id, () => ({ ...merge.value, name }));
-  return { link, conflictCopy };
+  return { link, ...copies };
 }
 
 export async function deleteLink(transaction: LinkTransaction, id: string): Promise<void> {

@@ -12,7 +12,7 @@ import {
 import {
   checkLinkLimit,
   getConflictCopyId,
-  insertConflictCopy,
+  insertCopy,
   insertRecord,
   type LinkTransaction,
 } from './linkTransaction';
@@ -54,7 +54,7 @@ function planRestoreStep(transaction: LinkTransaction, version: LinkVersion): Re
   const ownerId = hasOtherOwner ? null : transaction.ownerId;
   return {
     counter: 'conflictCount',
-    write: () => insertConflictCopy(transaction, record, version, ownerId),
+    write: () => insertCopy(transaction, record, version, 'conflict', ownerId),
   };
 }
 

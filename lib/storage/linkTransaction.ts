@@ -2,7 +2,7 @@ import { v4 as createRandomUuid, v5 as createNameBasedUuid } from 'uuid';
 
 import { getLinkContent } from '@/lib/link/content';
 import { MAX_LINK_COUNT } from '@/lib/link/limits';
-import { createConflictName } from '@/lib/link/names';
+import { type CopyLabel, createCopyName } from '@/lib/link/names';
 import type { Link } from '@/lib/link/schema';
 
 import {
@@ -68,11 +68,12 @@ export function getConflictCopyId(original: LinkRecord, version: LinkVersion): s
   return createNameBasedUuid(fingerprint, original.remoteId);
 }
 
-/** Keeps `version` of `original` as a link named "… (conflict)". The link limit does not apply. */
-export async function insertConflictCopy(
+/** Keeps `version` of `original` as a link named "… (label)". The link limit does not apply. */
+export async function insertCopy(
   transaction: LinkTransaction,
   original: LinkRecord,
   version: LinkVersion,
+  label: CopyLabel,
   ownerId = original.link.ownerId ?? transaction.ownerId,
 ): Promise<Link> {
   const id = getConflictCopyId(original, version);
@@ -81,7 +82,7 @@ export async function insertConflictCopy(
 
   const liveRecords = transaction.getRecords().filter(isLive);
   const existingNames = liveRecords.map(({ link }) => link.name);
-  const name = createConflictName(version.name, existingNames);
+  const name = createCopyName(version.name, existingNames, label);
   const copy = await insertRecord(transaction, createRecord({ ...version, id, name }, ownerId));
   return copy.link;
 }

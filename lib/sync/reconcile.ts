@@ -9,7 +9,7 @@ import {
   type LinkRecord,
   setRecordContent,
 } from '@/lib/storage/linkRecord';
-import { insertConflictCopy, type LinkTransaction } from '@/lib/storage/linkTransaction';
+import { insertCopy, type LinkTransaction } from '@/lib/storage/linkTransaction';
 
 import type { RemoteEntry } from './remoteEntry';
 
@@ -117,7 +117,7 @@ export async function reconcileRecord(
   const { record: resolvedRecord, supersededVersion } = resolveEntry(record, entry);
   // The copy is written first, so that a crash between the two writes loses neither version.
   const conflictCopy = supersededVersion
-    ? await insertConflictCopy(transaction, record, supersededVersion)
+    ? await insertCopy(transaction, record, supersededVersion, 'conflict')
     : null;
   if (resolvedRecord) await transaction.writeRecord(resolvedRecord);
   else await transaction.removeRecord(record.link.id);
