@@ -114,7 +114,7 @@ test('from 2030 the magnetic azimuth is shown with a warning', async () => {
 test('without two sites, the screen leads to the Calculator', async () => {
   const { getPathname } = await renderApp({ initialUrl: '/align' });
 
-  await pressControl('button', 'Go to the Calculator');
+  await pressControl('button', 'Open the Calculator');
 
   expect(getPathname()).toBe('/');
 });

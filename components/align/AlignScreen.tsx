@@ -1,10 +1,11 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { InlineMessage } from '@/components/ui/InlineMessage';
+import { CALCULATOR_ACTION } from '@/components/ui/navigation';
 import { StackScreen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -106,7 +107,7 @@ function MissingPath(): ReactElement {
       <EmptyState
         title="Nothing to align yet"
         message="Enter both sites in the Calculator, or open the plan that another crew sent you."
-        action={{ label: 'Go to the Calculator', onPress: () => router.dismissTo('/') }}
+        action={CALCULATOR_ACTION}
       >
         <Button variant="link" {...pasteAction} />
       </EmptyState>
