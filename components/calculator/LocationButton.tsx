@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { InlineMessage } from '@/components/ui/InlineMessage';
+import { LocationNotice } from '@/components/ui/LocationNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useDraft, useDraftActions } from '@/context/draft';
 import { useServices } from '@/context/services';
@@ -12,8 +13,6 @@ import { formatHeight } from '@/lib/format/figures';
 import { moveSite } from '@/lib/link/editPlan';
 import type { SiteId } from '@/lib/link/sites';
 import { acquireFix, type FixResult } from '@/lib/location/acquireFix';
-
-import { LocationNotice } from './LocationNotice';
 
 const MAX_GOOD_ACCURACY_M = 50;
 

@@ -1,12 +1,12 @@
 import { useForm, useSelector } from '@tanstack/react-form';
 import { type ReactElement, useState } from 'react';
 
-import { LinkNameField } from '@/components/links/LinkNameField';
 import { NameInUseNotice } from '@/components/links/NameInUseNotice';
 import { useSaveDraft } from '@/components/links/useSaveDraft';
-import { WriteErrorMessage } from '@/components/links/WriteErrorMessage';
 import { Button } from '@/components/ui/Button';
 import { FormSheet } from '@/components/ui/FormSheet';
+import { NameField } from '@/components/ui/NameField';
+import { WriteErrorMessage } from '@/components/ui/WriteErrorMessage';
 import { useDraft } from '@/context/draft';
 import { useLinkStore } from '@/context/links';
 import { useAccount } from '@/context/session';
@@ -70,7 +70,7 @@ export function SaveSheet({ plan, onClose }: SaveSheetProps): ReactElement {
     <FormSheet title="Save link" hasUnsavedInput={!isDefaultValue} onClose={onClose}>
       <form.Field name="name" validators={{ onChange: nameSchema }}>
         {(field) => (
-          <LinkNameField
+          <NameField
             value={field.state.value}
             error={field.state.meta.errors[0]?.message}
             autoFocus={field.state.value === ''}

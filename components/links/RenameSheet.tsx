@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { NameSheet } from '@/components/ui/NameSheet';
 import { useLinkStore } from '@/context/links';
 import { type Link, nameSchema } from '@/lib/link/schema';
 import { findLinkByName } from '@/lib/links/saveDraft';
-
-import { NameSheet } from './NameSheet';
 
 interface RenameSheetProps {
   link: Link;

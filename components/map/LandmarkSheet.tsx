@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { NameSheet } from '@/components/links/NameSheet';
+import { NameSheet } from '@/components/ui/NameSheet';
 import { Text } from '@/components/ui/Text';
 import { useSitePosition } from '@/context/draft';
 import { useSettings } from '@/context/settings';

@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { LocationNotice } from '@/components/calculator/LocationNotice';
 import { IconButton } from '@/components/ui/IconButton';
+import { LocationNotice } from '@/components/ui/LocationNotice';
 import type { LocationFailure } from '@/lib/location/locationFailure';
 
 interface MapLocationNoticeProps {

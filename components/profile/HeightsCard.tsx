@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useDraftActions } from '@/context/draft';
 import { useSettings } from '@/context/settings';
 import { updateSite } from '@/lib/link/editPlan';
@@ -17,7 +18,6 @@ import { suggestHeights } from '@/lib/path/suggestHeights';
 import type { AntennaHeights } from '@/lib/propagation/clearance';
 
 import { HeightSlider } from './HeightSlider';
-import { useHasLargeText } from './useHasLargeText';
 
 function SuggestionButton({ label, value, heights }: SuggestionOption): ReactElement {
   const { updatePlan } = useDraftActions();

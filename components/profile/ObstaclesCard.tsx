@@ -12,6 +12,7 @@ import { Card, CardHeader } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row, RowList } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useDraft } from '@/context/draft';
 import { useSettings } from '@/context/settings';
 import { useShowSheet } from '@/context/sheets';
@@ -24,7 +25,6 @@ import { locateObstacle, OBSTACLE_KIND_LABELS } from '@/lib/path/obstacles';
 import type { LocatedObstacle } from '@/lib/path/pathAnalysis';
 
 import { ObstacleSheet } from './ObstacleSheet';
-import { useHasLargeText } from './useHasLargeText';
 
 const ICONS = { trees: Trees, building: Building, other: UtilityPole };
 

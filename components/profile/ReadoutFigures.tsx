@@ -3,13 +3,12 @@ import { View } from 'react-native';
 
 import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useSettings } from '@/context/settings';
 import { formatDistance, formatHeight } from '@/lib/format/figures';
 import { formatFresnelFraction } from '@/lib/path/describeClearance';
 import type { Readout } from '@/lib/path/readout';
-
-import { useHasLargeText } from './useHasLargeText';
 
 /** The values at the chart's cursor. They sit above the chart, where a finger does not hide them. */
 export function ReadoutFigures({ readout }: { readout: Readout | null }): ReactElement {

@@ -1,9 +1,10 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/context/services';
 import { LOCATION_FAILURE_TEXTS, type LocationFailure } from '@/lib/location/locationFailure';
+
+import { Notice } from './Notice';
 
 /** Why there is no GPS fix, and what to do about it. */
 export function LocationNotice({ failure }: { failure: LocationFailure }): ReactElement {

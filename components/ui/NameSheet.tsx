@@ -1,12 +1,12 @@
 import { useForm, useSelector } from '@tanstack/react-form';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { FormSheet } from '@/components/ui/FormSheet';
 import { nameSchema } from '@/lib/link/schema';
 import type { WriteError, WriteResult } from '@/lib/storage/writeResult';
 
-import { LinkNameField } from './LinkNameField';
+import { Button } from './Button';
+import { FormSheet } from './FormSheet';
+import { NameField } from './NameField';
 import { WriteErrorMessage } from './WriteErrorMessage';
 
 interface NameSheetProps extends PropsWithChildren {
@@ -54,7 +54,7 @@ export function NameSheet({
       {children}
       <form.Field name="name" validators={{ onChange: schema }}>
         {(field) => (
-          <LinkNameField
+          <NameField
             autoFocus
             placeholder={placeholder}
             value={field.state.value}

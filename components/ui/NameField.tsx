@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { MAX_NAME_LENGTH } from '@/lib/link/limits';
 
-interface LinkNameFieldProps extends Omit<TextFieldProps, 'label'> {
+import { TextField, type TextFieldProps } from './TextField';
+
+interface NameFieldProps extends Omit<TextFieldProps, 'label'> {
   value: string;
 }
 
-export function LinkNameField(props: LinkNameFieldProps): ReactElement {
+export function NameField(props: NameFieldProps): ReactElement {
   // The name rule counts code points.
   const characterCount = Array.from(props.value.trim()).length;
   return (
