@@ -9,6 +9,8 @@ const IGNORED_MESSAGES = [
   /^props\.pointerEvents is deprecated/,
   /^"(shadow|textShadow)\*" style props are deprecated/,
   /^Animated: `useNativeDriver` is not supported/,
+  // Logged from 2030. A page keeps today's date, because sync compares it with the server's.
+  /^magvar: decimal year .* is outside the WMM/,
 ];
 
 async function prepareContext(context: BrowserContext, consoleProblems: string[]) {

@@ -1,9 +1,14 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 
+import { SAMPLE_DRAFT } from '@/lib/draft/draft';
+import type { DraftSite } from '@/lib/link/draftPlan';
+import { updateSite } from '@/lib/link/editPlan';
 import { SAMPLE_LINK } from '@/lib/link/sampleLink';
 import type { Site } from '@/lib/link/schema';
+import { encodeRecord } from '@/lib/storage/record';
 import { getField } from '@/test/browser/calculator';
+import { dragFinger } from '@/test/browser/touch';
 import { createLinkEntries, type LinkSeed } from '@/test/linkRecords';
 
 /** The sample link with another site B, which should stay inside the bundled terrain. */
@@ -24,7 +29,17 @@ export function seedLinks(page: Page, seeds: LinkSeed[]) {
   return seedStorage(page, createLinkEntries(seeds));
 }
 
-export function getButton(page: Page, name: string) {
+/** Makes the sample link, changed by `siteA` and `siteB`, the open form. */
+export function seedSampleDraft(
+  page: Page,
+  siteA: Partial<DraftSite> = {},
+  siteB: Partial<DraftSite> = {},
+) {
+  const plan = updateSite(updateSite(SAMPLE_DRAFT.plan, 'A', siteA), 'B', siteB);
+  return seedStorage(page, [['draft', encodeRecord({ ...SAMPLE_DRAFT, plan })]]);
+}
+
+export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
@@ -43,15 +58,10 @@ export function getLinkRow(page: Page, name: string) {
 /** Drags a finger from right to left across `row`. Playwright's own touch API can only tap. */
 export async function swipeLeft(page: Page, row: Locator) {
   const { x, y, width, height } = (await row.boundingBox())!;
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= 10; step += 1) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: x + width * 0.7 - step * 15, y: y + height / 2 }],
-    });
-  }
-  // A finger that lifts while moving starts a fling, and Chromium discards the tap that ends one.
-  await page.waitForTimeout(200);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
+  await dragFinger(page, {
+    start: { x: x + width * 0.7, y: y + height / 2 },
+    offset: { x: -150, y: 0 },
+    // A finger that lifts while moving starts a fling, and Chromium discards the tap that ends one.
+    releaseDelayMs: 200,
+  });
 }

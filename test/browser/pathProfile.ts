@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { fillFields, openSampleLink } from './calculator';
+import { fillFields, openSampleLink } from '@/test/browser/calculator';
+import { getButton } from '@/test/browser/linkSteps';
 
 export async function openSampleProfile(page: Page, calculatorFields: Record<string, string> = {}) {
   await openSampleLink(page);
   await fillFields(page, calculatorFields);
-  await page.getByRole('button', { name: 'Profile', exact: true }).click();
+  await getButton(page, 'Profile').click();
 }
 
 export async function addTrees(page: Page, distanceText: string, heightText: string) {

@@ -1,6 +1,6 @@
 import { fillFields, getField, openSampleLink } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
-import { saveDraftAs } from '@/test/browser/linkSteps';
+import { getButton, saveDraftAs } from '@/test/browser/linkSteps';
 
 test('the sample link shows its distance, ground and profile from the real server', async ({
   page,
@@ -30,7 +30,7 @@ test('Save scrolls to the first invalid field', async ({ page }) => {
   await openSampleLink(page);
   await fillFields(page, { Frequency: '0', 'Site B antenna height': '400', 'Site A name': 'Hill' });
 
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
 
   await expect(getField(page, 'Site B antenna height')).toBeFocused();
   await expect(getField(page, 'Site B antenna height')).toBeInViewport();
@@ -42,7 +42,7 @@ test('Save scrolls an invalid field out from under the summary line', async ({ p
   await field.fill('0');
   await field.evaluate((input) => input.scrollIntoView());
 
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
 
   const summaryBox = (await page.getByLabel('Summary').boundingBox())!;
   await expect

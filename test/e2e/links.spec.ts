@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL } from '@/dev/addresses';
-import { SAMPLE_DRAFT } from '@/lib/draft/draft';
-import { encodeRecord } from '@/lib/storage/record';
 import { fillFields, getField, openSampleLink } from '@/test/browser/calculator';
+import { stubPendingResponse } from '@/test/browser/faults';
 import { expect, test } from '@/test/browser/fixtures';
 import {
   createSampleVariant,
@@ -11,7 +10,7 @@ import {
   getLinkRow,
   saveDraftAs,
   seedLinks,
-  seedStorage,
+  seedSampleDraft,
   swipeLeft,
 } from '@/test/browser/linkSteps';
 import { FIELD_TEXTS } from '@/test/fieldTexts';
@@ -115,8 +114,8 @@ test('a link that is saved and closed before its profile arrives opens whole off
   page,
 }) => {
   const profileUrl = `${API_URL}/profile?*`;
-  await page.route(profileUrl, (route) => route.fulfill({ status: 202, json: { retryAfterS: 1 } }));
-  await seedStorage(page, [['draft', encodeRecord(SAMPLE_DRAFT)]]);
+  await stubPendingResponse(page, profileUrl);
+  await seedSampleDraft(page);
   await page.goto('/');
   await expect(page.getByText('Downloading terrain…')).toBeVisible();
   await saveDraftAs(page, 'Ridge');

@@ -2,28 +2,25 @@ import type { Page } from '@playwright/test';
 
 import { fillFields, openSampleLink } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
+import { stubPendingResponse, TERRAIN_URL_PATTERN } from '@/test/browser/faults';
 import { expect, test } from '@/test/browser/fixtures';
-
-const TERRAIN_URL_PATTERN = /\/(elevation|profile)\?/;
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { getButton } from '@/test/browser/linkSteps';
 
 async function openSampleLinkWithoutTerrain(page: Page) {
   await page.goto('/');
-  await pressButton(page, 'Open a sample link');
+  await getButton(page, 'Open a sample link').click();
 }
 
 async function setThreshold(page: Page, text: string) {
-  await pressButton(page, /^Threshold and target/);
+  await getButton(page, /^Threshold and target/).click();
   await fillFields(page, { 'Receiver threshold': text });
-  await pressButton(page, 'Done');
+  await getButton(page, 'Done').click();
   await page.getByText('Over an average year').scrollIntoViewIfNeeded();
 }
 
 test('target met, target missed, both bounds, and no margin', async ({ page }) => {
   await openSampleLink(page);
-  await pressButton(page, /^Availability/);
+  await getButton(page, /^Availability/).click();
   await expect(page.getByText('Capacity', { exact: true })).toBeVisible();
   await capture(page, 'availability');
 
@@ -47,25 +44,25 @@ test('no path, then a blocked path', async ({ page }) => {
 
   await openSampleLink(page);
   await fillFields(page, { 'Site A antenna height': '0', 'Site B antenna height': '0' });
-  await pressButton(page, /^Availability/);
+  await getButton(page, /^Availability/).click();
   await capture(page, 'availability-blocked');
 });
 
 test('no climate, then no threshold', async ({ page }) => {
   await page.route(/\/climate\?/, (route) => route.abort());
   await openSampleLink(page);
-  await pressButton(page, /^Availability/);
+  await getButton(page, /^Availability/).click();
   await expect(page.getByText('Climate unavailable')).toBeVisible();
   await capture(page, 'availability-offline');
 
-  await pressButton(page, 'Enter the climate');
+  await getButton(page, 'Enter the climate').click();
   await capture(page, 'availability-climate');
-  await pressButton(page, 'Done');
+  await getButton(page, 'Done').click();
 
-  await pressButton(page, /^Example radio/);
-  await pressButton(page, 'Remove from this link');
-  await pressButton(page, 'Remove radio');
-  await pressButton(page, 'Back');
+  await getButton(page, /^Example radio/).click();
+  await getButton(page, 'Remove from this link').click();
+  await getButton(page, 'Remove radio').click();
+  await getButton(page, 'Back').click();
   await page.getByText('Over an average year').scrollIntoViewIfNeeded();
   await capture(page, 'availability-no-threshold');
 });
@@ -76,11 +73,9 @@ for (const [name, urlPattern, title] of [
 ] as const) {
   test(`${name} loading`, async ({ page }) => {
     // A 202 keeps the app polling, whereas an unanswered request would time out during the capture.
-    await page.route(urlPattern, (route) =>
-      route.fulfill({ status: 202, json: { retryAfterS: 1 } }),
-    );
+    await stubPendingResponse(page, urlPattern);
     await openSampleLinkWithoutTerrain(page);
-    await pressButton(page, /^Availability/);
+    await getButton(page, /^Availability/).click();
     await expect(page.getByText(title).last()).toBeVisible();
     await capture(page, `availability-${name}-loading`);
   });
@@ -89,50 +84,50 @@ for (const [name, urlPattern, title] of [
 test('no elevations, then typed elevations without a profile', async ({ page }) => {
   await page.route(TERRAIN_URL_PATTERN, (route) => route.abort());
   await openSampleLinkWithoutTerrain(page);
-  await pressButton(page, /^Availability/);
+  await getButton(page, /^Availability/).click();
   await expect(page.getByText('Ground elevations missing')).toBeVisible();
   await capture(page, 'availability-no-elevation');
 
-  await pressButton(page, 'Open the Calculator');
+  await getButton(page, 'Open the Calculator').click();
   await fillFields(page, { 'Site A ground elevation': '460', 'Site B ground elevation': '410' });
-  await pressButton(page, /^Availability/);
+  await getButton(page, /^Availability/).click();
   await capture(page, 'availability-terrain-unchecked');
 });
 
 test('an invalid field and an invalid target', async ({ page }) => {
   await openSampleLink(page);
-  await pressButton(page, 'More for the radio');
+  await getButton(page, 'More for the radio').click();
   await fillFields(page, { 'Transmit power': '99', 'Target availability': '100' });
-  await pressButton(page, /^Availability/);
+  await getButton(page, /^Availability/).click();
   await capture(page, 'availability-invalid');
 });
 
 test('the fields behind More', async ({ page }) => {
   await openSampleLink(page);
-  await pressButton(page, 'More for site B');
-  await pressButton(page, 'More for the radio');
+  await getButton(page, 'More for site B').click();
+  await getButton(page, 'More for the radio').click();
   await fillFields(page, { 'Site B datasheet gain': '39.4', 'Site B antenna diameter': '0.9' });
   await page.getByLabel('More for site B').evaluate((button) => button.scrollIntoView());
   await capture(page, 'availability-fields', { height: 1850 });
 
-  await pressButton(page, /^Availability/);
+  await getButton(page, /^Availability/).click();
   await capture(page, 'availability-unused-gain');
 });
 
 test('radio library and editor', async ({ page }) => {
   await openSampleLink(page);
-  await pressButton(page, 'More for the radio');
-  await pressButton(page, /^Example radio/);
+  await getButton(page, 'More for the radio').click();
+  await getButton(page, /^Example radio/).click();
   await capture(page, 'radios-empty');
 
-  await pressButton(page, 'Add a radio');
-  await pressButton(page, 'Save radio');
+  await getButton(page, 'Add a radio').click();
+  await getButton(page, 'Save radio').click();
   await capture(page, 'radios-editor-errors');
 
   await fillFields(page, {
     'Radio name': 'Long-haul split-mount unit, 18 GHz, 56 MHz, high power, XPIC',
   });
-  await pressButton(page, 'Paste a table');
+  await getButton(page, 'Paste a table').click();
   await fillFields(page, { 'Table of modes': 'QPSK 40 80 -85\n16 QAM 80 160 -78' });
   await capture(page, 'radios-paste-error');
   await fillFields(page, {
@@ -140,12 +135,12 @@ test('radio library and editor', async ({ page }) => {
   });
   await capture(page, 'radios-paste');
 
-  await pressButton(page, 'Use these modes');
+  await getButton(page, 'Use these modes').click();
   await capture(page, 'radios-editor');
-  await pressButton(page, /^4096 QAM/);
+  await getButton(page, /^4096 QAM/).click();
   await capture(page, 'radios-mode');
 
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Save radio');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save radio').click();
   await capture(page, 'radios');
 });

@@ -1,11 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { fillFields, openSampleLink } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
+import { stubPendingResponse, TERRAIN_URL_PATTERN } from '@/test/browser/faults';
 import { expect, test } from '@/test/browser/fixtures';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { getButton } from '@/test/browser/linkSteps';
 
 test('empty form and invalid fields', async ({ page }) => {
   await page.goto('/');
@@ -17,7 +14,7 @@ test('empty form and invalid fields', async ({ page }) => {
     'Site A longitude': '−106.700981',
     'Site A ground elevation': '1,200',
   });
-  await pressButton(page, 'Use my location for site A');
+  await getButton(page, 'Use my location for site A').click();
   await expect(page.getByText('Location is off for Clearhop')).toBeVisible();
   await capture(page, 'calculator-errors', { height: 1100 });
 });
@@ -31,7 +28,7 @@ test('sample link, results and menu', async ({ page }) => {
     .evaluate((heading) => heading.scrollIntoView());
   await capture(page, 'calculator-results', { height: 1200 });
 
-  await pressButton(page, 'Link actions');
+  await getButton(page, 'Link actions').click();
   await capture(page, 'calculator-menu');
 });
 
@@ -47,21 +44,20 @@ test('long names on a blocked path, and the discard question', async ({ page }) 
   await page.getByRole('button', { name: 'Profile' }).scrollIntoViewIfNeeded();
   await capture(page, 'calculator-blocked');
 
-  await pressButton(page, 'Link actions');
+  await getButton(page, 'Link actions').click();
   await page.getByRole('menuitem', { name: 'New link' }).click();
   await expect(page.getByText('Discard unsaved changes?')).toBeVisible();
   await capture(page, 'calculator-discard');
 });
 
 test('terrain downloading, then unavailable', async ({ page }) => {
-  const terrainUrl = /\/(elevation|profile)\?/;
-  await page.route(terrainUrl, (route) => route.fulfill({ status: 202, json: { retryAfterS: 1 } }));
+  await stubPendingResponse(page, TERRAIN_URL_PATTERN);
   await page.goto('/');
-  await pressButton(page, 'Open a sample link');
+  await getButton(page, 'Open a sample link').click();
   await expect(page.getByText('Downloading terrain…').first()).toBeVisible();
   await capture(page, 'calculator-downloading');
 
-  await page.route(terrainUrl, (route) => route.abort());
+  await page.route(TERRAIN_URL_PATTERN, (route) => route.abort());
   await expect(page.getByText('Terrain unavailable')).toBeVisible();
   await capture(page, 'calculator-offline');
 });
@@ -70,7 +66,7 @@ test('rough GPS fix', async ({ page, context }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 36.26667, longitude: -84.16667, accuracy: 120 });
   await page.goto('/');
-  await pressButton(page, 'Use my location for site A');
+  await getButton(page, 'Use my location for site A').click();
   await expect(page.getByText('Rough position: ±120 m')).toBeVisible();
   await capture(page, 'calculator-rough-fix', { height: 900 });
 });
@@ -83,7 +79,7 @@ test('waiting for a GPS fix, then its timeout', async ({ page }) => {
     };
   });
   await page.goto('/');
-  await pressButton(page, 'Use my location for site A');
+  await getButton(page, 'Use my location for site A').click();
   await expect(page.getByText('Finding your position…')).toBeVisible();
   await capture(page, 'calculator-waiting-for-fix', { height: 900 });
 

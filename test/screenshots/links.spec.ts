@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { API_URL } from '@/dev/addresses';
 import { getField, openSampleLink } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
+import { failStorageWrites } from '@/test/browser/faults';
 import { expect, test } from '@/test/browser/fixtures';
 import {
   createSampleVariant,
@@ -172,11 +173,7 @@ test('save sheet', async ({ page }) => {
   await capture(page, 'save-done');
   await expect(page.getByText(/^Saved “/)).toBeHidden();
   await getButton(page, 'Save').click();
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('Simulated storage write failure');
-    };
-  });
+  await failStorageWrites(page);
   await getButton(page, 'Overwrite').click();
   await capture(page, 'save-failed');
 });

@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { type Draft, SAMPLE_DRAFT } from '@/lib/draft/draft';
 import type { DraftSite } from '@/lib/link/draftPlan';
-import { updateSite } from '@/lib/link/editPlan';
-import { encodeRecord } from '@/lib/storage/record';
 import { getField } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
+import { stubPendingResponse, TERRAIN_URL_PATTERN } from '@/test/browser/faults';
 import { expect, test } from '@/test/browser/fixtures';
-import { getButton, seedStorage } from '@/test/browser/linkSteps';
+import { getButton, seedSampleDraft } from '@/test/browser/linkSteps';
 import { dragMarker, getMarker, longPressMap } from '@/test/browser/mapSteps';
 
 const LONG_NAME = 'Cumberland Mountain fire lookout, north-east leg, upper deck';
@@ -17,8 +15,7 @@ async function openMap(
   page: Page,
   { siteA = {} as Partial<DraftSite>, siteB = {} as Partial<DraftSite>, url = '/map' } = {},
 ) {
-  const plan = updateSite(updateSite(SAMPLE_DRAFT.plan, 'A', siteA), 'B', siteB);
-  await seedStorage(page, [['draft', encodeRecord({ ...SAMPLE_DRAFT, plan } satisfies Draft)]]);
+  await seedSampleDraft(page, siteA, siteB);
   await page.goto(url);
 }
 
@@ -103,16 +100,14 @@ test('location denied', async ({ page }) => {
 });
 
 test('terrain downloading', async ({ page }) => {
-  await page.route('**/profile?*', (route) =>
-    route.fulfill({ status: 202, json: { retryAfterS: 1 } }),
-  );
+  await stubPendingResponse(page, '**/profile?*');
   await openMap(page);
   await expect(page.getByText('Downloading terrain…')).toBeVisible();
   await capture(page, 'map-downloading');
 });
 
 test('across the antimeridian, with terrain unavailable', async ({ page }) => {
-  await page.route(/\/(profile|elevation)\?/, (route) => route.abort());
+  await page.route(TERRAIN_URL_PATTERN, (route) => route.abort());
   await openMap(page, {
     siteA: { name: 'Buca Bay', lat: -16.67, lng: 179.84 },
     siteB: { name: 'Des Voeux Peak', lat: -16.84, lng: -179.97 },

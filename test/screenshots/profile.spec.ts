@@ -1,7 +1,9 @@
 import { API_URL } from '@/dev/addresses';
 import { fillFields } from '@/test/browser/calculator';
 import { capture } from '@/test/browser/capture';
+import { stubPendingResponse } from '@/test/browser/faults';
 import { test } from '@/test/browser/fixtures';
+import { getButton } from '@/test/browser/linkSteps';
 import { addTrees, getVisibleText, openSampleProfile } from '@/test/browser/pathProfile';
 
 const MOVED_SITE = { 'Site B longitude': '-84.13' };
@@ -37,7 +39,7 @@ test('lower heights, an obstacle off the path and an invalid height', async ({ p
     'Site A ground elevation': '462',
     'Site B ground elevation': '395',
   });
-  await page.getByRole('button', { name: 'Profile', exact: true }).click();
+  await getButton(page, 'Profile').click();
   await getVisibleText(page, 'Clear').waitFor();
   await capture(page, 'profile-lower', WHOLE_SCREEN);
   await page.getByLabel('Antenna A height').fill('400');
@@ -67,9 +69,7 @@ test('loading', async ({ page }) => {
 });
 
 test('downloading, then unavailable', async ({ page }) => {
-  await page.route(MOVED_PROFILE_URL, (route) =>
-    route.fulfill({ status: 202, json: { retryAfterS: 1 } }),
-  );
+  await stubPendingResponse(page, MOVED_PROFILE_URL);
   await openSampleProfile(page, MOVED_SITE);
   await getVisibleText(page, 'Downloading terrain…').waitFor();
   await capture(page, 'profile-downloading');
