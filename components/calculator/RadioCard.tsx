@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { RadioMoreFields } from '@/components/availability/RadioMoreFields';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 
 import { PlanField } from './PlanField';
+import { RadioMoreFields } from './RadioMoreFields';
 
 export function RadioCard(): ReactElement {
   return (

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { SiteMoreFields } from '@/components/availability/SiteMoreFields';
 import { Card } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { InlineMessage } from '@/components/ui/InlineMessage';
@@ -12,6 +11,7 @@ import { GroundElevationField, GroundElevationStatus } from './GroundElevationFi
 import { LocationButton } from './LocationButton';
 import { PlanField } from './PlanField';
 import { SiteHeader } from './SiteHeader';
+import { SiteMoreFields } from './SiteMoreFields';
 
 function SeparationError(): ReactNode {
   const isTooClose = useDraft(({ plan }) => areSitesTooClose(plan));

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { ClimateFields } from '@/components/availability/ClimateFields';
+import { RadioChoiceRow } from '@/components/availability/RadioChoiceRow';
+import { TargetFields } from '@/components/availability/TargetFields';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { useDraft } from '@/context/draft';
 import { isInvalidEntry } from '@/lib/input/numberEntry';
 import type { DraftPlan } from '@/lib/link/draftPlan';
-
-import { ClimateFields } from './ClimateFields';
-import { RadioChoiceRow } from './RadioChoiceRow';
-import { TargetFields } from './TargetFields';
 
 function hasInvalidEntry({
   rxThresholdDbm,
