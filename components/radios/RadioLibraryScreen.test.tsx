@@ -107,7 +107,7 @@ test('an unreadable record is reported above the readable radios', async () => {
 
   await openLibrary(services);
 
-  expect(screen.getByText('Some radios couldn’t be read')).toBeVisible();
+  expect(screen.getByText('Some radios could not be read')).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Test radio' })).toBeVisible();
 });
 

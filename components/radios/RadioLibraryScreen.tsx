@@ -127,7 +127,7 @@ export function RadioLibraryScreen(): ReactElement {
           <Notice
             tone="warning"
             icon={TriangleAlert}
-            title="Some radios couldn’t be read"
+            title="Some radios could not be read"
             message="They are still on this device. Restart or update the app, or restore a backup."
           />
         )}
