@@ -8,6 +8,7 @@ import { getEntryValue } from '@/lib/input/numberEntry';
 import { PLAN_DEFAULTS } from '@/lib/link/defaults';
 import type { DraftPlan, DraftSite } from '@/lib/link/draftPlan';
 import { isManualElevationStale } from '@/lib/link/groundElevation';
+import { getPolarization } from '@/lib/link/polarization';
 import type { Polarization } from '@/lib/link/schema';
 import { getPath, type Path } from '@/lib/link/sites';
 import { computeWorstCaseCriterion } from '@/lib/propagation/clearance';
@@ -139,7 +140,7 @@ export function createPathAnalyzer(
     const path = getPath(plan);
     if (!path || !profile) return null;
     const geometry = buildGeometry(plan, path, profile, kFactor, getSurface);
-    const polarization = plan.polarization ?? PLAN_DEFAULTS.polarization;
+    const polarization = getPolarization(plan);
     const getAnalysis = getMemoizedAnalyzer(`${geometry.freqGHz} ${polarization}`);
     return getAnalysis(geometry, profile.sources, polarization);
   };
