@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 
+import { anchorManualClimate } from '@/lib/availability/climate';
 import { anchorManualElevation } from '@/lib/link/editPlan';
 import { addFetchedClimate, setAutomaticElevation } from '@/lib/link/fetchedValues';
 import { needsAutomaticElevation } from '@/lib/link/groundElevation';
@@ -49,6 +50,10 @@ function useAutomaticClimate(isPathSettled: boolean): void {
     if (!isMissing || path === null || climate === null) return;
     updatePlan((plan) => addFetchedClimate(plan, path, climate));
   }, [climate, isMissing, path, updatePlan]);
+
+  useEffect(() => {
+    if (isPathSettled) updatePlan(anchorManualClimate);
+  }, [isPathSettled, updatePlan]);
 }
 
 function TerrainRequests(): null {

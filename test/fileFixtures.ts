@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues';
 import times from 'lodash/times';
 
 import type { PickedFile } from '@/lib/device/files';
+import { computeMidpoint } from '@/lib/geo/geodesy';
 import type { ParseResult } from '@/lib/input/parseResult';
 import { analyzeLink } from '@/lib/link/analyzeLink';
 import type { LinkContent } from '@/lib/link/content';
@@ -98,6 +99,7 @@ export function createDetailedLink(changes: Partial<LinkContent> = {}): LinkCont
     clearanceMarginM: 0,
     clutterHeightM: 12,
     manualClimate: { rainRateMmH: 42, refractivityGradient: -310.5, terrainRoughnessM: 150 },
+    manualClimatePosition: computeMidpoint(siteA, siteB),
     obstacles: [
       {
         id: '6f1c2a34-5b7d-4e89-9a0b-1c2d3e4f5a6b',

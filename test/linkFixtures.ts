@@ -58,6 +58,7 @@ export function createCompleteLinkContent(): LinkContent {
     },
     climate: { rainRateMmH: 42.123456789, refractivityGradient: -300, terrainRoughnessM: 0 },
     manualClimate: { rainRateMmH: 60 },
+    manualClimatePosition: { lat: 0.16, lng: 0.05 },
   });
   return changeSite(content, 'A', {
     name: ' Hill ',

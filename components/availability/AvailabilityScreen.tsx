@@ -12,6 +12,7 @@ import { getDraftTitle } from '@/lib/draft/draft';
 import { AntennaComparisonCard } from './AntennaComparisonCard';
 import { CapacityCard } from './CapacityCard';
 import { InputsCard } from './InputsCard';
+import { StaleClimateNotice } from './StaleClimateNotice';
 import { SuggestionsCard } from './SuggestionsCard';
 import { SummaryCard } from './SummaryCard';
 
@@ -22,6 +23,7 @@ export function AvailabilityScreen(): ReactElement {
     <StackScreen title="Availability" subtitle={title}>
       {path ? (
         <ScreenScrollView>
+          <StaleClimateNotice />
           <SummaryCard />
           <SuggestionsCard />
           <CapacityCard />

@@ -17,9 +17,13 @@ import {
   CLIMATE_LABELS,
   type ClimateKey,
   getClimateValue,
+  isManualClimateStale,
+  resetManualClimate,
   setManualClimate,
 } from '@/lib/availability/climate';
 import { getNumberFormat } from '@/lib/input/numberFormats';
+
+import { StaleClimateNotice } from './StaleClimateNotice';
 
 function ClimateField({ climateKey }: { climateKey: ClimateKey }): ReactElement {
   const { updatePlan } = useDraftActions();
@@ -53,10 +57,12 @@ function ClimateStatus(): ReactElement {
   const { updatePlan } = useDraftActions();
   const { status, retry } = useClimateRequest();
   const isManual = useDraft(({ plan }) => plan.manualClimate !== undefined);
+  const isStale = useDraft(({ plan }) => isManualClimateStale(plan));
   const isMissing = useDraft(
     ({ plan }) => !plan.climate && CLIMATE_KEYS.some((key) => getClimateValue(plan, key) === null),
   );
 
+  if (isStale) return <StaleClimateNotice />;
   if (isMissing && status === 'unavailable') {
     return (
       <Notice
@@ -82,7 +88,7 @@ function ClimateStatus(): ReactElement {
       icon={Undo2}
       label="Use ITU map values"
       className="-my-2.5 self-start"
-      onPress={() => updatePlan((plan) => ({ ...plan, manualClimate: undefined }))}
+      onPress={() => updatePlan(resetManualClimate)}
     />
   );
 }

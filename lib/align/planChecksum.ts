@@ -5,7 +5,9 @@ import pick from 'lodash/pick';
 
 import { type DraftPlan, draftPlanSchema, type DraftSite } from '@/lib/link/draftPlan';
 
-const INPUT_KEYS = draftPlanSchema.omit({ climate: true }).keyof().options;
+const INPUT_KEYS = draftPlanSchema
+  .omit({ climate: true, manualClimatePosition: true })
+  .keyof().options;
 
 function getSiteInputs(site: DraftSite): Partial<DraftSite> {
   return {

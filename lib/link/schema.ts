@@ -111,6 +111,8 @@ export const linkPlanSchema = z
     climate: climateSchema.optional(),
     /** Typed values, each of which takes precedence over the same key of `climate`. */
     manualClimate: climateSchema.partial().optional(),
+    /** The path midpoint when `manualClimate` was typed. */
+    manualClimatePosition: coordinatesSchema.optional(),
   })
   .refine(hasMinimumLength, { path: ['siteB', 'lat'], error: SITES_TOO_CLOSE_MESSAGE });
 

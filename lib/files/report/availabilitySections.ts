@@ -7,6 +7,7 @@ import {
   CLIMATE_LABELS,
   type ClimateKey,
   getClimateValue,
+  isManualClimateStale,
 } from '@/lib/availability/climate';
 import {
   describeAvailability,
@@ -45,7 +46,8 @@ const TARGET_COLORS: Record<TargetStatus, StatusColor> = {
 const MAX_SINGLE_COLUMN_MODE_COUNT = 16;
 
 function renderClimateRow({ link, settings }: Report, key: ClimateKey): Markup {
-  const origin = link.manualClimate?.[key] === undefined ? '' : ', entered';
+  const manualOrigin = isManualClimateStale(link) ? ', entered for another path' : ', entered';
+  const origin = link.manualClimate?.[key] === undefined ? '' : manualOrigin;
   const { unit } = getNumberFormat(key, settings);
   return renderRow(CLIMATE_LABELS[key] + origin, formatFigure(getClimateValue(link, key), unit, 1));
 }

@@ -3,11 +3,16 @@ import isUndefined from 'lodash/isUndefined';
 import omitBy from 'lodash/omitBy';
 
 import type { Axis, Coordinates } from '@/lib/geo/coordinates';
-import { computeDistanceKm } from '@/lib/geo/geodesy';
+import { computeDistanceKm, computeMidpoint } from '@/lib/geo/geodesy';
 import { parsePosition } from '@/lib/geo/parseCoordinates';
 import { MAX_PROFILE_LENGTH_KM } from '@/lib/link/limits';
 import { type LinkPlan, linkPlanSchema, radioSchema, type Site } from '@/lib/link/schema';
-import { hasMinimumLength, type SiteId, SITES_TOO_CLOSE_MESSAGE } from '@/lib/link/sites';
+import {
+  hasMinimumLength,
+  type Path,
+  type SiteId,
+  SITES_TOO_CLOSE_MESSAGE,
+} from '@/lib/link/sites';
 
 import { getAssignmentLabel } from './fields';
 import {
@@ -77,7 +82,7 @@ function readLinkEnd(reader: RowReader, siteId: SiteId, freqGHz: number): Site |
   return { ...site, datasheetGain: { gainDbi, antennaDiameterM: site.antennaDiameterM, freqGHz } };
 }
 
-function readOptionalFields(reader: RowReader): Partial<LinkPlan> {
+function readOptionalFields(reader: RowReader, { siteA, siteB }: Path): Partial<LinkPlan> {
   const manualClimate = omitBy(
     {
       rainRateMmH: reader.readNumber('rainRateMmH'),
@@ -92,7 +97,10 @@ function readOptionalFields(reader: RowReader): Partial<LinkPlan> {
     targetAvailabilityPct: reader.readNumber('targetAvailabilityPct'),
     clearanceMarginM: reader.readNumber('clearanceMarginM'),
     clutterHeightM: reader.readNumber('clutterHeightM'),
-    manualClimate: isEmpty(manualClimate) ? undefined : manualClimate,
+    ...(!isEmpty(manualClimate) && {
+      manualClimate,
+      manualClimatePosition: computeMidpoint(siteA, siteB),
+    }),
     radio: reader.readField('radio', null, (cell) => parseJsonCell(cell.text, radioSchema)),
     obstacles: reader.readField('obstacles', null, (cell) =>
       parseJsonCell(cell.text, linkPlanSchema.shape.obstacles),
@@ -117,7 +125,7 @@ function readLink(reader: RowReader): SurveyLink | null {
     freqGHz,
     txPowerDbm: reader.readNumberOrDefault('txPowerDbm'),
     extraLossDb: reader.readNumberOrDefault('extraLossDb'),
-    ...readOptionalFields(reader),
+    ...readOptionalFields(reader, { siteA, siteB }),
     provenance: reader.provenance,
   };
 }

@@ -106,6 +106,7 @@ class LinkPlanSchema(CamelCaseSchema):
     radio = fields.Nested(RadioSchema)
     climate = fields.Nested(LinkClimateSchema)
     manual_climate = fields.Nested(ManualClimateSchema)
+    manual_climate_position = fields.Nested(CoordinatesSchema)
 
     @validates_schema
     def validate_path_length(self, plan: dict[str, Any], **_kwargs: Any) -> None:

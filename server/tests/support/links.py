@@ -69,5 +69,6 @@ def create_complete_link(**overrides: Any) -> dict[str, Any]:
         radio={"name": "18 GHz radio", "modes": [mode]},
         climate=climate,
         manualClimate=dict(climate),
+        manualClimatePosition={"lat": 47.2, "lng": 8.2},
         **overrides,
     )
