@@ -1,5 +1,6 @@
 import { skipToken, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
+import type { ApiProblem } from '@/lib/api/problem';
 import type { ClimateResponse, ElevationResponse } from '@/lib/api/types';
 import { reversePath, type SiteId } from '@/lib/link/sites';
 import { hasGaps, isTooLongForProfile, type Profile, reverseProfile } from '@/lib/terrain/profile';
@@ -27,6 +28,8 @@ interface RequestState<T, Status = RequestStatus> {
   status: Status;
   /** Always belongs to the draft's current coordinates. */
   data: T | null;
+  /** Why the last attempt returned no data. */
+  problem: ApiProblem | null;
   retry: () => void;
 }
 
@@ -53,14 +56,16 @@ function useTerrainRequest<T>(
     ...(query ?? IDLE_QUERY),
   });
 
+  const problem = getTerrainProblem(failureReason);
+
   function getStatus(): RequestStatus {
     if (query === null) return 'idle';
     if (data !== null) return 'ready';
     if (isError) return 'unavailable';
-    return getTerrainProblem(failureReason)?.kind === 'pending' ? 'downloading' : 'loading';
+    return problem?.kind === 'pending' ? 'downloading' : 'loading';
   }
 
-  return { status: getStatus(), data, retry: () => refetchIncompleteQueries(queryClient) };
+  return { status: getStatus(), data, problem, retry: () => refetchIncompleteQueries(queryClient) };
 }
 
 export function useElevationRequest(

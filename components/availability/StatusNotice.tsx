@@ -11,12 +11,13 @@ import { Notice } from '@/components/ui/Notice';
 import { useDraft } from '@/context/draft';
 import { useClimateRequest, useProfileRequest } from '@/context/draftTerrain';
 import type { AvailabilityStatus } from '@/lib/availability/analyzeAvailability';
+import { describeTerrainProblem } from '@/lib/terrain/describeTerrainProblem';
 
 import { useShowInputSheet } from './useShowInputSheet';
 
 function ClimateNotice(): ReactElement {
   const showInputSheet = useShowInputSheet();
-  const { status, retry } = useClimateRequest();
+  const { status, problem, retry } = useClimateRequest();
   const isFetched = useDraft(({ plan }) => plan.climate !== undefined);
   const action = { label: 'Enter the climate', onPress: () => showInputSheet('climate') };
 
@@ -39,7 +40,7 @@ function ClimateNotice(): ReactElement {
         tone="warning"
         icon={CloudOff}
         title="Climate unavailable"
-        message="Check your connection, or type the figures."
+        message={describeTerrainProblem(problem)}
         action={{ label: 'Try again', onPress: retry }}
       />
       <Button variant="secondary" {...action} />

@@ -9,9 +9,11 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { type ProfileStatus, useProfileRequest } from '@/context/draftTerrain';
 import { useSettings } from '@/context/settings';
+import type { ApiProblem } from '@/lib/api/problem';
 import { formatDistance } from '@/lib/format/figures';
 import { MAX_PROFILE_LENGTH_KM } from '@/lib/link/limits';
 import type { DisplaySettings } from '@/lib/settings/settings';
+import { describeTerrainProblem } from '@/lib/terrain/describeTerrainProblem';
 
 interface PlaceholderContent {
   symbol: ReactElement;
@@ -19,7 +21,11 @@ interface PlaceholderContent {
   message?: string;
 }
 
-function getContent(status: ProfileStatus, settings: DisplaySettings): PlaceholderContent {
+function getContent(
+  status: ProfileStatus,
+  problem: ApiProblem | null,
+  settings: DisplaySettings,
+): PlaceholderContent {
   switch (status) {
     case 'downloading':
       return {
@@ -31,7 +37,7 @@ function getContent(status: ProfileStatus, settings: DisplaySettings): Placehold
       return {
         symbol: <Icon icon={CloudOff} color="muted" />,
         title: 'Terrain unavailable',
-        message: 'The path is not checked. Check your connection.',
+        message: `The path is not checked. ${describeTerrainProblem(problem)}`,
       };
     case 'tooLong':
       return {
@@ -46,8 +52,8 @@ function getContent(status: ProfileStatus, settings: DisplaySettings): Placehold
 
 /** Takes the place of a chart of the same `height` while the open link has no profile. */
 export function ProfilePlaceholder({ height }: { height: number }): ReactElement {
-  const { status, retry } = useProfileRequest();
-  const { symbol, title, message } = getContent(status, useSettings());
+  const { status, problem, retry } = useProfileRequest();
+  const { symbol, title, message } = getContent(status, problem, useSettings());
   return (
     <View
       aria-live="polite"
