@@ -6,6 +6,7 @@ import type { ParseResult } from '@/lib/input/parseResult';
 
 import { DAMAGED_FILE_MESSAGE } from '../archive';
 import { LIMIT_MESSAGES, MAX_ROW_COUNT } from '../limits';
+import { splitWorkbook, type WorkbookDocuments } from './splitWorkbook';
 import { createRow, createTable, SAMPLE_ROW_COUNT, type Table, type TableRow } from './table';
 
 const DIMENSION_PATTERN = /<dimension ref="(?:\w+:)?([A-Z]+)(\d+)"/;
@@ -13,6 +14,11 @@ const DIMENSION_SEARCH_LENGTH = 2048;
 /** Excel shows this many significant digits. The rest is binary error, as in 0.6000000000000001. */
 const EXCEL_DIGIT_COUNT = 15;
 const ERROR_CELL_PATTERN = /(<c [^<>]*) t="e"/g;
+
+interface Worksheet {
+  name: string;
+  rows: TableRow[];
+}
 
 /**
  * Checks the range that a sheet declares, before the slow parse. The reader also fills that whole
@@ -33,19 +39,29 @@ function formatCell(value: unknown): string {
 }
 
 /** The reader returns "#REF!" as an empty cell, which would take a default. As text it is rejected. */
-function convertErrorCellsToText(entry: Uint8Array): Uint8Array {
-  const xml = strFromU8(entry);
-  return xml.includes(' t="e"') ? strToU8(xml.replace(ERROR_CELL_PATTERN, '$1 t="str"')) : entry;
+function convertErrorCellsToText(xml: string): string {
+  return xml.includes(' t="e"') ? xml.replace(ERROR_CELL_PATTERN, '$1 t="str"') : xml;
 }
 
-async function readWorksheets(entries: Unzipped): Promise<{ name: string; rows: TableRow[] }[]> {
-  // The reader inflates large entries in a Worker, which Hermes lacks, so it gets them stored.
-  const archive = zipSync(mapValues(entries, convertErrorCellsToText), { level: 0 });
-  const sheets = await readXlsxFile(archive);
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data.flatMap((values, index) => createRow(index + 1, values.map(formatCell)) ?? []),
-  }));
+/** The reader inflates large entries in a Worker, which Hermes lacks, so it gets them stored. */
+function createStoredArchive(documents: WorkbookDocuments): Uint8Array {
+  const entries = mapValues(documents, (xml) => strToU8(xml));
+  return zipSync(entries, { level: 0 });
+}
+
+async function readWorksheets(entries: Unzipped): Promise<Worksheet[]> {
+  const documents = mapValues(entries, (entry) => convertErrorCellsToText(strFromU8(entry)));
+  const sheets: Worksheet[] = [];
+  for (const workbook of splitWorkbook(documents)) {
+    const batches = await readXlsxFile(createStoredArchive(workbook));
+    batches.forEach(({ sheet, data }, sheetIndex) => {
+      const rows = data.flatMap(
+        (values, index) => createRow(index + 1, values.map(formatCell)) ?? [],
+      );
+      sheets[sheetIndex] = { name: sheet, rows: sheets[sheetIndex]?.rows.concat(rows) ?? rows };
+    });
+  }
+  return sheets;
 }
 
 /** Reads the unpacked entries of an XLSX file into one table for each sheet that has data. */
