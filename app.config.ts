@@ -35,6 +35,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    // The compass heading is that of the top edge in portrait, so a rotated screen would show it
+    // 90° or 180° off. An iPad applies an orientation lock only to a full-screen app.
+    requireFullScreen: true,
+    infoPlist: { 'UISupportedInterfaceOrientations~ipad': ['UIInterfaceOrientationPortrait'] },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -46,6 +50,7 @@ const config: ExpoConfig = {
     },
     // Declared by Expo's template and modules for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -53,7 +58,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // The sitemap is a debugging screen, which `clearhop://_sitemap` would open in a release.
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {
