@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 
+import { useDraftReportMenuItem } from '@/components/files/useExportMenuItems';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -46,6 +47,10 @@ function listSiteOptions(plan: DraftPlan): { value: SiteId; label: string }[] {
       label: name.length > MAX_SEGMENT_NAME_LENGTH ? `At ${value}: ${name}` : `At ${name}`,
     };
   });
+}
+
+function ReportButton(): ReactElement {
+  return <Button variant="secondary" {...useDraftReportMenuItem()} />;
 }
 
 function AlignContent({ path }: { path: Path }): ReactElement {
@@ -95,6 +100,7 @@ function AlignContent({ path }: { path: Path }): ReactElement {
         <ReferencesCard alignment={alignment} />
         <MeasurementsCard siteId={getOtherSiteId(siteId)} />
         <SendToCrewButton alignment={alignment} />
+        <ReportButton />
       </ScreenScrollView>
     </>
   );

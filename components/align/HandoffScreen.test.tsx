@@ -139,7 +139,7 @@ test('a truncated URL is reported, and pasting the whole message recovers', asyn
   expect(screen.getByText('This link is damaged')).toBeOnTheScreen();
 
   services.clipboard.readText.mockResolvedValue(`At Tower\n${encodeHandoffUrl(handoff)}`);
-  await pressControl('button', 'Paste a link from a crew');
+  await pressControl('button', 'Paste a plan from a crew');
 
   expect(screen.getByLabelText(SENDER_LEVEL)).toBeOnTheScreen();
 });
@@ -148,7 +148,7 @@ test('pasting text without a URL from the Calculator’s menu says what to copy'
   await renderApp();
 
   await pressControl('button', 'Link actions');
-  await pressControl('menuitem', 'Paste a link from a crew');
+  await pressControl('menuitem', 'Paste a plan from a crew');
 
   expect(screen.getByText('No Clearhop link to paste')).toBeOnTheScreen();
 });

@@ -57,7 +57,7 @@ function LandmarkRow({ alignment, hasMap }: ReferenceProps & { hasMap: boolean }
 function SunRow({ alignment }: ReferenceProps): ReactElement {
   const { status, azimuthDeg, elevationDeg } = useSunPosition(alignment.position);
   if (status !== 'usable') {
-    const detail = `Usable from 0° to ${MAX_SUN_ELEVATION_DEG}° high`;
+    const detail = `It gives a bearing when 0° to ${MAX_SUN_ELEVATION_DEG}° high`;
     return <Row icon={Sun} label={UNUSABLE_SUN_LABELS[status]} detail={detail} />;
   }
 

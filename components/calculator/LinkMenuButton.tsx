@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import type { ReactElement } from 'react';
 
 import { usePasteHandoff } from '@/components/align/usePasteHandoff';
@@ -25,6 +27,11 @@ export function LinkMenuButton(): ReactElement {
       items: [
         { label: 'New link', icon: Plus, onPress: () => void openDraft(EMPTY_DRAFT) },
         { label: 'Swap sites', icon: ArrowLeftRight, onPress: swapSites },
+        {
+          label: 'Compare antennas',
+          icon: SatelliteDish,
+          onPress: () => router.navigate('/availability'),
+        },
         pasteItem,
         ...exportItems,
       ],

@@ -171,3 +171,28 @@ test('unsaved changes to a saved link survive a restart and can then be saved', 
   await saveDraftAs('Depot', 'Overwrite');
   expect(await readStoredLinks(services)).toMatchObject([{ name: 'Depot', freqGHz: 38 }]);
 });
+
+test('opening the sheet removes a toast that would cover its buttons', async () => {
+  await renderFilledForm();
+  await saveDraftAs('Depot');
+
+  await pressControl('button', 'Save');
+
+  expect(screen.queryByText('Saved “Depot”', { includeHiddenElements: true })).toBeNull();
+});
+
+test('overwriting a link after a move of a site says where its readings are', async () => {
+  await renderApp({
+    services: seedLinks([addMeasurement(createLinkContent(), 'A', createMeasurement())]),
+  });
+  await openLink('Hill–Tower');
+  await fillFields({ 'Site B latitude': '0.05' });
+
+  await pressControl('button', 'Save');
+  expect(screen.getByText(/the previous path is kept as a separate link/)).toBeOnTheScreen();
+  await pressControl('button', 'Overwrite');
+
+  expect(
+    await screen.findByText(/Its readings are in “Hill–Tower \(previous path\)”/),
+  ).toBeOnTheScreen();
+});

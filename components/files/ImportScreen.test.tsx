@@ -22,7 +22,7 @@ describe('a sheet of links', () => {
     const { services } = await renderImportPreview(SURVEY_SHEET);
 
     expect(
-      screen.getByRole('checkbox', { name: /^Trunk, 12.19 km · 18.7 GHz, Antennas 30.48 m/ }),
+      screen.getByRole('checkbox', { name: /^Trunk, 12.19 km · 18.7 GHz, Heights 30.48 m/ }),
     ).toBeChecked();
     expect(screen.getByText(/transmit power 20\sdBm/)).toBeOnTheScreen();
     expect(
@@ -134,7 +134,7 @@ describe('column mapping', () => {
     await pressControl('button', 'Apply');
     await pressControl('radio', 'Links');
 
-    expect(screen.getByText('Antennas 30.48 m and 30.48 m')).toBeOnTheScreen();
+    expect(screen.getByText('Heights 30.48 m and 30.48 m')).toBeOnTheScreen();
     expect(screen.queryByText('Metres assumed')).not.toBeOnTheScreen();
   });
 

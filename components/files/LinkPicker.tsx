@@ -34,7 +34,7 @@ interface LinkPickerProps extends PropsWithChildren {
 function describeLink({ siteA, siteB, freqGHz }: SurveyLink, settings: DisplaySettings): string[] {
   const distance = formatDistance(computeDistanceKm(siteA, siteB), settings);
   const heights = [siteA, siteB].map((site) => formatCompactHeight(site.antennaHeightM, settings));
-  return [`${distance} · ${formatFrequency(freqGHz)}`, `Antennas ${heights.join(' and ')}`];
+  return [`${distance} · ${formatFrequency(freqGHz)}`, `Heights ${heights.join(' and ')}`];
 }
 
 function LimitNotice({ maxImportCount }: { maxImportCount: number }): ReactElement {

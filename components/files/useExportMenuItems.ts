@@ -10,37 +10,47 @@ import type { LinkContent } from '@/lib/link/content';
 
 import { useFileExporter } from './useFileExporter';
 
-/** `getLink` is called on a press. It returns null to cancel the export. */
-function useExportMenuItems(getLink: () => LinkContent | null): MenuItem[] {
-  const { exportReport, exportKml, exportCsv } = useFileExporter();
-  const createHandler = (exportLink: (link: LinkContent) => void) => (): void => {
+/** Called on a press. Returns null to cancel the export. */
+type GetLink = () => LinkContent | null;
+
+function createPressHandler(getLink: GetLink, exportLink: (link: LinkContent) => void): () => void {
+  return () => {
     const link = getLink();
     if (link) exportLink(link);
   };
+}
+
+function useReportMenuItem(getLink: GetLink): MenuItem {
+  const { exportReport } = useFileExporter();
+  return {
+    label: 'Export PDF report',
+    icon: FileText,
+    onPress: createPressHandler(getLink, exportReport),
+  };
+}
+
+function useExportMenuItems(getLink: GetLink): MenuItem[] {
+  const { exportKml, exportCsv } = useFileExporter();
   return [
-    { label: 'Export PDF report', icon: FileText, onPress: createHandler(exportReport) },
+    useReportMenuItem(getLink),
     {
       label: 'Export KML for Google Earth',
       icon: Earth,
-      onPress: createHandler((link) => exportKml(link.name, [link])),
+      onPress: createPressHandler(getLink, (link) => exportKml(link.name, [link])),
     },
     {
       label: 'Export CSV',
       icon: FileSpreadsheet,
-      onPress: createHandler((link) => exportCsv(link.name, [link])),
+      onPress: createPressHandler(getLink, (link) => exportCsv(link.name, [link])),
     },
   ];
 }
 
-export function useLinkExportMenuItems(link: LinkContent): MenuItem[] {
-  return useExportMenuItems(() => link);
-}
-
-/** Exports the link that is open in the Calculator, with its unsaved edits. */
-export function useDraftExportMenuItems(): MenuItem[] {
+/** Reads the link that is open in the Calculator, with its unsaved edits. */
+function useGetDraftLink(): GetLink {
   const { getDraft } = useDraftActions();
   const showToast = useShowToast();
-  return useExportMenuItems(() => {
+  return () => {
     const content = createContentFromDraft(getDraft());
     if (content) return content;
     showToast({
@@ -48,5 +58,17 @@ export function useDraftExportMenuItems(): MenuItem[] {
       message: 'Fill in both sites and correct any marked field before you export.',
     });
     return null;
-  });
+  };
+}
+
+export function useLinkExportMenuItems(link: LinkContent): MenuItem[] {
+  return useExportMenuItems(() => link);
+}
+
+export function useDraftExportMenuItems(): MenuItem[] {
+  return useExportMenuItems(useGetDraftLink());
+}
+
+export function useDraftReportMenuItem(): MenuItem {
+  return useReportMenuItem(useGetDraftLink());
 }

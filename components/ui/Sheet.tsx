@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text';
 import { MOTION_DURATION_MS } from './theme';
+import { useHideToast } from './useShowToast';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -39,6 +40,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     .runOnJS(true)
     .onStart(() => onClose());
   useHardwareBackPress(onClose);
+  // An earlier toast would cover the sheet's buttons.
+  const hideToast = useHideToast();
+  useEffect(() => hideToast(), [hideToast]);
 
   return (
     <View className="flex-1" style={{ paddingTop: top + 24 }} onAccessibilityEscape={onClose}>

@@ -85,3 +85,7 @@ export function useShowToast(): (toast: Toast) => void {
     [show, closeAll],
   );
 }
+
+export function useHideToast(): () => void {
+  return useToast().closeAll;
+}

@@ -16,7 +16,7 @@ import type { Handoff } from './handoff';
 import { encodeHandoffUrl } from './handoffUrl';
 import { describeLandmark } from './landmark';
 
-export const PASTE_ACTION_LABEL = 'Paste a link from a crew';
+export const PASTE_ACTION_LABEL = 'Paste a plan from a crew';
 
 /** The receiver's figures as plain text that is usable without the app, followed by the URL. */
 export function writeHandoffMessage(

@@ -44,5 +44,5 @@ export async function pasteHandoff(page: Page, text: string) {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
   await getButton(page, 'Link actions').click();
-  await page.getByRole('menuitem', { name: 'Paste a link from a crew' }).click();
+  await page.getByRole('menuitem', { name: 'Paste a plan from a crew' }).click();
 }

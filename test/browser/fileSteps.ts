@@ -11,9 +11,13 @@ export async function pickFile(page: Page, name: string, content: string | Uint8
   ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
-/** Picks an item of the open menu, and returns the text of the file that it shares. */
-export async function exportFile(page: Page, menuItemName: string) {
+/** Presses a menu item or a button, and returns the text of the file that it shares. */
+export async function exportFile(
+  page: Page,
+  name: string,
+  role: 'menuitem' | 'button' = 'menuitem',
+) {
   const download = page.waitForEvent('download');
-  await page.getByRole('menuitem', { name: menuItemName }).click();
+  await page.getByRole(role, { name }).click();
   return readFile(await (await download).path(), 'utf8');
 }

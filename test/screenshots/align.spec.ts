@@ -133,7 +133,7 @@ test('nothing to align, nothing to paste, and a damaged link', async ({ page }) 
   await page.goto('/align');
   await page.getByText('Nothing to align yet').waitFor();
   await capture(page, 'align-empty');
-  await getButton(page, 'Paste a link from a crew').click();
+  await getButton(page, 'Paste a plan from a crew').click();
   await capture(page, 'align-handoff-missing');
   await page.goto(getHandoffRoute(createTestHandoff()).slice(0, -20));
   await page.getByText('This link is damaged').waitFor();

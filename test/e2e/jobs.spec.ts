@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+
+import { recordMeasurement } from '@/test/browser/alignSteps';
+import { fillFields, getField, openSampleLink } from '@/test/browser/calculator';
+import { exportFile, pickFile } from '@/test/browser/fileSteps';
+import { expect, test } from '@/test/browser/fixtures';
+import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/linkSteps';
+import { SURVEY_SHEET } from '@/test/fileFixtures';
+
+async function importSurveySheet(page: Page) {
+  await page.goto('/links');
+  await getButton(page, 'Import from a file').click();
+  await pickFile(page, 'Survey.csv', SURVEY_SHEET);
+  await getButton(page, 'Import 2 links').click();
+}
+
+test('a clear link of a survey sheet is saved with larger antennas', async ({ page }) => {
+  await importSurveySheet(page);
+  await page.getByRole('radio', { name: 'Clear, 1' }).click();
+  await getLinkRow(page, 'Trunk').click();
+
+  await getButton(page, 'Link actions').click();
+  await page.getByRole('menuitem', { name: 'Compare antennas' }).click();
+  await fillFields(page, { 'Receiver threshold': '-70' });
+  await page.getByRole('radio', { name: /^1.2 m antennas/ }).click();
+  await getButton(page, 'Back').click();
+  await saveDraftAs(page, 'Trunk', 'Overwrite');
+
+  await expect(page.getByText('Saved “Trunk”')).toBeVisible();
+  await expect(getField(page, 'Site B antenna diameter')).toHaveValue('1.2');
+});
+
+test('a blocked link of a survey sheet is listed as clear after a suggested height', async ({
+  page,
+}) => {
+  await importSurveySheet(page);
+  await expect(page.getByRole('radio', { name: 'Blocked, 1' })).toBeVisible();
+  await getLinkRow(page, 'Ridge – Yard').click();
+
+  await page.getByText('Profile', { exact: true }).click();
+  await getButton(page, /^Raise A/).click();
+  await getButton(page, 'Back').click();
+  await saveDraftAs(page, 'Ridge – Yard', 'Overwrite');
+
+  await page.getByRole('tab', { name: 'Links' }).click();
+  await expect(page.getByRole('radio', { name: 'Clear, 2' })).toBeVisible();
+});
+
+test('offline, Align exports a report with the reading just recorded', async ({
+  page,
+  context,
+}) => {
+  await openSampleLink(page);
+  await context.setOffline(true);
+  await getButton(page, 'Align on site').click();
+
+  await recordMeasurement(page, '-45', 'Bolts torqued');
+
+  expect(await exportFile(page, 'Export PDF report', 'button')).toContain('Bolts torqued');
+});
+
+test('the report of a second hop has no reading of the first', async ({ page }) => {
+  await openSampleLink(page);
+  await getButton(page, 'Align on site').click();
+  await recordMeasurement(page, '-45', 'Bolts torqued');
+  await getButton(page, 'Back').click();
+
+  await fillFields(page, { 'Site B latitude': '36.19833', 'Site B longitude': '-84.23056' });
+  await saveDraftAs(page, 'Second hop');
+  await getButton(page, 'Link actions').click();
+
+  const report = await exportFile(page, 'Export PDF report');
+  expect(report).toContain('Second hop');
+  expect(report).not.toContain('Bolts torqued');
+});
