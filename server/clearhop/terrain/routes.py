@@ -7,6 +7,7 @@ from flask_smorest import Blueprint
 
 from clearhop.schemas import ErrorSchema
 from clearhop.terrain.errors import DownloadPendingError
+from clearhop.terrain.profile_json import serialize_points
 from clearhop.terrain.schemas import (
     ElevationSchema,
     PointQuerySchema,
@@ -69,11 +70,5 @@ def get_profile(
 ) -> Response:
     """Get the ground elevations along the great circle from A to B, at most 300 km apart."""
     profile = get_terrain_service().compute_profile(a_lat, a_lng, b_lat, b_lng, point_count)
-    # The points bypass marshmallow, which would dominate the latency. orjson writes NaN as null.
-    points = [
-        {"distKm": distance_km, "elevationM": elevation_m}
-        for distance_km, elevation_m in zip(
-            profile.distances_km.tolist(), profile.elevations_m.tolist(), strict=True
-        )
-    ]
+    points = serialize_points(profile.distances_km, profile.elevations_m)
     return jsonify(points=points, sources=sources_schema.dump(profile.sources))
