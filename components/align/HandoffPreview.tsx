@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useOpenDraft } from '@/components/calculator/useOpenDraft';
+import { useOpenDraft } from '@/components/draft/useOpenDraft';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { InlineMessage } from '@/components/ui/InlineMessage';

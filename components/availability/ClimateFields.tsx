@@ -4,7 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { PlanField } from '@/components/calculator/PlanField';
+import { PlanField } from '@/components/draft/PlanField';
 import { Button } from '@/components/ui/Button';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { InlineMessage } from '@/components/ui/InlineMessage';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PlanField } from '@/components/calculator/PlanField';
+import { PlanField } from '@/components/draft/PlanField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { PlanField } from '@/components/draft/PlanField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { useDraftActions } from '@/context/draft';
 import { useSettings } from '@/context/settings';
 import type { Axis } from '@/lib/geo/coordinates';
 import { setCoordinates, splitCoordinatePair } from '@/lib/link/editPlan';
 import type { SiteId } from '@/lib/link/sites';
-
-import { PlanField } from './PlanField';
 
 const AXIS_LABELS: Record<Axis, string> = { lat: 'Latitude', lng: 'Longitude' };
 

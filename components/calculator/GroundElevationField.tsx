@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 
+import { PlanField } from '@/components/draft/PlanField';
 import { Button } from '@/components/ui/Button';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
@@ -13,8 +14,6 @@ import { useSettings } from '@/context/settings';
 import { resetToAutomaticElevation, setManualElevation } from '@/lib/link/editPlan';
 import { isManualElevationStale, needsAutomaticElevation } from '@/lib/link/groundElevation';
 import type { SiteId } from '@/lib/link/sites';
-
-import { PlanField } from './PlanField';
 
 export function GroundElevationField({ siteId }: { siteId: SiteId }): ReactElement {
   const { heightUnit } = useSettings();

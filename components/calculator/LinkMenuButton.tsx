@@ -6,13 +6,12 @@ import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import type { ReactElement } from 'react';
 
 import { usePasteHandoff } from '@/components/align/usePasteHandoff';
+import { useOpenDraft } from '@/components/draft/useOpenDraft';
 import { useDraftExportMenuItems } from '@/components/files/useExportMenuItems';
 import { IconButton } from '@/components/ui/IconButton';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { useDraftActions } from '@/context/draft';
 import { EMPTY_DRAFT, getDraftTitle } from '@/lib/draft/draft';
-
-import { useOpenDraft } from './useOpenDraft';
 
 export function LinkMenuButton(): ReactElement {
   const { getDraft, swapSites } = useDraftActions();

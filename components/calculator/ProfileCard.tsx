@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useOpenDraft } from '@/components/draft/useOpenDraft';
 import { ClearanceBadge } from '@/components/profile/ClearanceBadge';
 import { ProfileChart } from '@/components/profile/ProfileChart';
 import { Button } from '@/components/ui/Button';
@@ -20,7 +21,6 @@ import { listKeyFigures } from './keyFigures';
 import { LevelCaveats } from './LevelCaveats';
 import { PathRemarks } from './PathRemarks';
 import { ProfilePlaceholder } from './ProfilePlaceholder';
-import { useOpenDraft } from './useOpenDraft';
 
 const HEADER_HEIGHT_PT = 48;
 const CHART_HEIGHT_PT = 132;

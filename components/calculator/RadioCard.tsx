@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { PlanField } from '@/components/draft/PlanField';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 
-import { PlanField } from './PlanField';
 import { RadioMoreFields } from './RadioMoreFields';
 
 export function RadioCard(): ReactElement {

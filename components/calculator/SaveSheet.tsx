@@ -1,8 +1,7 @@
 import { useForm, useSelector } from '@tanstack/react-form';
 import { type ReactElement, useState } from 'react';
 
-import { NameInUseNotice } from '@/components/links/NameInUseNotice';
-import { useSaveDraft } from '@/components/links/useSaveDraft';
+import { useSaveDraft } from '@/components/draft/useSaveDraft';
 import { Button } from '@/components/ui/Button';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { NameField } from '@/components/ui/NameField';
@@ -13,6 +12,8 @@ import { useAccount } from '@/context/session';
 import { type LinkPlan, nameSchema } from '@/lib/link/schema';
 import { findOverwriteTarget, suggestName } from '@/lib/links/saveDraft';
 import type { WriteError } from '@/lib/storage/writeResult';
+
+import { NameInUseNotice } from './NameInUseNotice';
 
 interface SaveSheetProps {
   plan: LinkPlan;

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { PlanField } from '@/components/draft/PlanField';
 import { Card } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { InlineMessage } from '@/components/ui/InlineMessage';
@@ -9,7 +10,6 @@ import { areSitesTooClose, type SiteId, SITES_TOO_CLOSE_MESSAGE } from '@/lib/li
 import { CoordinateFields } from './CoordinateFields';
 import { GroundElevationField, GroundElevationStatus } from './GroundElevationField';
 import { LocationButton } from './LocationButton';
-import { PlanField } from './PlanField';
 import { SiteHeader } from './SiteHeader';
 import { SiteMoreFields } from './SiteMoreFields';
 

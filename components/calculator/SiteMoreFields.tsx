@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
+import { PlanField } from '@/components/draft/PlanField';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useDraft, useDraftActions } from '@/context/draft';
@@ -15,8 +16,6 @@ import {
 } from '@/lib/link/antennaGain';
 import type { DraftPlan, DraftSite } from '@/lib/link/draftPlan';
 import type { SiteId } from '@/lib/link/sites';
-
-import { PlanField } from './PlanField';
 
 function summarizeGain(plan: DraftPlan, siteId: SiteId): string {
   const site = plan[`site${siteId}`];

@@ -3,13 +3,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { useOpenInCalculator } from '@/components/draft/useOpenInCalculator';
 import { useLinksFileMenuItems } from '@/components/files/useLinksFileMenuItems';
 import { IconButton } from '@/components/ui/IconButton';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { EMPTY_DRAFT } from '@/lib/draft/draft';
 import type { SortOrder } from '@/lib/links/linkList';
-
-import { useOpenInCalculator } from './useOpenInCalculator';
 
 const FILE_MENU_TITLE = 'Import and export';
 

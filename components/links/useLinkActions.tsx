@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
+import { useOpenInCalculator } from '@/components/draft/useOpenInCalculator';
 import { useLinkExportMenuItems } from '@/components/files/useExportMenuItems';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useShowMenu } from '@/components/ui/useShowMenu';
@@ -16,7 +17,6 @@ import { createUniquelyNamedLink } from '@/lib/links/saveDraft';
 import type { WriteResult } from '@/lib/storage/writeResult';
 
 import { RenameSheet } from './RenameSheet';
-import { useOpenInCalculator } from './useOpenInCalculator';
 
 interface LinkActions {
   openLink: () => void;

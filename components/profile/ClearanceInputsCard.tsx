@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PlanField } from '@/components/calculator/PlanField';
+import { PlanField } from '@/components/draft/PlanField';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Text } from '@/components/ui/Text';

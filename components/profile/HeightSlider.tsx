@@ -4,7 +4,7 @@ import round from 'lodash/round';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PlanField } from '@/components/calculator/PlanField';
+import { PlanField } from '@/components/draft/PlanField';
 import { SiteBadge } from '@/components/ui/SiteBadge';
 import { MAX_FONT_SCALE } from '@/components/ui/theme';
 import { useDraft, useDraftActions } from '@/context/draft';

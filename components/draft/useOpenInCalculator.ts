@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
-import { useOpenDraft } from '@/components/calculator/useOpenDraft';
 import type { Draft } from '@/lib/draft/draft';
+
+import { useOpenDraft } from './useOpenDraft';
 
 /** Returns a function that opens a draft and, unless the user declines, shows the Calculator. */
 export function useOpenInCalculator(): (draft: Draft) => void {
