@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useOpenDraft } from '@/components/draft/useOpenDraft';
 import { ClearanceBadge } from '@/components/profile/ClearanceBadge';
 import { ProfileChart } from '@/components/profile/ProfileChart';
+import { ProfilePlaceholder } from '@/components/profile/ProfilePlaceholder';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { InlineMessage } from '@/components/ui/InlineMessage';
@@ -20,7 +21,6 @@ import { getClearanceStatus, type PathAnalysis } from '@/lib/path/pathAnalysis';
 import { listKeyFigures } from './keyFigures';
 import { LevelCaveats } from './LevelCaveats';
 import { PathRemarks } from './PathRemarks';
-import { ProfilePlaceholder } from './ProfilePlaceholder';
 
 const HEADER_HEIGHT_PT = 48;
 const CHART_HEIGHT_PT = 132;

@@ -3,9 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { ProfilePlaceholder } from '@/components/calculator/ProfilePlaceholder';
 import { ClearanceBadge } from '@/components/profile/ClearanceBadge';
 import { ProfileChart } from '@/components/profile/ProfileChart';
+import { ProfilePlaceholder } from '@/components/profile/ProfilePlaceholder';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';

@@ -2,7 +2,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { ProfilePlaceholder } from '@/components/calculator/ProfilePlaceholder';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { InlineMessage } from '@/components/ui/InlineMessage';
@@ -20,6 +19,7 @@ import { ChartFrame } from './ChartFrame';
 import { ChartLegend } from './ChartLegend';
 import { ClearanceBadge } from './ClearanceBadge';
 import { InteractiveChart } from './InteractiveChart';
+import { ProfilePlaceholder } from './ProfilePlaceholder';
 import { ReadoutFigures } from './ReadoutFigures';
 
 /** The sentence has a reserved height, so that the sliders below it stay still under a finger. */
