@@ -7,15 +7,19 @@ import { expect, test } from '@/test/browser/fixtures';
 import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/linkSteps';
 import { SURVEY_SHEET } from '@/test/fileFixtures';
 
-async function importSurveySheet(page: Page) {
+/** The sites of the sample link, with antennas too low for the ridge at 3.4 km. */
+const BLOCKED_LINK_SHEET = `Link,Lat A,Long A,Height A,Lat B,Long B,Height B
+Low masts,36.26667,-84.16667,3,36.37167,-84.1275,3`;
+
+async function importSurveySheet(page: Page, csv: string) {
   await page.goto('/links');
   await getButton(page, 'Import from a file').click();
-  await pickFile(page, 'Survey.csv', SURVEY_SHEET);
-  await getButton(page, 'Import 2 links').click();
+  await pickFile(page, 'Survey.csv', csv);
+  await getButton(page, /^Import \d/).click();
 }
 
 test('a clear link of a survey sheet is saved with larger antennas', async ({ page }) => {
-  await importSurveySheet(page);
+  await importSurveySheet(page, SURVEY_SHEET);
   await page.getByRole('radio', { name: 'Clear, 1' }).click();
   await getLinkRow(page, 'Trunk').click();
 
@@ -33,17 +37,17 @@ test('a clear link of a survey sheet is saved with larger antennas', async ({ pa
 test('a blocked link of a survey sheet is listed as clear after a suggested height', async ({
   page,
 }) => {
-  await importSurveySheet(page);
-  await expect(page.getByRole('radio', { name: 'Blocked, 1' })).toBeVisible();
-  await getLinkRow(page, 'Ridge – Yard').click();
+  await importSurveySheet(page, BLOCKED_LINK_SHEET);
+  await expect(getLinkRow(page, 'Low masts')).toContainText('Blocked');
+  await getLinkRow(page, 'Low masts').click();
 
   await page.getByText('Profile', { exact: true }).click();
   await getButton(page, /^Raise A/).click();
   await getButton(page, 'Back').click();
-  await saveDraftAs(page, 'Ridge – Yard', 'Overwrite');
+  await saveDraftAs(page, 'Low masts', 'Overwrite');
 
   await page.getByRole('tab', { name: 'Links' }).click();
-  await expect(page.getByRole('radio', { name: 'Clear, 2' })).toBeVisible();
+  await expect(getLinkRow(page, 'Low masts')).toContainText('Clear');
 });
 
 test('offline, Align exports a report with the reading just recorded', async ({
