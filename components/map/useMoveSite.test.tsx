@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { waitForTerrain } from '@/test/calculator';
+import { fillFields, waitForTerrain } from '@/test/calculator';
 import { changeSite, createLinkContent } from '@/test/linkFixtures';
 import { openLink, pressControl, readStoredLinks, saveDraftAs, seedLinks } from '@/test/linkSteps';
 import { dragMarker, getMarker, longPressMap, renderMap, TOWER } from '@/test/mapSteps';
@@ -84,9 +84,13 @@ describe('marker drag', () => {
   test('Undo leaves another link alone, even with its site at the dragged position', async () => {
     const otherLink = changeSite(createLinkContent({ name: 'Other' }), 'B', { lng: 0.2 });
     await renderMap({ services: seedLinks([otherLink]) });
+    await pressControl('tab', 'Calculator');
+    await saveDraftAs('First');
+    await pressControl('tab', 'Map');
     await dragMarker('Site B', 0, 0.2);
+    // Without unsaved edits no confirmation opens, which would close the toast.
+    await fillFields({ 'Site B longitude': '0.1' });
     await openLink('Other');
-    await pressControl('button', 'Discard changes');
 
     await pressControl('button', 'Undo');
 
