@@ -1,5 +1,6 @@
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
 
+import { getColumnLabel, type Table } from './table';
 import {
   type Assignment,
   type FieldId,
@@ -9,7 +10,6 @@ import {
   isSiteField,
 } from '../survey/fields';
 import { HEIGHT_UNITS } from '../survey/units';
-import { getColumnLabel, type Table } from './table';
 
 /** The meaning of each column of a table. Null for a column that is not used. */
 export type ColumnMapping = (Assignment | null)[];
