@@ -1,5 +1,3 @@
-import { OverlayProvider } from '@gluestack-ui/overlay';
-import { ToastProvider } from '@gluestack-ui/toast';
 import {
   DarkTheme,
   DefaultTheme,
@@ -14,6 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { SheetHost } from '@/components/ui/SheetHost';
 import { ThemeScope } from '@/components/ui/ThemeScope';
+import { ToastHost } from '@/components/ui/useShowToast';
 import { useThemeScheme } from '@/context/theme';
 import { type Palette, PALETTES } from '@/lib/theme/palettes';
 
@@ -41,11 +40,9 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
         <NavigationThemeProvider value={NAVIGATION_THEMES[scheme]}>
           <ThemeScope>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            <OverlayProvider>
-              <ToastProvider>
-                <SheetHost>{children}</SheetHost>
-              </ToastProvider>
-            </OverlayProvider>
+            <ToastHost>
+              <SheetHost>{children}</SheetHost>
+            </ToastHost>
           </ThemeScope>
         </NavigationThemeProvider>
       </KeyboardProvider>

@@ -1,20 +1,16 @@
-import { OverlayProvider } from '@gluestack-ui/overlay';
-import { ToastProvider } from '@gluestack-ui/toast';
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 
 import { SystemThemeProvider } from '@/context/theme';
 import { advanceTime } from '@/test/renderApp';
 
 import type { Action } from './Button';
-import { useShowToast } from './useShowToast';
+import { ToastHost, useShowToast } from './useShowToast';
 
-function renderToastHost() {
-  const { result } = renderHook(useShowToast, {
+function renderToastHost(hook = useShowToast) {
+  const { result } = renderHook(hook, {
     wrapper: ({ children }) => (
       <SystemThemeProvider>
-        <OverlayProvider>
-          <ToastProvider>{children}</ToastProvider>
-        </OverlayProvider>
+        <ToastHost>{children}</ToastHost>
       </SystemThemeProvider>
     ),
   });
@@ -54,4 +50,14 @@ test('the action of a toast runs and closes the toast', async () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('showing and hiding a toast does not re-render a caller of the hook', async () => {
+  const hookSpy = jest.fn(useShowToast);
+  const showToast = renderToastHost(hookSpy);
+
+  await showToast('Saved');
+  await advanceTime(3000);
+
+  expect(hookSpy).toHaveBeenCalledTimes(1);
 });

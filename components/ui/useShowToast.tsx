@@ -1,11 +1,20 @@
-import { createToastHook } from '@gluestack-ui/toast';
+import { OverlayProvider } from '@gluestack-ui/overlay';
+import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { type PropsWithChildren, type ReactElement, useCallback } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useMemo,
+} from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRequiredContext } from '@/context/useRequiredContext';
 
 import { type Action, Button } from './Button';
 import { Icon } from './Icon';
@@ -47,6 +56,32 @@ function ToastPositioner({ children }: PropsWithChildren): ReactElement {
 
 const useToast = createToastHook(ToastPositioner, PassThroughView);
 
+type ToastActions = Pick<ReturnType<typeof useToast>, 'show' | 'closeAll'>;
+
+const ToastActionsContext = createContext<ToastActions | null>(null);
+
+/** The only caller of `useToast`, which re-renders its caller whenever a toast shows or hides. */
+function ToastActionsProvider({ children }: PropsWithChildren): ReactElement {
+  const { show, closeAll } = useToast();
+  const actions = useMemo(() => ({ show, closeAll }), [show, closeAll]);
+  return <ToastActionsContext value={actions}>{children}</ToastActionsContext>;
+}
+
+/** Draws the current toast over `children`. */
+export function ToastHost({ children }: PropsWithChildren): ReactElement {
+  return (
+    <OverlayProvider>
+      <ToastProvider>
+        <ToastActionsProvider>{children}</ToastActionsProvider>
+      </ToastProvider>
+    </OverlayProvider>
+  );
+}
+
+function useToastActions(): ToastActions {
+  return useRequiredContext(ToastActionsContext, 'ToastHost');
+}
+
 function ToastCard({ tone, message, action }: Toast): ReactElement {
   const { width } = useWindowDimensions();
   return (
@@ -65,7 +100,7 @@ function ToastCard({ tone, message, action }: Toast): ReactElement {
 
 /** Returns a function that shows a short message above the tab bar, replacing the previous one. */
 export function useShowToast(): (toast: Toast) => void {
-  const { show, closeAll } = useToast();
+  const { show, closeAll } = useToastActions();
   return useCallback(
     ({ tone, message, action }) => {
       const closingAction = action && {
@@ -87,5 +122,5 @@ export function useShowToast(): (toast: Toast) => void {
 }
 
 export function useHideToast(): () => void {
-  return useToast().closeAll;
+  return useToastActions().closeAll;
 }
