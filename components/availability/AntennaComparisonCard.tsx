@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Card, CardHeader } from '@/components/ui/Card';
@@ -100,7 +100,7 @@ function Heading({
   );
 }
 
-function HeadingRow(): ReactElement {
+const HeadingRow = memo(function HeadingRow(): ReactElement {
   const isNarrow = useIsNarrowScreen();
   return (
     <View aria-hidden className="py-2">
@@ -111,9 +111,9 @@ function HeadingRow(): ReactElement {
       />
     </View>
   );
-}
+});
 
-function OptionRow({ option }: { option: AntennaOption }): ReactElement {
+const OptionRow = memo(function OptionRow({ option }: { option: AntennaOption }): ReactElement {
   const applyChange = useApplyChange();
   const { diameterM, isCurrent, analysis } = option;
   const diameter = `${formatNumber(diameterM, 1)} m`;
@@ -155,7 +155,7 @@ function OptionRow({ option }: { option: AntennaOption }): ReactElement {
       />
     </Pressable>
   );
-}
+});
 
 export function AntennaComparisonCard(): ReactNode {
   const options = useAlternatives(compareAntennas);

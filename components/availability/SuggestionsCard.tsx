@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card, CardHeader } from '@/components/ui/Card';
@@ -38,7 +38,11 @@ function getFootnote({ targetPct, suggestions }: TargetSuggestions): string | nu
     : 'No standard antenna, polarisation or band reaches it without spoiling the path. Try more power, a more sensitive radio or two shorter hops.';
 }
 
-function SuggestionRow({ suggestion }: { suggestion: Suggestion }): ReactElement {
+const SuggestionRow = memo(function SuggestionRow({
+  suggestion,
+}: {
+  suggestion: Suggestion;
+}): ReactElement {
   const applyChange = useApplyChange();
   const label = describePlanChange(suggestion.change);
   return (
@@ -51,7 +55,7 @@ function SuggestionRow({ suggestion }: { suggestion: Suggestion }): ReactElement
       />
     </Row>
   );
-}
+});
 
 export function SuggestionsCard(): ReactNode {
   const result = useAlternatives(suggestChanges);

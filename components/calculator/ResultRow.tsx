@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CardHeader } from '@/components/ui/Card';
@@ -29,13 +29,17 @@ function SiteColumns({
   );
 }
 
-export function ResultsHeader({ title }: { title: string }): ReactElement {
+export const ResultsHeader = memo(function ResultsHeader({
+  title,
+}: {
+  title: string;
+}): ReactElement {
   return (
     <CardHeader title={title} className="min-h-12">
       <SiteColumns renderCell={(siteId) => <SiteBadge siteId={siteId} />} />
     </CardHeader>
   );
-}
+});
 
 interface RowLabelProps {
   label: string;
@@ -58,17 +62,20 @@ function RowLabel({ label, isEmphasized = false }: RowLabelProps): ReactElement 
 }
 
 /** A result of the whole link. */
-export function ResultRow({ text, ...labelProps }: RowLabelProps & { text: string }): ReactElement {
+export const ResultRow = memo(function ResultRow({
+  text,
+  ...labelProps
+}: RowLabelProps & { text: string }): ReactElement {
   return (
     <View className={ROW_CLASS}>
       <RowLabel {...labelProps} />
       <Figure label={labelProps.label} text={text} />
     </View>
   );
-}
+});
 
 /** A result with one value per site. */
-export function SiteResultRow({
+export const SiteResultRow = memo(function SiteResultRow({
   textA,
   textB,
   ...labelProps
@@ -84,4 +91,4 @@ export function SiteResultRow({
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { ClipPath, Defs, Path, Rect } from 'react-native-svg';
 
 import { useSettings } from '@/context/settings';
@@ -14,7 +14,10 @@ interface ChartAxesProps {
   pathAnalysis: ClearanceAnalysis;
 }
 
-export function ChartAxes({ chart, pathAnalysis }: ChartAxesProps): ReactElement {
+export const ChartAxes = memo(function ChartAxes({
+  chart,
+  pathAnalysis,
+}: ChartAxesProps): ReactElement {
   const settings = useSettings();
   const colors = useThemeColors();
   const clipId = useId();
@@ -47,4 +50,4 @@ export function ChartAxes({ chart, pathAnalysis }: ChartAxesProps): ReactElement
       ))}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Mountain from 'lucide-react-native/icons/mountain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -10,7 +10,11 @@ import { type Thumbnail, THUMBNAIL_SIZE } from '@/lib/chart/thumbnail';
 import { getClearanceColor } from './clearanceTones';
 
 /** Decorative: the row beside it gives the status in words. Null shows a placeholder. */
-export function ProfileThumbnail({ thumbnail }: { thumbnail: Thumbnail | null }): ReactElement {
+export const ProfileThumbnail = memo(function ProfileThumbnail({
+  thumbnail,
+}: {
+  thumbnail: Thumbnail | null;
+}): ReactElement {
   const colors = useThemeColors();
   return (
     <View
@@ -33,4 +37,4 @@ export function ProfileThumbnail({ thumbnail }: { thumbnail: Thumbnail | null })
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -12,7 +12,7 @@ interface BadgeProps {
   label: string;
 }
 
-export function Badge({ tone, icon, label }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ tone, icon, label }: BadgeProps): ReactElement {
   const { color, backgroundClass } = TONES[tone];
   return (
     <View
@@ -24,4 +24,4 @@ export function Badge({ tone, icon, label }: BadgeProps): ReactElement {
       </Text>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { UNKNOWN_TEXT } from '@/lib/format/numbers';
 
@@ -15,7 +15,12 @@ interface FigureProps extends Omit<TextProps, 'children'> {
 const UNIT_PATTERN = /^(.*\d\S*)( \D+)$/;
 
 /** A number with its unit in small, muted type. */
-export function Figure({ text, label, variant = 'body', ...props }: FigureProps): ReactElement {
+export const Figure = memo(function Figure({
+  text,
+  label,
+  variant = 'body',
+  ...props
+}: FigureProps): ReactElement {
   const [, value = text, unit] = UNIT_PATTERN.exec(text) ?? [];
   return (
     <Text
@@ -34,4 +39,4 @@ export function Figure({ text, label, variant = 'body', ...props }: FigureProps)
       )}
     </Text>
   );
-}
+});

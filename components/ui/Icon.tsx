@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useThemeColors } from '@/context/theme';
@@ -12,11 +12,15 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessibility label. */
-export function Icon({ icon: Glyph, color = 'foreground', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'foreground',
+  size = 20,
+}: IconProps): ReactElement {
   const colors = useThemeColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { SiteId } from '@/lib/link/sites';
@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 const BACKGROUND_CLASSES: Record<SiteId, string> = { A: 'bg-siteA', B: 'bg-siteB' };
 
-export function SiteBadge({ siteId }: { siteId: SiteId }): ReactElement {
+export const SiteBadge = memo(function SiteBadge({ siteId }: { siteId: SiteId }): ReactElement {
   return (
     <View
       aria-hidden
@@ -18,4 +18,4 @@ export function SiteBadge({ siteId }: { siteId: SiteId }): ReactElement {
       </Text>
     </View>
   );
-}
+});

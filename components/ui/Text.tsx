@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useThemeColors } from '@/context/theme';
@@ -35,7 +35,7 @@ export interface TextProps extends Omit<NativeTextProps, 'style'> {
   isTabular?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight = VARIANTS[variant].weight,
   color = 'foreground',
@@ -52,4 +52,4 @@ export function Text({
       {...props}
     />
   );
-}
+});
