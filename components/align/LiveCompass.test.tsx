@@ -9,6 +9,12 @@ import { pressControl } from '@/test/linkSteps';
 import { emitHeading, renderAlign } from '@/test/renderAlign';
 import { advanceTime } from '@/test/renderApp';
 
+// Unwraps `memo`, which would hide the renders of a text's parent.
+jest.mock('@/components/ui/Text', () => {
+  const actual = jest.requireActual('@/components/ui/Text');
+  return { ...actual, Text: actual.Text.type };
+});
+
 function createNorthwardLink(lat: number, lng: number) {
   return changeSite(changeSite(createLevelLink(), 'A', { lat, lng }), 'B', { lat: lat + 0.1, lng });
 }
@@ -55,7 +61,7 @@ test('a heading update re-renders only the dial', async () => {
   await emitHeading(services, 9.49);
 
   const updatedProps = listTextProps().filter((props) => !previousProps.has(props));
-  expect(updatedProps.map(({ children }) => children)).toEqual(['B', '8°', 'Turn right']);
+  expect(updatedProps.map(({ children }) => children)).toEqual(['8°', 'Turn right']);
 });
 
 test('without a sensor, the figures stay', async () => {

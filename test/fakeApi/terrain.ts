@@ -30,7 +30,9 @@ export function createFakeTerrain() {
       if (distanceKm > MAX_PROFILE_LENGTH_KM) return createRejection('validation_failed');
       const points = Array.from({ length: sampleCount }, (_, index) => {
         const distKm = (distanceKm * index) / (sampleCount - 1);
-        const position = computePositionAlongPath(siteA, siteB, distKm);
+        // As on the server, the last point has exactly site B's elevation, wherever site A is.
+        const isLast = index === sampleCount - 1;
+        const position = isLast ? siteB : computePositionAlongPath(siteA, siteB, distKm);
         return { distKm, elevationM: terrain.computeElevationM(position) };
       });
       const hasData = points.some((point) => point.elevationM !== null);
