@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { AvailabilityRow } from '@/components/availability/AvailabilityRow';
@@ -10,14 +10,21 @@ import { useDraft } from '@/context/draft';
 import { formatFigure } from '@/lib/format/figures';
 import { formatObstructionLoss } from '@/lib/format/obstructionLoss';
 import { getEntryValue } from '@/lib/input/numberEntry';
+import type { LinkAnalysis } from '@/lib/link/analyzeLink';
+import type { DraftPlan } from '@/lib/link/draftPlan';
 
 import { LevelCaveats } from './LevelCaveats';
 import { ResultRow, ResultsHeader, SiteResultRow } from './ResultRow';
 
-export function BudgetCard(): ReactElement {
-  const { results, budget } = useLinkAnalysis();
-  const txPowerDbm = useDraft(({ plan }) => getEntryValue(plan.txPowerDbm));
-  const extraLossDb = useDraft(({ plan }) => getEntryValue(plan.extraLossDb));
+interface BudgetTableProps {
+  plan: DraftPlan;
+  analysis: LinkAnalysis;
+}
+
+const BudgetTable = memo(function BudgetTable({ plan, analysis }: BudgetTableProps): ReactElement {
+  const { results, budget } = analysis;
+  const txPowerDbm = getEntryValue(plan.txPowerDbm);
+  const extraLossDb = getEntryValue(plan.extraLossDb);
   const receivedPower = formatFigure(results.rxDbm, 'dBm');
   return (
     <Card variant="rows">
@@ -60,4 +67,11 @@ export function BudgetCard(): ReactElement {
       </RowList>
     </Card>
   );
+});
+
+/** Deferred, so that the typed text and the key figures render before this long table. */
+export function BudgetCard(): ReactElement {
+  const plan = useDeferredValue(useDraft((draft) => draft.plan));
+  const analysis = useDeferredValue(useLinkAnalysis());
+  return <BudgetTable plan={plan} analysis={analysis} />;
 }

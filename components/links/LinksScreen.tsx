@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { TabScreen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -35,8 +35,17 @@ interface SearchableLinksProps {
   sortOrder: SortOrder;
 }
 
-function SearchableLinks({ links, sortOrder }: SearchableLinksProps): ReactElement {
-  const [searchText, setSearchText] = useState('');
+interface SearchResultsProps extends SearchableLinksProps {
+  searchText: string;
+  onChangeSearchText: (searchText: string) => void;
+}
+
+const SearchResults = memo(function SearchResults({
+  links,
+  sortOrder,
+  searchText,
+  onChangeSearchText,
+}: SearchResultsProps): ReactElement {
   const [filter, setFilter] = useState<ClearanceFilter>('all');
   const thumbnails = useThumbnails();
   const sortedItems = useMemo(
@@ -46,10 +55,27 @@ function SearchableLinks({ links, sortOrder }: SearchableLinksProps): ReactEleme
   const foundItems = searchItems(sortedItems, searchText);
 
   function showAllLinks(): void {
-    setSearchText('');
+    onChangeSearchText('');
     setFilter('all');
   }
 
+  return (
+    <>
+      <ClearanceFilterBar items={foundItems} value={filter} onChange={setFilter} />
+      <LinkList
+        items={filterItems(foundItems, filter)}
+        viewKey={[sortOrder, filter, searchText].join()}
+        header={LIST_HEADER}
+        emptyState={<NoMatches foundItems={foundItems} onShowAll={showAllLinks} />}
+      />
+    </>
+  );
+});
+
+function SearchableLinks({ links, sortOrder }: SearchableLinksProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  // Replacing the visible rows takes several frames, so the typed text renders first.
+  const deferredSearchText = useDeferredValue(searchText);
   return (
     <>
       <SearchField
@@ -59,12 +85,11 @@ function SearchableLinks({ links, sortOrder }: SearchableLinksProps): ReactEleme
         onChangeText={setSearchText}
         className="mx-4"
       />
-      <ClearanceFilterBar items={foundItems} value={filter} onChange={setFilter} />
-      <LinkList
-        items={filterItems(foundItems, filter)}
-        viewKey={[sortOrder, filter, searchText].join()}
-        header={LIST_HEADER}
-        emptyState={<NoMatches foundItems={foundItems} onShowAll={showAllLinks} />}
+      <SearchResults
+        links={links}
+        sortOrder={sortOrder}
+        searchText={deferredSearchText}
+        onChangeSearchText={setSearchText}
       />
     </>
   );
