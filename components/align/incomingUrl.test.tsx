@@ -25,7 +25,6 @@ const OTHER_HANDOFF_URL = encodeHandoffUrl(
 
 /** Unlike `renderApp`, passes no location, so that expo-router asks the system for the URL. */
 async function launchApp(launchUrl: string | null, delayMs = 0) {
-  jest.useFakeTimers();
   const delayedUrl = new Promise<string | null>((resolve) => {
     setTimeout(() => resolve(launchUrl), delayMs);
   });
