@@ -1,6 +1,4 @@
 /** `npm run dev`: prepares the database, then runs every development process until Ctrl-C. */
-import { spawnSync } from 'node:child_process';
-
 import { concurrently } from 'concurrently';
 
 import { API_URL, PORTS, PREVIEW_URL } from '@/dev/addresses';
@@ -10,8 +8,7 @@ import {
   PREVIEW_ENVIRONMENT,
   SERVER_ENVIRONMENT,
 } from '@/dev/environment';
-
-const POETRY_RUN = 'poetry -C server run';
+import { POETRY_RUN, prepareServer } from '@/dev/prepareServer';
 
 const PROCESSES = [
   {
@@ -40,24 +37,6 @@ const PROCESSES = [
     env: PREVIEW_ENVIRONMENT,
   },
 ];
-
-/** Returns whether `command` succeeded in the server's virtual environment. */
-function runServerCommand(command: string, stdio: 'inherit' | 'ignore'): boolean {
-  const options = { shell: true, stdio, env: SERVER_ENVIRONMENT };
-  return spawnSync(`${POETRY_RUN} ${command}`, options).status === 0;
-}
-
-/** Returns false after printing the reason when the server cannot start. */
-function prepareServer(): boolean {
-  if (!runServerCommand('python -c "import aiosmtpd, flask_smorest, psycopg"', 'ignore')) {
-    console.error("The server's packages are missing. With Poetry 2: poetry -C server install");
-    return false;
-  }
-  return (
-    runServerCommand('python ../dev/server/create_database.py', 'inherit') &&
-    runServerCommand('flask --app clearhop db upgrade', 'inherit')
-  );
-}
 
 function printAddresses(): void {
   console.log(`
