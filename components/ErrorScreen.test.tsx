@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/test/fakes/services';
-import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
+import { pressControl } from '@/test/steps/links';
 
 async function renderCrashedApp() {
   // React logs every error that a boundary catches.

@@ -17,7 +17,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
           <EmptyState
             icon={TriangleAlert}
             title="Something went wrong"
-            message="Your saved links are still on this phone. Try again, or restart Clearhop."
+            message="Your saved links are still on this device. Try again, or restart Clearhop."
             action={{ label: 'Try again', onPress: () => void retry() }}
           >
             <Text

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
+import { pressControl } from '@/test/steps/links';
 
 test('an unknown address leads back to the Calculator', async () => {
   await renderApp({ initialUrl: '/unknown' });

@@ -7,8 +7,8 @@ import {
   useState,
 } from 'react';
 
-import type { DownloadProgress } from '@/lib/links/downloadQueue';
-import { createTerrainLoader, type TerrainLoader } from '@/lib/links/terrainLoader';
+import type { DownloadProgress } from '@/lib/terrainLoader/downloadQueue';
+import { createTerrainLoader, type TerrainLoader } from '@/lib/terrainLoader/terrainLoader';
 
 import { useLinkStore } from './links';
 import { useStoreWhileFocused } from './screenFocus';

@@ -2,7 +2,7 @@ import { createContext, type PropsWithChildren, type ReactNode, useCallback } fr
 import { useStore } from 'zustand';
 
 import type { Link } from '@/lib/link/schema';
-import { type LinkStore, loadLinkStore } from '@/lib/storage/linkStore';
+import { type LinkStore, loadLinkStore } from '@/lib/linkStore/linkStore';
 
 import { useStoreWhileFocused } from './screenFocus';
 import { useServices } from './services';

@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Link } from '@/lib/link/schema';
-import { type LinkRecord, needsUpload } from '@/lib/storage/linkRecord';
+import { type LinkRecord, needsUpload } from '@/lib/linkStore/linkRecord';
 import { startAutoSync } from '@/lib/sync/autoSync';
 import { getLinkSyncStatus, type LinkSyncStatus } from '@/lib/sync/linkSyncStatus';
 import { loadSyncEngine, type SyncEngine, type SyncState } from '@/lib/sync/syncEngine';

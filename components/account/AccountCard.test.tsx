@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { loadLinkStore } from '@/lib/storage/linkStore';
-import { createSignedInServices } from '@/test/accountSteps';
+import { loadLinkStore } from '@/lib/linkStore/linkStore';
 import type { Fault } from '@/test/fakeApi';
-import { createLinkContent } from '@/test/linkFixtures';
-import { pressControl } from '@/test/linkSteps';
+import { createLinkContent } from '@/test/fixtures/links';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { createSignedInServices } from '@/test/steps/account';
+import { pressControl } from '@/test/steps/links';
 
 /** Opens Settings, signed in, with one link to upload. */
 async function openSettings(fault?: Fault) {
@@ -63,7 +63,7 @@ test('a failure is no longer shown while its retry uploads', async () => {
 test('a link refused for the limit shows the reason in Settings and in its row', async () => {
   const problem = { kind: 'rejected', code: 'link_limit_reached' } as const;
   await openSettings({ method: 'putLink', problem });
-  expect(screen.getByText('1 link couldn’t be uploaded')).toBeOnTheScreen();
+  expect(screen.getByText('1 link could not be uploaded')).toBeOnTheScreen();
 
   await pressControl('tab', 'Links');
 

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields } from '@/test/calculator';
 import { createFakeServices } from '@/test/fakes/services';
-import { createLinkContents } from '@/test/linkFixtures';
-import { pressControl, seedLinks } from '@/test/linkSteps';
+import { EMAIL } from '@/test/fixtures/devices';
+import { createLinkContents } from '@/test/fixtures/links';
 import { advanceTime, renderApp } from '@/test/renderApp';
-import { EMAIL } from '@/test/sync/device';
+import { fillFields } from '@/test/steps/calculator';
+import { pressControl, seedLinks } from '@/test/steps/links';
 
 async function openSignIn(services = createFakeServices()) {
   const { getPathname } = await renderApp({ initialUrl: '/settings', services });

@@ -13,7 +13,7 @@ import { useLinks } from '@/context/links';
 import { usePendingRecords, useSyncNow, useSyncState } from '@/context/sync';
 import { useCurrentTime } from '@/context/useCurrentTime';
 import { formatCount } from '@/lib/format/count';
-import { countUnownedLinks } from '@/lib/storage/linkOwnership';
+import { countUnownedLinks } from '@/lib/linkStore/linkOwnership';
 import { describeRejections, describeSyncProblem, formatSyncStatus } from '@/lib/sync/syncSummary';
 
 import { AccountMenuButton } from './AccountMenuButton';

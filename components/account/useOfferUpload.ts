@@ -2,7 +2,7 @@ import { useConfirm } from '@/components/ui/useConfirm';
 import { useShowWriteError } from '@/components/ui/useShowWriteError';
 import { useLinkStore } from '@/context/links';
 import { formatCount } from '@/lib/format/count';
-import { countUnownedLinks } from '@/lib/storage/linkOwnership';
+import { countUnownedLinks } from '@/lib/linkStore/linkOwnership';
 
 /** Returns a function that asks whether to upload the unowned links, if there are any. */
 export function useOfferUpload(): () => Promise<void> {

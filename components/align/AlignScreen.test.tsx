@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createLevelLink } from '@/test/alignFixtures';
-import { fillFields } from '@/test/calculator';
 import { createFakeServices, createServicesWithLocation } from '@/test/fakes/services';
-import { changeSite } from '@/test/linkFixtures';
-import { pressControl } from '@/test/linkSteps';
-import { renderAlign } from '@/test/renderAlign';
+import { createLevelLink } from '@/test/fixtures/align';
+import { changeSite } from '@/test/fixtures/links';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { renderAlign } from '@/test/steps/align';
+import { fillFields } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
 
 const NEAR_TOWER = { lat: 0, lng: 0.099 };
 const LINK_WITH_LANDMARK = changeSite(createLevelLink(), 'A', {

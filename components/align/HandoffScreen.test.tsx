@@ -2,16 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { decodeHandoffCode, encodeHandoffUrl, extractHandoffCode } from '@/lib/align/handoffUrl';
-import { createTestHandoff, getHandoffRoute } from '@/test/alignFixtures';
-import { fillFields } from '@/test/calculator';
 import {
   createFakeServices,
   createOfflineServices,
   type FakeServices,
 } from '@/test/fakes/services';
-import { openLink, pressControl, readStoredLinks, saveDraftAs } from '@/test/linkSteps';
-import { renderAlign } from '@/test/renderAlign';
+import { createTestHandoff, getHandoffRoute } from '@/test/fixtures/align';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { renderAlign } from '@/test/steps/align';
+import { fillFields } from '@/test/steps/calculator';
+import { openLink, pressControl, readStoredLinks, saveDraftAs } from '@/test/steps/links';
 
 const SENDER_TILT = 'Tilt: 0.10° DOWN';
 const OWN_TILT = 'Tilt: 0.04° DOWN';

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAX_MEASUREMENT_COUNT } from '@/lib/link/limits';
-import { createLevelLink } from '@/test/alignFixtures';
-import { fillFields } from '@/test/calculator';
 import { createOfflineServices, createServicesWithTerrain } from '@/test/fakes/services';
-import { addMeasurement, changeSite, createMeasurement } from '@/test/linkFixtures';
-import { pressControl, readStoredLinks } from '@/test/linkSteps';
-import { renderAlign } from '@/test/renderAlign';
+import { createLevelLink } from '@/test/fixtures/align';
+import { addMeasurement, changeSite, createMeasurement } from '@/test/fixtures/links';
+import { renderAlign } from '@/test/steps/align';
+import { fillFields } from '@/test/steps/calculator';
+import { pressControl, readStoredLinks } from '@/test/steps/links';
 
 // 20 dBm + 2 × 38.48 dBi − 138.47 dB of free-space loss − 0.60 dB of gases (ITU-Rpy’s P.676 at 130 m).
 const EXPECTED_RX_DBM = -42.11;

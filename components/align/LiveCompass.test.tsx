@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { Text } from '@/components/ui/Text';
-import { createLevelLink } from '@/test/alignFixtures';
 import { createFakeServices, createServicesWithLocation } from '@/test/fakes/services';
-import { changeSite } from '@/test/linkFixtures';
-import { pressControl } from '@/test/linkSteps';
-import { emitHeading, renderAlign } from '@/test/renderAlign';
+import { createLevelLink } from '@/test/fixtures/align';
+import { changeSite } from '@/test/fixtures/links';
 import { advanceTime } from '@/test/renderApp';
+import { emitHeading, renderAlign } from '@/test/steps/align';
+import { pressControl } from '@/test/steps/links';
 
 // Unwraps `memo`, which would hide the renders of a text's parent.
 jest.mock('@/components/ui/Text', () => {
@@ -105,7 +105,7 @@ test('location services that are off are named as the cause', async () => {
   Object.assign(services.location.state, { isEnabled: false, permissionStatus: 'denied' });
   await renderCompass(services);
 
-  expect(screen.getByText('Location is switched off on this phone')).toBeOnTheScreen();
+  expect(screen.getByText('Location is switched off on this device')).toBeOnTheScreen();
 });
 
 test('poor calibration adds a warning to the instruction', async () => {

@@ -50,7 +50,7 @@ export function SenderNotice({ figures, isLevelFromSender }: SenderNoticeProps):
         <InlineMessage
           tone="danger"
           icon={CircleAlert}
-          message="Couldn’t store the sender’s figures. If Clearhop restarts, open their link again."
+          message="Could not store the sender’s figures. If Clearhop restarts, open their link again."
         />
       )}
     </>

@@ -6,10 +6,10 @@ import { Linking } from 'react-native';
 
 import { ServicesProvider } from '@/context/services';
 import { encodeHandoffUrl } from '@/lib/align/handoffUrl';
-import { createLevelLink, createTestHandoff } from '@/test/alignFixtures';
 import { createFakeServices } from '@/test/fakes/services';
-import { pressControl } from '@/test/linkSteps';
+import { createLevelLink, createTestHandoff } from '@/test/fixtures/align';
 import { advanceTime } from '@/test/renderApp';
+import { pressControl } from '@/test/steps/links';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

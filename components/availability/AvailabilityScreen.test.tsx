@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
 import { createFakeServices, createServicesWithTerrain } from '@/test/fakes/services';
-import { pressControl } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
 
 // The 10 km link expects −41.14 dBm: −40.60 dBm in free space, less 0.54 dB of gases.
 async function openAvailability(services = createFakeServices(), textsByLabel = {}) {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import sumBy from 'lodash/sumBy';
 
-import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
 import { createServicesWithTerrain } from '@/test/fakes/services';
 import { renderApp } from '@/test/renderApp';
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/steps/calculator';
 
 function readFigure(label: string) {
   const [figure] = screen.getAllByLabelText(new RegExp(`^${label}: `));

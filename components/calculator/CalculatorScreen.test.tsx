@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import mapValues from 'lodash/mapValues';
 import { type ComponentType, Profiler } from 'react';
 
-import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
-import { pressControl, saveDraftAs } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/steps/calculator';
+import { pressControl, saveDraftAs } from '@/test/steps/links';
 
 const renderedIds = new Set<string>();
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields, TEN_KILOMETER_SITES } from '@/test/calculator';
-import { pressControl } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { fillFields, TEN_KILOMETER_SITES } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
 
 const getLatitudeField = () => screen.getByLabelText('Site A latitude');
 const getLongitudeField = () => screen.getByLabelText('Site A longitude');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, waitForTerrain } from '@/test/calculator';
 import { createFakeServices } from '@/test/fakes/services';
 import { renderApp } from '@/test/renderApp';
+import { fillFields, waitForTerrain } from '@/test/steps/calculator';
 
 test('a form that could not be read is reported after the launch', async () => {
   const services = createFakeServices();

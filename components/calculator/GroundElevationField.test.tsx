@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { fillFields, waitForTerrain } from '@/test/calculator';
-import { pressControl } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { fillFields, waitForTerrain } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
 
 // The fake terrain is 100 m high plus 10 m per degree of longitude.
 const moveSiteToLongitude = (lng: string) =>

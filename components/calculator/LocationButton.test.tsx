@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields } from '@/test/calculator';
 import { createFakeLocation } from '@/test/fakes/sensors';
 import { createFakeServices } from '@/test/fakes/services';
-import { pressControl } from '@/test/linkSteps';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { fillFields } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
 
 /** The fake's default fix is 10.77652, 106.70098 with an accuracy of 6 m. */
 async function requestLocation(location = createFakeLocation()) {
@@ -38,7 +38,7 @@ test('no fix within 15 s shows an error', async () => {
 test('location services that are off are named as the cause', async () => {
   await requestLocation(createFakeLocation({ isEnabled: false }));
 
-  expect(screen.getByText('Location is switched off on this phone')).toBeVisible();
+  expect(screen.getByText('Location is switched off on this device')).toBeVisible();
 });
 
 test('"Open settings" opens the system settings', async () => {

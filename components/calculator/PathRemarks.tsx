@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { useSettings } from '@/context/settings';
-import { describeClearance, describeTerrainSources } from '@/lib/path/describeClearance';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
-import { listPathWarnings } from '@/lib/path/pathWarnings';
+import { describeClearance, describeTerrainSources } from '@/lib/clearance/describeClearance';
+import type { PathAnalysis } from '@/lib/clearance/pathAnalysis';
+import { listPathWarnings } from '@/lib/clearance/pathWarnings';
 
 /** The terrain sources of a clear path or the cause of any other status, and the path warnings. */
 export function PathRemarks({ pathAnalysis }: { pathAnalysis: PathAnalysis }): ReactElement {

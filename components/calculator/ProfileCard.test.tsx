@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
-import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
 
 const queryChart = () => screen.queryByLabelText(/^Path profile over/);
 

@@ -15,8 +15,8 @@ import { LinkIllustration } from '@/components/ui/LinkIllustration';
 import { Text } from '@/components/ui/Text';
 import { useLinkAnalysis } from '@/context/analysis';
 import { useSettings } from '@/context/settings';
+import { getClearanceStatus, type PathAnalysis } from '@/lib/clearance/pathAnalysis';
 import { SAMPLE_DRAFT } from '@/lib/draft/draft';
-import { getClearanceStatus, type PathAnalysis } from '@/lib/path/pathAnalysis';
 
 import { listKeyFigures } from './keyFigures';
 import { LevelCaveats } from './LevelCaveats';

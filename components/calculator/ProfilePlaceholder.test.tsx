@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
 import { createFakeServices } from '@/test/fakes/services';
 import { renderApp } from '@/test/renderApp';
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/steps/calculator';
 
 test.each([
   [{ kind: 'unreachable' }, 'Check your connection.'],

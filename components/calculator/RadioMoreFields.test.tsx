@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
 import { createFakeServices, createOfflineServices } from '@/test/fakes/services';
-import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
 
 const RAIN_RATE_LABEL = 'Rain rate R0.01';
 

@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
 import { createFakeServices } from '@/test/fakes/services';
+import { summarizeLinks } from '@/test/fixtures/devices';
 import {
   addMeasurement,
   createLinkContent,
   createLinkContents,
   createMeasurement,
-} from '@/test/linkFixtures';
+} from '@/test/fixtures/links';
+import { renderApp } from '@/test/renderApp';
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/steps/calculator';
 import {
   enterName,
   openLink,
@@ -15,9 +17,7 @@ import {
   readStoredLinks,
   saveDraftAs,
   seedLinks,
-} from '@/test/linkSteps';
-import { renderApp } from '@/test/renderApp';
-import { summarizeLinks } from '@/test/sync/device';
+} from '@/test/steps/links';
 
 async function renderFilledForm(services = createFakeServices()) {
   const app = await renderApp({ services });
@@ -109,7 +109,7 @@ test('a failed write is shown in the sheet, and a second attempt saves the same 
   const { services } = await renderFilledForm();
   services.storage.failures.write = true;
   await saveDraftAs('Depot');
-  expect(screen.getByText(/^Couldn’t save to this device/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Could not save to this device/)).toBeOnTheScreen();
 
   services.storage.failures.write = false;
   await pressControl('button', 'Save link');

@@ -10,7 +10,7 @@ import { useDraft } from '@/context/draft';
 import { useLinkStore } from '@/context/links';
 import { useAccount } from '@/context/session';
 import { type LinkPlan, nameSchema } from '@/lib/link/schema';
-import { findOverwriteTarget, suggestName } from '@/lib/links/saveDraft';
+import { findOverwriteTarget, suggestName } from '@/lib/savedLinks/saveDraft';
 import type { WriteError } from '@/lib/storage/writeResult';
 
 import { NameInUseNotice } from './NameInUseNotice';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields } from '@/test/calculator';
 import { renderApp } from '@/test/renderApp';
+import { fillFields } from '@/test/steps/calculator';
 
 test('a site name over 60 characters is cut, and the form survives a restart', async () => {
   const { restartApp } = await renderApp();

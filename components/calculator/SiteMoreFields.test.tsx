@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields } from '@/test/calculator';
-import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
+import { fillFields } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
 
 async function enterDatasheetGain() {
   await renderApp();

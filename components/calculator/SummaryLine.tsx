@@ -6,7 +6,7 @@ import { Figure } from '@/components/ui/Figure';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useLinkAnalysis } from '@/context/analysis';
 import { useSettings } from '@/context/settings';
-import { getClearanceStatus } from '@/lib/path/pathAnalysis';
+import { getClearanceStatus } from '@/lib/clearance/pathAnalysis';
 
 import { listKeyFigures } from './keyFigures';
 

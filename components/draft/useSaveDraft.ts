@@ -5,8 +5,8 @@ import { useTerrainLoader } from '@/context/linkTerrain';
 import { useServices } from '@/context/services';
 import { createDraftFromLink } from '@/lib/draft/draft';
 import { hasSameInputs } from '@/lib/link/hasSameInputs';
-import { saveDraft } from '@/lib/links/saveDraft';
-import type { SavedEdits } from '@/lib/storage/linkEdits';
+import type { SavedEdits } from '@/lib/linkStore/linkEdits';
+import { saveDraft } from '@/lib/savedLinks/saveDraft';
 import type { WriteResult } from '@/lib/storage/writeResult';
 
 type SaveDraft = (name: string, targetId: string | null) => Promise<WriteResult<SavedEdits>>;

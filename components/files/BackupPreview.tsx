@@ -10,7 +10,7 @@ import { useRadioStore } from '@/context/radios';
 import type { Backup } from '@/lib/files/backup';
 import { formatCount } from '@/lib/format/count';
 import { formatDateTime } from '@/lib/format/dateTime';
-import type { RestoreSummary } from '@/lib/storage/linkRestore';
+import type { RestoreSummary } from '@/lib/linkStore/linkRestore';
 
 import { ImportFooter } from './ImportFooter';
 import { useConfirmImport } from './useConfirmImport';
@@ -20,7 +20,7 @@ function describeRestore(
   radioCount: number,
 ): string {
   const linkCount = restoredCount + conflictCount;
-  if (linkCount + radioCount === 0) return 'Everything in the backup is already on this phone';
+  if (linkCount + radioCount === 0) return 'Everything in the backup is already on this device';
   const conflicts = conflictCount > 0 ? ` (${conflictCount} marked “conflict”)` : '';
   const radios = radioCount > 0 ? ` and ${formatCount(radioCount, 'radio')}` : '';
   return `Restored ${formatCount(linkCount, 'link')}${conflicts}${radios}`;

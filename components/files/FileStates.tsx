@@ -29,7 +29,7 @@ export function FilePrompt({
         <EmptyState
           icon={ArchiveRestore}
           title="Restore links and radios"
-          message="Choose a Clearhop backup (.json). Nothing on this phone is overwritten."
+          message="Choose a Clearhop backup (.json). Nothing on this device is overwritten."
           action={action}
         />
       </ScreenScrollView>

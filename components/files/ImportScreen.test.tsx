@@ -7,11 +7,11 @@ import {
   createZip,
   SITE_SHEET,
   SURVEY_SHEET,
-} from '@/test/fileFixtures';
-import { renderImportPreview } from '@/test/fileSteps';
-import { createLinkContent, createLinkContents } from '@/test/linkFixtures';
-import { pressControl, readStoredLinks, seedLinks } from '@/test/linkSteps';
+} from '@/test/fixtures/files';
+import { createLinkContent, createLinkContents } from '@/test/fixtures/links';
 import { renderApp } from '@/test/renderApp';
+import { renderImportPreview } from '@/test/steps/files';
+import { pressControl, readStoredLinks, seedLinks } from '@/test/steps/links';
 
 async function readStoredNames(services: Parameters<typeof readStoredLinks>[0]) {
   return (await readStoredLinks(services)).map((link) => link.name).sort();

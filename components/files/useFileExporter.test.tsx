@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { writeBackup } from '@/lib/files/backup';
+import { loadLinkStore } from '@/lib/linkStore/linkStore';
 import { loadRadioStore } from '@/lib/radios/radioStore';
-import { loadLinkStore } from '@/lib/storage/linkStore';
-import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
 import { createFakeServices } from '@/test/fakes/services';
-import { createDetailedLink, getValue } from '@/test/fileFixtures';
-import { renderImportPreview } from '@/test/fileSteps';
-import { createLinkContent, createLinkContents } from '@/test/linkFixtures';
-import { pressControl, readStoredLinks, seedLinks } from '@/test/linkSteps';
+import { summarizeLinks } from '@/test/fixtures/devices';
+import { createDetailedLink, getValue } from '@/test/fixtures/files';
+import { createLinkContent, createLinkContents } from '@/test/fixtures/links';
 import { renderApp } from '@/test/renderApp';
-import { summarizeLinks } from '@/test/sync/device';
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/steps/calculator';
+import { renderImportPreview } from '@/test/steps/files';
+import { pressControl, readStoredLinks, seedLinks } from '@/test/steps/links';
 
 function renderLinks(services = seedLinks(createLinkContents(2))) {
   return renderApp({ initialUrl: '/links', services });

@@ -16,7 +16,7 @@ interface ImportFile {
 const READ_FAILURE = {
   ok: false,
   error:
-    'The file could not be opened. If it is in cloud storage, download it to this phone first.',
+    'The file could not be opened. If it is in cloud storage, download it to this device first.',
 } as const;
 
 export function useImportFile(): { file: ImportFile | null; pickFile: () => void } {

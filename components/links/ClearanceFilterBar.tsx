@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { CLEARANCE_LABELS } from '@/lib/clearance/describeClearance';
 import {
   CLEARANCE_STATUSES,
   type ClearanceFilter,
   filterItems,
   type LinkListItem,
-} from '@/lib/links/linkList';
-import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
+} from '@/lib/savedLinks/linkList';
 
 const FILTERS: ClearanceFilter[] = ['all', ...CLEARANCE_STATUSES];
 

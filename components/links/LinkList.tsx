@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTime } from '@/context/useCurrentTime';
-import type { LinkListItem } from '@/lib/links/linkList';
+import type { LinkListItem } from '@/lib/savedLinks/linkList';
 
 import { LinkRow } from './LinkRow';
 import { useSwipedRow } from './useSwipedRow';

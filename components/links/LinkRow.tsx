@@ -14,10 +14,10 @@ import { Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/theme';
 import { useSettings } from '@/context/settings';
 import { useLinkSyncStatus } from '@/context/sync';
+import { CLEARANCE_LABELS } from '@/lib/clearance/describeClearance';
 import { formatDistance } from '@/lib/format/figures';
 import { formatRelativeTime } from '@/lib/format/relativeTime';
-import type { LinkListItem } from '@/lib/links/linkList';
-import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
+import type { LinkListItem } from '@/lib/savedLinks/linkList';
 
 import { SwipeToDelete } from './SwipeToDelete';
 import { useLinkActions } from './useLinkActions';

@@ -8,7 +8,7 @@ import { useLinksFileMenuItems } from '@/components/files/useLinksFileMenuItems'
 import { IconButton } from '@/components/ui/IconButton';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { EMPTY_DRAFT } from '@/lib/draft/draft';
-import type { SortOrder } from '@/lib/links/linkList';
+import type { SortOrder } from '@/lib/savedLinks/linkList';
 
 const FILE_MENU_TITLE = 'Import and export';
 

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields } from '@/test/calculator';
 import type { FakeServices } from '@/test/fakes/services';
-import { changeSite, createLinkContent } from '@/test/linkFixtures';
+import { changeSite, createLinkContent } from '@/test/fixtures/links';
+import { advanceTime, renderApp } from '@/test/renderApp';
+import { fillFields } from '@/test/steps/calculator';
 import {
   enterName,
   getLinkRow,
@@ -11,8 +12,7 @@ import {
   pressControl,
   saveDraftAs,
   seedLinks,
-} from '@/test/linkSteps';
-import { advanceTime, renderApp } from '@/test/renderApp';
+} from '@/test/steps/links';
 
 // 30 m masts over 11.12 km of level ground are clear, and 40 m trees block them.
 const LINKS = [
@@ -136,7 +136,7 @@ test('a failed delete is reported and keeps the link', async () => {
   services.storage.failures.write = true;
   await chooseRowAction('Forest', 'Delete');
   await pressControl('button', 'Delete link');
-  expect(screen.getByText(/^Couldn’t save to this device/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Could not save to this device/)).toBeOnTheScreen();
   expect(listRowNames()).toEqual(['Forest', 'Zürich']);
 });
 

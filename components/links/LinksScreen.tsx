@@ -12,7 +12,7 @@ import {
   searchItems,
   sortItems,
   type SortOrder,
-} from '@/lib/links/linkList';
+} from '@/lib/savedLinks/linkList';
 
 import { ClearanceFilterBar } from './ClearanceFilterBar';
 import { LinkList } from './LinkList';

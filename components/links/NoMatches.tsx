@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { LinkListItem } from '@/lib/links/linkList';
+import type { LinkListItem } from '@/lib/savedLinks/linkList';
 
 interface NoMatchesProps {
   /** The items that match the search, before the clearance filter. */

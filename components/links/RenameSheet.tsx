@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { NameSheet } from '@/components/ui/NameSheet';
 import { useLinkStore } from '@/context/links';
 import { type Link, nameSchema } from '@/lib/link/schema';
-import { findLinkByName } from '@/lib/links/saveDraft';
+import { findLinkByName } from '@/lib/savedLinks/saveDraft';
 
 interface RenameSheetProps {
   link: Link;

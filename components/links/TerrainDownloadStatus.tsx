@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useDownloadProgress, useTerrainLoader } from '@/context/linkTerrain';
 import { formatCount } from '@/lib/format/count';
-import type { DownloadProgress, StopReason } from '@/lib/links/downloadQueue';
+import type { DownloadProgress, StopReason } from '@/lib/terrainLoader/downloadQueue';
 
 /** Each `title` is followed by the number of links. */
 const STOP_NOTICES: Record<StopReason, NoticeProps> = {

@@ -13,7 +13,7 @@ import { useServices } from '@/context/services';
 import { useShowSheet } from '@/context/sheets';
 import { createDraftFromLink } from '@/lib/draft/draft';
 import type { Link } from '@/lib/link/schema';
-import { createUniquelyNamedLink } from '@/lib/links/saveDraft';
+import { createUniquelyNamedLink } from '@/lib/savedLinks/saveDraft';
 import type { WriteResult } from '@/lib/storage/writeResult';
 
 import { RenameSheet } from './RenameSheet';

@@ -4,7 +4,7 @@ import { useLinkStore } from '@/context/links';
 import { useTerrainLoader } from '@/context/linkTerrain';
 import { useIsScreenFocused, useStoreWhileFocused } from '@/context/screenFocus';
 import { useSettings } from '@/context/settings';
-import { createThumbnailStore, type Thumbnails } from '@/lib/links/thumbnailStore';
+import { createThumbnailStore, type Thumbnails } from '@/lib/savedLinks/thumbnailStore';
 
 /** The thumbnails at the current k-factor. They are computed only while the screen is focused. */
 export function useThumbnails(): Thumbnails {

@@ -5,8 +5,15 @@ import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { encodeRecord } from '@/lib/storage/record';
 import { PALETTES } from '@/lib/theme/palettes';
 import { createFakeServices } from '@/test/fakes/services';
-import { pressControl } from '@/test/linkSteps';
-import { dragMarker, getMap, getMarker, layOutMap, longPressMap, renderMap } from '@/test/mapSteps';
+import { pressControl } from '@/test/steps/links';
+import {
+  dragMarker,
+  getMap,
+  getMarker,
+  layOutMap,
+  longPressMap,
+  renderMap,
+} from '@/test/steps/map';
 
 const fitToCoordinates = jest.spyOn(MapView.prototype, 'fitToCoordinates');
 

@@ -12,10 +12,10 @@ import { Text } from '@/components/ui/Text';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useLinkAnalysis } from '@/context/analysis';
 import { useSettings } from '@/context/settings';
+import { CLEARANCE_LABELS } from '@/lib/clearance/describeClearance';
+import { getClearanceStatus } from '@/lib/clearance/pathAnalysis';
 import { formatDistanceAndAzimuth } from '@/lib/format/distanceAndAzimuth';
 import type { Path } from '@/lib/link/sites';
-import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
-import { getClearanceStatus } from '@/lib/path/pathAnalysis';
 
 const CHART_HEIGHT_PT = 88;
 

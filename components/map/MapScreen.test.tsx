@@ -3,14 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import { Polyline } from 'react-native-maps';
 
 import type { MapViewProps } from '@/context/mapView';
-import { fillFields, waitForTerrain } from '@/test/calculator';
 import {
   createFakeServices,
   createOfflineServices,
   createServicesWithTerrain,
 } from '@/test/fakes/services';
-import { pressControl } from '@/test/linkSteps';
-import { getMap, getMarker, HILL, matchCoordinate, pressMarker, renderMap } from '@/test/mapSteps';
+import { fillFields, waitForTerrain } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
+import { getMap, getMarker, HILL, matchCoordinate, pressMarker, renderMap } from '@/test/steps/map';
 
 import { GoogleMapView } from './GoogleMapView';
 

@@ -7,8 +7,8 @@ import { getClearanceColor } from '@/components/profile/clearanceTones';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/context/theme';
+import type { ClearanceStatus } from '@/lib/clearance/pathAnalysis';
 import type { SiteId } from '@/lib/link/sites';
-import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
 import type { ColorToken } from '@/lib/theme/palettes';
 
 // A marker is a bitmap of fixed size, which would clip scaled text and shadows.

@@ -1,11 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { fillFields } from '@/test/calculator';
-import { changeSite, createLinkContent } from '@/test/linkFixtures';
-import { enterName, openLink, pressControl, readStoredLinks, seedLinks } from '@/test/linkSteps';
-import { getMarker, HILL, longPressMap, openMapTab, pressMarker, renderMap } from '@/test/mapSteps';
+import { changeSite, createLinkContent } from '@/test/fixtures/links';
 import { renderApp } from '@/test/renderApp';
+import { fillFields } from '@/test/steps/calculator';
+import { enterName, openLink, pressControl, readStoredLinks, seedLinks } from '@/test/steps/links';
+import {
+  getMarker,
+  HILL,
+  longPressMap,
+  openMapTab,
+  pressMarker,
+  renderMap,
+} from '@/test/steps/map';
 
 const CHURCH = { name: 'Church tower', lat: 0.01, lng: 0 };
 
@@ -132,7 +139,7 @@ describe('on a saved link', () => {
 
     await addLandmark();
 
-    expect(screen.getByText(/^Couldn’t save to this device/)).toBeVisible();
+    expect(screen.getByText(/^Could not save to this device/)).toBeVisible();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Church tower');
   });
 });

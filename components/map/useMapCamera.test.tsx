@@ -2,10 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import MapView from 'react-native-maps';
 
-import { fillFields } from '@/test/calculator';
 import { createServicesWithLocation } from '@/test/fakes/services';
-import { createLinkContent } from '@/test/linkFixtures';
-import { openLink, pressControl, seedLinks } from '@/test/linkSteps';
+import { createLinkContent } from '@/test/fixtures/links';
+import { advanceTime } from '@/test/renderApp';
+import { fillFields } from '@/test/steps/calculator';
+import { openLink, pressControl, seedLinks } from '@/test/steps/links';
 import {
   dragMarker,
   getMap,
@@ -15,8 +16,7 @@ import {
   matchCoordinate,
   panMap,
   renderMap,
-} from '@/test/mapSteps';
-import { advanceTime } from '@/test/renderApp';
+} from '@/test/steps/map';
 
 const NO_SITES = { siteA: {}, siteB: {} };
 const DEVICE_COORDINATE = matchCoordinate(10.77652, 106.70098);

@@ -2,6 +2,7 @@ import { useLinkAnalysis } from '@/context/analysis';
 import { useDraft, useDraftPath } from '@/context/draft';
 import type { MapMarker } from '@/context/mapView';
 import { useSettings } from '@/context/settings';
+import type { CriticalPoint, PathAnalysis } from '@/lib/clearance/pathAnalysis';
 import { formatDistanceAndAzimuth } from '@/lib/format/distanceAndAzimuth';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import { computeMidpoint } from '@/lib/geo/geodesy';
@@ -9,7 +10,6 @@ import type { DraftPlan } from '@/lib/link/draftPlan';
 import type { Landmark } from '@/lib/link/schema';
 import { getSiteLabel, getSitePosition, type Path, SITE_IDS, type SiteId } from '@/lib/link/sites';
 import { chooseLabelPlacements, type LabelPlacement } from '@/lib/map/labelPlacement';
-import type { CriticalPoint, PathAnalysis } from '@/lib/path/pathAnalysis';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
 import { CriticalPointSymbol, LandmarkSymbol, MarkerLabel, SiteSymbol } from './MarkerSymbols';

@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, waitForTerrain } from '@/test/calculator';
-import { changeSite, createLinkContent } from '@/test/linkFixtures';
-import { openLink, pressControl, readStoredLinks, saveDraftAs, seedLinks } from '@/test/linkSteps';
-import { dragMarker, getMarker, longPressMap, renderMap, TOWER } from '@/test/mapSteps';
+import { changeSite, createLinkContent } from '@/test/fixtures/links';
+import { fillFields, waitForTerrain } from '@/test/steps/calculator';
+import {
+  openLink,
+  pressControl,
+  readStoredLinks,
+  saveDraftAs,
+  seedLinks,
+} from '@/test/steps/links';
+import { dragMarker, getMarker, longPressMap, renderMap, TOWER } from '@/test/steps/map';
 
 describe('long press', () => {
   test.each(['A', 'B'])('sets Site %s and stays on the map', async (siteId) => {

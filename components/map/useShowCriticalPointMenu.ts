@@ -6,9 +6,9 @@ import { useShareText } from '@/components/ui/useShareText';
 import { useShowMenu } from '@/components/ui/useShowMenu';
 import { useLinkAnalysis } from '@/context/analysis';
 import { useSettings } from '@/context/settings';
+import { describeClearance } from '@/lib/clearance/describeClearance';
+import type { CriticalPoint } from '@/lib/clearance/pathAnalysis';
 import { formatPosition, formatSharedPosition } from '@/lib/format/coordinates';
-import { describeClearance } from '@/lib/path/describeClearance';
-import type { CriticalPoint } from '@/lib/path/pathAnalysis';
 
 const TITLE = 'Critical point';
 

@@ -5,7 +5,7 @@ import { useSettings } from '@/context/settings';
 import { useThemeColors } from '@/context/theme';
 import { buildAxes } from '@/lib/chart/axes';
 import type { ProfileChartGeometry } from '@/lib/chart/profileChart';
-import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
+import type { ClearanceAnalysis } from '@/lib/clearance/pathAnalysis';
 
 import { ChartText } from './ChartText';
 

@@ -8,12 +8,12 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useSettings } from '@/context/settings';
+import { describeClearance } from '@/lib/clearance/describeClearance';
+import { type ClearanceAnalysis, getClearanceStatus } from '@/lib/clearance/pathAnalysis';
+import { listPathWarnings } from '@/lib/clearance/pathWarnings';
+import { computeReadout } from '@/lib/clearance/readout';
 import { formatFrequency } from '@/lib/format/figures';
 import { formatKFactor } from '@/lib/input/kFactor';
-import { describeClearance } from '@/lib/path/describeClearance';
-import { type ClearanceAnalysis, getClearanceStatus } from '@/lib/path/pathAnalysis';
-import { listPathWarnings } from '@/lib/path/pathWarnings';
-import { computeReadout } from '@/lib/path/readout';
 
 import { ChartFrame } from './ChartFrame';
 import { ChartLegend } from './ChartLegend';

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
 import { useSettings } from '@/context/settings';
-import { describeProfileChart } from '@/lib/path/describeClearance';
-import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
+import { describeProfileChart } from '@/lib/clearance/describeClearance';
+import type { ClearanceAnalysis } from '@/lib/clearance/pathAnalysis';
 
 interface ChartFrameProps {
   pathAnalysis: ClearanceAnalysis;

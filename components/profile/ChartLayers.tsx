@@ -3,7 +3,7 @@ import { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-
 
 import { useThemeColors } from '@/context/theme';
 import type { ProfileChartGeometry } from '@/lib/chart/profileChart';
-import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
+import type { ClearanceStatus } from '@/lib/clearance/pathAnalysis';
 
 import { ChartText } from './ChartText';
 import { getClearanceColor } from './clearanceTones';

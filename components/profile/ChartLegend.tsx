@@ -4,8 +4,8 @@ import Svg, { Line, type LineProps } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/context/theme';
+import type { ClearanceStatus } from '@/lib/clearance/pathAnalysis';
 import { formatNumber } from '@/lib/format/numbers';
-import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
 
 import { getClearanceColor } from './clearanceTones';
 

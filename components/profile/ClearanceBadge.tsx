@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
-import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
-import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
+import { CLEARANCE_LABELS } from '@/lib/clearance/describeClearance';
+import type { ClearanceStatus } from '@/lib/clearance/pathAnalysis';
 
 import { CLEARANCE_ICONS, CLEARANCE_TONES } from './clearanceTones';
 

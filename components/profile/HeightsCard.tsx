@@ -6,15 +6,15 @@ import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useDraftActions } from '@/context/draft';
 import { useSettings } from '@/context/settings';
-import { updateSite } from '@/lib/link/editPlan';
-import { SITE_IDS } from '@/lib/link/sites';
 import {
   describeSuggestions,
   listSuggestionOptions,
   type SuggestionOption,
-} from '@/lib/path/describeSuggestions';
-import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
-import { suggestHeights } from '@/lib/path/suggestHeights';
+} from '@/lib/clearance/describeSuggestions';
+import type { ClearanceAnalysis } from '@/lib/clearance/pathAnalysis';
+import { suggestHeights } from '@/lib/clearance/suggestHeights';
+import { updateSite } from '@/lib/link/editPlan';
+import { SITE_IDS } from '@/lib/link/sites';
 import type { AntennaHeights } from '@/lib/propagation/clearance';
 
 import { HeightSlider } from './HeightSlider';

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { pressControl } from '@/test/linkSteps';
-import { createRidgeServices, renderPathProfile } from '@/test/renderPathProfile';
+import { pressControl } from '@/test/steps/links';
+import { createRidgeServices, renderPathProfile } from '@/test/steps/profile';
 
 /** At this width the 10 km of the plot run from x = 48 to x = 348. */
 const CHART_LAYOUT = { nativeEvent: { layout: { width: 368, height: 220 } } };

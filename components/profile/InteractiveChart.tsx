@@ -6,8 +6,8 @@ import Svg, { Line } from 'react-native-svg';
 
 import { useThemeColors } from '@/context/theme';
 import { buildProfileChart, projectMarker } from '@/lib/chart/profileChart';
-import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
-import type { Readout } from '@/lib/path/readout';
+import type { ClearanceAnalysis } from '@/lib/clearance/pathAnalysis';
+import type { Readout } from '@/lib/clearance/readout';
 
 import { ChartAxes } from './ChartAxes';
 import { ChartLayers } from './ChartLayers';

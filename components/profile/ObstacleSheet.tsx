@@ -7,14 +7,14 @@ import { NumberField } from '@/components/ui/NumberField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { useDraftActions } from '@/context/draft';
-import { getNumberFormat } from '@/lib/input/numberFormats';
 import {
   createDistanceFormat,
   createObstacleFormValues,
   type ObstacleFormContext,
   parseObstacleForm,
-} from '@/lib/path/obstacleForm';
-import { OBSTACLE_KIND_LABELS, removeObstacle, upsertObstacle } from '@/lib/path/obstacles';
+} from '@/lib/clearance/obstacleForm';
+import { OBSTACLE_KIND_LABELS, removeObstacle, upsertObstacle } from '@/lib/clearance/obstacles';
+import { getNumberFormat } from '@/lib/input/numberFormats';
 
 const KIND_OPTIONS = (['trees', 'building', 'other'] as const).map((value) => ({
   value,

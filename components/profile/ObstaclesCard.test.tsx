@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/test/linkSteps';
-import { createObstacle } from '@/test/pathFixtures';
-import { renderPathProfile } from '@/test/renderPathProfile';
+import { createObstacle } from '@/test/fixtures/path';
+import { pressControl } from '@/test/steps/links';
+import { renderPathProfile } from '@/test/steps/profile';
 
 test('an added building is listed and blocks the path', async () => {
   const { user } = await renderPathProfile();

@@ -16,13 +16,13 @@ import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useDraft } from '@/context/draft';
 import { useSettings } from '@/context/settings';
 import { useShowSheet } from '@/context/sheets';
+import { describePathOffset } from '@/lib/clearance/obstacleForm';
+import { locateObstacle, OBSTACLE_KIND_LABELS } from '@/lib/clearance/obstacles';
+import type { LocatedObstacle } from '@/lib/clearance/pathAnalysis';
 import { formatCompactHeight, formatDistance } from '@/lib/format/figures';
 import { getEntryValue } from '@/lib/input/numberEntry';
 import { MAX_OBSTACLE_COUNT } from '@/lib/link/limits';
 import type { Path } from '@/lib/link/sites';
-import { describePathOffset } from '@/lib/path/obstacleForm';
-import { locateObstacle, OBSTACLE_KIND_LABELS } from '@/lib/path/obstacles';
-import type { LocatedObstacle } from '@/lib/path/pathAnalysis';
 
 import { ObstacleSheet } from './ObstacleSheet';
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/test/linkSteps';
-import { TYPED_GROUND } from '@/test/pathFixtures';
+import { TYPED_GROUND } from '@/test/fixtures/path';
 import { renderApp } from '@/test/renderApp';
-import { createRidgeServices, renderPathProfile } from '@/test/renderPathProfile';
+import { pressControl } from '@/test/steps/links';
+import { createRidgeServices, renderPathProfile } from '@/test/steps/profile';
 
 // The path is 10 km at 18 GHz between 30 m masts. By ITU-R P.530, its middle needs 1.47 m for the
 // bulge and 6.45 m for the first Fresnel zone, and then the 3 m margin.

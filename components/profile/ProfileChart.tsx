@@ -9,9 +9,9 @@ import {
   type ProfileChartGeometry,
   projectMarker,
 } from '@/lib/chart/profileChart';
+import { formatObstructionDepth } from '@/lib/clearance/describeClearance';
+import type { ClearanceAnalysis } from '@/lib/clearance/pathAnalysis';
 import { formatHeight } from '@/lib/format/figures';
-import { formatObstructionDepth } from '@/lib/path/describeClearance';
-import type { ClearanceAnalysis } from '@/lib/path/pathAnalysis';
 
 import { ChartFrame } from './ChartFrame';
 import { ChartLayers } from './ChartLayers';

@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useSettings } from '@/context/settings';
+import { formatFresnelFraction } from '@/lib/clearance/describeClearance';
+import type { Readout } from '@/lib/clearance/readout';
 import { formatDistance, formatHeight } from '@/lib/format/figures';
-import { formatFresnelFraction } from '@/lib/path/describeClearance';
-import type { Readout } from '@/lib/path/readout';
 
 /** The values at the chart's cursor. They sit above the chart, where a finger does not hide them. */
 export function ReadoutFigures({ readout }: { readout: Readout | null }): ReactElement {

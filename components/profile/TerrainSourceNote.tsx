@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { InlineMessage } from '@/components/ui/InlineMessage';
-import { describeTerrainSources } from '@/lib/path/describeClearance';
+import { describeTerrainSources } from '@/lib/clearance/describeClearance';
 import type { TerrainSource } from '@/lib/terrain/profile';
 
 export const TerrainSourceNote = memo(function TerrainSourceNote({

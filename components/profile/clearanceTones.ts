@@ -4,7 +4,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { type Tone, TONES } from '@/components/ui/theme';
-import type { ClearanceStatus } from '@/lib/path/pathAnalysis';
+import type { ClearanceStatus } from '@/lib/clearance/pathAnalysis';
 import type { ColorToken } from '@/lib/theme/palettes';
 
 export const CLEARANCE_TONES: Record<ClearanceStatus, Tone> = {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { loadRadioStore } from '@/lib/radios/radioStore';
-import { TEST_RADIO } from '@/test/availabilityFixtures';
-import { fillFields } from '@/test/calculator';
 import { createFakeServices } from '@/test/fakes/services';
-import { pressControl } from '@/test/linkSteps';
+import { TEST_RADIO } from '@/test/fixtures/availability';
 import { renderApp } from '@/test/renderApp';
+import { fillFields } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
 
 async function openLibrary(services = createFakeServices()) {
   await (await loadRadioStore(services.storage)).saveRadio(TEST_RADIO);
@@ -77,7 +77,7 @@ test('a failed save is reported and keeps the input', async () => {
 
   await pressButtons('Save radio');
 
-  expect(screen.getByText(/^Couldn’t save to this device/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Could not save to this device/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Radio name')).toHaveDisplayValue('Renamed');
 });
 

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PALETTES } from '@/lib/theme/palettes';
-import { fillFields, waitForTerrain } from '@/test/calculator';
 import { createFakeServices } from '@/test/fakes/services';
-import { changeSite, createLinkContent } from '@/test/linkFixtures';
+import { changeSite, createLinkContent } from '@/test/fixtures/links';
+import { renderApp } from '@/test/renderApp';
+import { fillFields, waitForTerrain } from '@/test/steps/calculator';
 import {
   getLinkRow,
   openLink,
@@ -11,8 +12,7 @@ import {
   readStoredLinks,
   saveDraftAs,
   seedLinks,
-} from '@/test/linkSteps';
-import { renderApp } from '@/test/renderApp';
+} from '@/test/steps/links';
 
 async function chooseOptions(...labels: string[]) {
   await pressControl('tab', 'Settings');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { computeMagneticAzimuthDeg, computeMagneticField } from '@/lib/geo/magneticAzimuth';
-import { MID_2027 } from '@/test/clock';
+import { MID_2027 } from '@/test/fixtures/clock';
 
 import { computeGuidance } from './guidance';
 import { INITIAL_COMPASS_STATE } from './watchCompass';

@@ -1,12 +1,12 @@
 import { getSaveStatus } from '@/lib/draft/draft';
-import { createLevelLink, createTestHandoff } from '@/test/alignFixtures';
+import { createLevelLink, createTestHandoff } from '@/test/fixtures/align';
+import { createDevice } from '@/test/fixtures/devices';
 import {
   addMeasurement,
   changeSite,
   createLinkContent,
   createMeasurement,
-} from '@/test/linkFixtures';
-import { createDevice } from '@/test/sync/device';
+} from '@/test/fixtures/links';
 
 import { createDraftFromHandoff } from './handoffDraft';
 

@@ -4,7 +4,7 @@ import { addFetchedValues, getFetchedValues } from '@/lib/link/fetchedValues';
 import { mergeVersions } from '@/lib/link/mergeVersions';
 import type { Link } from '@/lib/link/schema';
 import { isSamePath } from '@/lib/link/sites';
-import { findLinkByName } from '@/lib/links/saveDraft';
+import { findLinkByName } from '@/lib/savedLinks/saveDraft';
 
 import type { Handoff } from './handoff';
 import { computePlanChecksum } from './planChecksum';

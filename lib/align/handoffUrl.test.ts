@@ -2,7 +2,7 @@ import { crc32, deflateRawSync } from 'node:zlib';
 
 import { base32 } from 'rfc4648';
 
-import { createLargestHandoff, createLevelLink, createTestHandoff } from '@/test/alignFixtures';
+import { createLargestHandoff, createLevelLink, createTestHandoff } from '@/test/fixtures/align';
 
 import {
   decodeHandoffCode,

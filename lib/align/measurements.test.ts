@@ -8,15 +8,15 @@ import {
 import { loadDraftEditor } from '@/lib/draft/draftEditor';
 import { moveSite, swapSites } from '@/lib/link/editPlan';
 import type { SiteId } from '@/lib/link/sites';
-import { saveDraft } from '@/lib/links/saveDraft';
-import { INVALID_ENTRY } from '@/test/availabilityFixtures';
-import { changeSite, createMeasurement } from '@/test/linkFixtures';
+import { saveDraft } from '@/lib/savedLinks/saveDraft';
+import { INVALID_ENTRY } from '@/test/fixtures/availability';
 import {
   createDevice,
   createSyncedDevices,
   syncDevices,
   type TestDevice,
-} from '@/test/sync/device';
+} from '@/test/fixtures/devices';
+import { changeSite, createMeasurement } from '@/test/fixtures/links';
 
 import { deleteMeasurement, recordMeasurement } from './measurements';
 

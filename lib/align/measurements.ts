@@ -9,7 +9,7 @@ import {
   updateFieldData,
 } from '@/lib/draft/fieldData';
 import type { Link, Measurement } from '@/lib/link/schema';
-import { createUniquelyNamedLink } from '@/lib/links/saveDraft';
+import { createUniquelyNamedLink } from '@/lib/savedLinks/saveDraft';
 import type { WriteResult } from '@/lib/storage/writeResult';
 
 /** Stores `measurement` at once. A draft without a saved link between its sites becomes a new link. */

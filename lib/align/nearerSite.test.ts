@@ -1,4 +1,4 @@
-import { createLinkContent } from '@/test/linkFixtures';
+import { createLinkContent } from '@/test/fixtures/links';
 
 import { findNearerSiteId } from './nearerSite';
 

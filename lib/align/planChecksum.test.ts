@@ -5,7 +5,7 @@ import {
   createLinkContent,
   createMeasurement,
   TEST_CLIMATE,
-} from '@/test/linkFixtures';
+} from '@/test/fixtures/links';
 
 import { computePlanChecksum } from './planChecksum';
 

@@ -4,8 +4,8 @@ import {
   createClimatePlan,
   INVALID_ENTRY,
   TEST_RADIO,
-} from '@/test/availabilityFixtures';
-import { createSpikes, type PathScenario } from '@/test/pathFixtures';
+} from '@/test/fixtures/availability';
+import { createSpikes, type PathScenario } from '@/test/fixtures/path';
 
 function analyzeWithRadio(scenario: PathScenario) {
   return analyzeClimateScenario({ radio: TEST_RADIO, ...scenario }).availability;

@@ -1,9 +1,9 @@
+import type { PathAnalysis } from '@/lib/clearance/pathAnalysis';
 import { getEntryValue } from '@/lib/input/numberEntry';
 import type { LinkBudget, ModeBudget } from '@/lib/link/budget';
 import { PLAN_DEFAULTS } from '@/lib/link/defaults';
 import type { DraftPlan } from '@/lib/link/draftPlan';
 import type { LinkResults } from '@/lib/link/results';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
 
 import {
   type AnnualAvailability,

@@ -4,7 +4,7 @@ import { normalizeSignedDeg } from '@/lib/geo/angles';
 import { type Quantity, RANGES } from '@/lib/link/limits';
 import type { LinkPlan } from '@/lib/link/schema';
 import { hasMinimumLength } from '@/lib/link/sites';
-import { createAnalyzer } from '@/test/availabilityFixtures';
+import { createAnalyzer } from '@/test/fixtures/availability';
 
 import { computeAnnualAvailability } from './annualAvailability';
 import { truncateAvailability } from './formatAvailability';

@@ -1,5 +1,5 @@
 import { moveSite } from '@/lib/link/editPlan';
-import { createLinkContent } from '@/test/linkFixtures';
+import { createLinkContent } from '@/test/fixtures/links';
 
 import { isManualClimateStale, setManualClimate } from './climate';
 

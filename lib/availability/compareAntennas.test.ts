@@ -1,5 +1,5 @@
-import { createAnalyzer, createClimatePlan } from '@/test/availabilityFixtures';
-import type { PathScenario } from '@/test/pathFixtures';
+import { createAnalyzer, createClimatePlan } from '@/test/fixtures/availability';
+import type { PathScenario } from '@/test/fixtures/path';
 
 import { compareAntennas } from './compareAntennas';
 

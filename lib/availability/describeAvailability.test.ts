@@ -1,5 +1,5 @@
-import { analyzeClimateScenario, TEST_RADIO } from '@/test/availabilityFixtures';
-import { createSpikes, type PathScenario } from '@/test/pathFixtures';
+import { analyzeClimateScenario, TEST_RADIO } from '@/test/fixtures/availability';
+import { createSpikes, type PathScenario } from '@/test/fixtures/path';
 
 import { listAvailabilityNotes } from './describeAvailability';
 

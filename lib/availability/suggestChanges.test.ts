@@ -1,5 +1,5 @@
-import { createAnalyzer, createClimatePlan } from '@/test/availabilityFixtures';
-import { createProfile, createSpikes, type PathScenario } from '@/test/pathFixtures';
+import { createAnalyzer, createClimatePlan } from '@/test/fixtures/availability';
+import { createProfile, createSpikes, type PathScenario } from '@/test/fixtures/path';
 
 import { describePlanChange } from './planChange';
 import { suggestChanges } from './suggestChanges';

@@ -1,6 +1,6 @@
+import type { PathGeometry } from '@/lib/clearance/pathAnalysis';
 import { formatCompactNumber } from '@/lib/format/numbers';
 import { KILOMETERS_PER_DISTANCE_UNIT, METERS_PER_HEIGHT_UNIT } from '@/lib/format/units';
-import type { PathGeometry } from '@/lib/path/pathAnalysis';
 import { computeEarthBulgeM } from '@/lib/propagation/clearance';
 import type { DisplaySettings } from '@/lib/settings/settings';
 

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
-import { analyzeScenario, createSpikes, type PathScenario } from '@/test/pathFixtures';
+import { analyzeScenario, createSpikes, type PathScenario } from '@/test/fixtures/path';
 
 import { buildAxes } from './axes';
 import { buildProfileChart, projectMarker } from './profileChart';

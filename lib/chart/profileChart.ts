@@ -1,9 +1,9 @@
 import clamp from 'lodash/clamp';
 
+import type { PathGeometry } from '@/lib/clearance/pathAnalysis';
+import type { Readout } from '@/lib/clearance/readout';
 import type { Obstacle } from '@/lib/link/schema';
 import type { SiteId } from '@/lib/link/sites';
-import type { PathGeometry } from '@/lib/path/pathAnalysis';
-import type { Readout } from '@/lib/path/readout';
 import { computeEarthBulgeM } from '@/lib/propagation/clearance';
 import type { TerrainPoint } from '@/lib/propagation/terrainPoint';
 

@@ -1,9 +1,9 @@
 import range from 'lodash/range';
 
+import type { PathGeometry } from '@/lib/clearance/pathAnalysis';
 import type { Range } from '@/lib/link/limits';
 import type { Obstacle } from '@/lib/link/schema';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
-import type { PathGeometry } from '@/lib/path/pathAnalysis';
 import { computeEarthBulgeM } from '@/lib/propagation/clearance';
 import { computeFresnelRadiusM } from '@/lib/propagation/fresnel';
 import type { TerrainPoint } from '@/lib/propagation/terrainPoint';

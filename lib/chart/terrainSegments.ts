@@ -1,5 +1,5 @@
-import type { PathGeometry, SurfacePoint } from '@/lib/path/pathAnalysis';
-import { findPointIndex } from '@/lib/path/surface';
+import type { PathGeometry, SurfacePoint } from '@/lib/clearance/pathAnalysis';
+import { findPointIndex } from '@/lib/clearance/surface';
 
 /** Keeps both ends, and the highest and lowest ground of every `bucketSize` points. */
 function downsamplePoints(points: SurfacePoint[], bucketSize: number): SurfacePoint[] {

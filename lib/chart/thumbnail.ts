@@ -1,4 +1,4 @@
-import type { ClearanceStatus, ClearanceAnalysis } from '@/lib/path/pathAnalysis';
+import type { ClearanceStatus, ClearanceAnalysis } from '@/lib/clearance/pathAnalysis';
 
 import { buildProfileChart } from './profileChart';
 

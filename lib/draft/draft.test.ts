@@ -1,7 +1,7 @@
 import { setEntry, updateSite } from '@/lib/link/editPlan';
 import { SAMPLE_LINK } from '@/lib/link/sampleLink';
 import type { Link } from '@/lib/link/schema';
-import { addMeasurement, createMeasurement } from '@/test/linkFixtures';
+import { addMeasurement, createMeasurement } from '@/test/fixtures/links';
 
 import {
   createDraftFromLink,

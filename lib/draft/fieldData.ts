@@ -3,7 +3,7 @@ import { addFetchedValues, getFetchedValues } from '@/lib/link/fetchedValues';
 import type { Link } from '@/lib/link/schema';
 import { getMatchingSiteId, getPath, hasSameSites, type SiteId } from '@/lib/link/sites';
 import { validatePlan } from '@/lib/link/validatePlan';
-import type { LinkStore } from '@/lib/storage/linkStore';
+import type { LinkStore } from '@/lib/linkStore/linkStore';
 import type { WriteResult } from '@/lib/storage/writeResult';
 
 import { reconcileDraft } from './draft';

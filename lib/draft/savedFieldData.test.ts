@@ -1,8 +1,8 @@
 import { moveSite, setCoordinates, swapSites, updateSite } from '@/lib/link/editPlan';
-import { saveDraft } from '@/lib/links/saveDraft';
-import { loadLinkStore } from '@/lib/storage/linkStore';
+import { loadLinkStore } from '@/lib/linkStore/linkStore';
+import { saveDraft } from '@/lib/savedLinks/saveDraft';
 import { createFakeStorage } from '@/test/fakes/storage';
-import { changeSite, createLinkContent, createMeasurement } from '@/test/linkFixtures';
+import { changeSite, createLinkContent, createMeasurement } from '@/test/fixtures/links';
 
 import { createDraftFromLink, getSaveStatus } from './draft';
 import { loadDraftEditor } from './draftEditor';

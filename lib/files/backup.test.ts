@@ -1,8 +1,8 @@
 import { SAMPLE_LINK } from '@/lib/link/sampleLink';
-import { loadLinkStore } from '@/lib/storage/linkStore';
+import { loadLinkStore } from '@/lib/linkStore/linkStore';
 import { createFakeStorage } from '@/test/fakes/storage';
-import { createDetailedLink, createPickedFile, getValue } from '@/test/fileFixtures';
-import { changeSite, createMeasurement } from '@/test/linkFixtures';
+import { createDetailedLink, createPickedFile, getValue } from '@/test/fixtures/files';
+import { changeSite, createMeasurement } from '@/test/fixtures/links';
 
 import { readBackup, writeBackup } from './backup';
 import { readImportFile } from './readImportFile';

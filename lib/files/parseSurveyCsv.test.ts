@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { linkPlanSchema } from '@/lib/link/schema';
-import { createCandidatesCsv, getValue } from '@/test/fileFixtures';
+import { createCandidatesCsv, getValue } from '@/test/fixtures/files';
 
 import { parseSurveyCsv } from './parseSurveyCsv';
 

@@ -8,7 +8,7 @@ import {
   createWorkbook,
   createZip,
   getValue,
-} from '@/test/fileFixtures';
+} from '@/test/fixtures/files';
 
 import { readImportFile } from './readImportFile';
 

@@ -1,5 +1,5 @@
 // Expected values are NOAA NCEI's test values for WMM2025.
-import { MID_2027 } from '@/test/clock';
+import { MID_2027 } from '@/test/fixtures/clock';
 
 import { computeMagneticAzimuthDeg, computeMagneticField } from './magneticAzimuth';
 

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
-import { createClimatePlan, INVALID_ENTRY } from '@/test/availabilityFixtures';
-import { createObstacle, createProfile, type PathScenario } from '@/test/pathFixtures';
+import { createClimatePlan, INVALID_ENTRY } from '@/test/fixtures/availability';
+import { createObstacle, createProfile, type PathScenario } from '@/test/fixtures/path';
 
 import { analyzeLink, createLinkAnalyzer } from './analyzeLink';
 

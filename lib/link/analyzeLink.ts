@@ -4,8 +4,8 @@ import {
   analyzeAvailability,
   type AvailabilityAnalysis,
 } from '@/lib/availability/analyzeAvailability';
-import { createPathAnalyzer } from '@/lib/path/analyzePath';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import { createPathAnalyzer } from '@/lib/clearance/analyzePath';
+import type { PathAnalysis } from '@/lib/clearance/pathAnalysis';
 import type { CalculationSettings } from '@/lib/settings/settings';
 import type { Profile } from '@/lib/terrain/profile';
 

@@ -1,4 +1,4 @@
-import { INVALID_ENTRY } from '@/test/availabilityFixtures';
+import { INVALID_ENTRY } from '@/test/fixtures/availability';
 
 import { computeSiteGainDbi } from './antennaGain';
 import { SITE_DEFAULTS } from './defaults';

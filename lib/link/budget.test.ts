@@ -3,8 +3,8 @@ import {
   createAnalyzer,
   INVALID_ENTRY,
   TEST_RADIO,
-} from '@/test/availabilityFixtures';
-import { createPlan, createSpikes, type PathScenario } from '@/test/pathFixtures';
+} from '@/test/fixtures/availability';
+import { createPlan, createSpikes, type PathScenario } from '@/test/fixtures/path';
 
 // The default plan receives −40.60 dBm in free space. ITU-Rpy 0.5.2 gives 0.0571 dB/km of gases at
 // 18 GHz and sea level, so it expects −41.17 dBm.

@@ -2,8 +2,8 @@ import maxBy from 'lodash/maxBy';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 
+import type { PathAnalysis } from '@/lib/clearance/pathAnalysis';
 import { getEntryValue, isInvalidEntry } from '@/lib/input/numberEntry';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
 import { computeGasAttenuationDbPerKm, computeStandardAtmosphere } from '@/lib/propagation/gas';
 
 import type { DraftPlan } from './draftPlan';

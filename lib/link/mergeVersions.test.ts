@@ -4,7 +4,7 @@ import {
   createLinkContent,
   createMeasurement,
   TEST_CLIMATE,
-} from '@/test/linkFixtures';
+} from '@/test/fixtures/links';
 
 import type { LinkContent } from './content';
 import { mergeVersions } from './mergeVersions';

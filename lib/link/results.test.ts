@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
-import { INVALID_ENTRY } from '@/test/availabilityFixtures';
+import { INVALID_ENTRY } from '@/test/fixtures/availability';
 
 import { RADIO_DEFAULTS, SITE_DEFAULTS } from './defaults';
 import type { DraftPlan } from './draftPlan';

@@ -10,7 +10,7 @@ export const LOCATION_FAILURE_TEXTS: Record<LocationFailure, ProblemText> = {
     message: 'Allow it, so that Clearhop can tell where you stand.',
   },
   servicesOff: {
-    title: 'Location is switched off on this phone',
+    title: 'Location is switched off on this device',
     message: 'Turn it on in the phone’s settings, then try again.',
   },
   timeout: {

@@ -1,6 +1,6 @@
 import type { DraftPlan } from '@/lib/link/draftPlan';
 import { moveSite, swapSites, updateSite } from '@/lib/link/editPlan';
-import { changeSite, createCompleteLinkContent } from '@/test/linkFixtures';
+import { changeSite, createCompleteLinkContent } from '@/test/fixtures/links';
 
 import { type SiteMove, undoSiteMove } from './undoSiteMove';
 

@@ -1,5 +1,5 @@
-import { TEST_RADIO } from '@/test/availabilityFixtures';
 import { createFakeStorage } from '@/test/fakes/storage';
+import { TEST_RADIO } from '@/test/fixtures/availability';
 
 import { loadRadioStore, type RadioStore } from './radioStore';
 

@@ -8,7 +8,7 @@ import {
   summarizeLinks,
   syncDevices,
   type TestDevice,
-} from '@/test/sync/device';
+} from '@/test/fixtures/devices';
 
 const SIGNED_OUT_STATE = { session: null, tokenProblem: null };
 const EXPIRED_STATE = { session: null, tokenProblem: { kind: 'unauthorized' } };

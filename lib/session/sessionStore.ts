@@ -8,8 +8,8 @@ import {
   type TokenProblem,
 } from '@/lib/api/problem';
 import type { Session } from '@/lib/api/types';
-import { releaseAllLinks, releaseNeverSyncedLinks } from '@/lib/storage/linkOwnership';
-import type { LinkStore } from '@/lib/storage/linkStore';
+import { releaseAllLinks, releaseNeverSyncedLinks } from '@/lib/linkStore/linkOwnership';
+import type { LinkStore } from '@/lib/linkStore/linkStore';
 
 import { loadAccountHistory } from './accountHistory';
 import type { CloudSwitch } from './cloudSwitch';

@@ -2,7 +2,7 @@ import type { ProblemText } from '@/lib/format/problemText';
 import { MAX_LINK_COUNT } from '@/lib/link/limits';
 
 export const STORAGE_FAILED_TEXT: ProblemText = {
-  title: 'Couldn’t save to this device',
+  title: 'Could not save to this device',
   message: 'Free up some storage and try again.',
 };
 

@@ -5,7 +5,7 @@ import {
   createSyncedDevices,
   summarizeLinks,
   type TestDevice,
-} from '@/test/sync/device';
+} from '@/test/fixtures/devices';
 
 import { startAutoSync } from './autoSync';
 

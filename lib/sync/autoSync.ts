@@ -3,9 +3,9 @@ import { isOutcomeUnknown } from '@/lib/api/problem';
 import type { AppStateMonitor } from '@/lib/device/appState';
 import type { NetworkMonitor } from '@/lib/device/network';
 import type { Unsubscribe } from '@/lib/device/subscription';
+import type { LinkStore } from '@/lib/linkStore/linkStore';
 import type { CloudSwitch } from '@/lib/session/cloudSwitch';
 import type { SessionStore } from '@/lib/session/sessionStore';
-import type { LinkStore } from '@/lib/storage/linkStore';
 
 import type { SyncEngine, SyncState } from './syncEngine';
 import type { SyncProblem } from './syncRun';

@@ -5,9 +5,8 @@ import sortBy from 'lodash/sortBy';
 import type { LinkContent } from '@/lib/link/content';
 import { MAX_MEASUREMENT_COUNT } from '@/lib/link/limits';
 import { SITE_IDS } from '@/lib/link/sites';
-import { getLinkVersion } from '@/lib/storage/linkRecord';
+import { getLinkVersion } from '@/lib/linkStore/linkRecord';
 import type { Fault } from '@/test/fakeApi';
-import { changeSite, createMeasurement } from '@/test/linkFixtures';
 import {
   createClock,
   createCloud,
@@ -16,7 +15,8 @@ import {
   OTHER_EMAIL,
   syncDevices,
   type TestDevice,
-} from '@/test/sync/device';
+} from '@/test/fixtures/devices';
+import { changeSite, createMeasurement } from '@/test/fixtures/links';
 
 // A low limit makes merges that exceed it, and removed measurements, frequent.
 jest.mock('@/lib/link/limits', () => ({

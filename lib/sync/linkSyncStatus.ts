@@ -1,8 +1,8 @@
 import { MAX_LINK_COUNT } from '@/lib/link/limits';
 import type { Link } from '@/lib/link/schema';
+import { belongsToOtherAccount } from '@/lib/linkStore/linkOwnership';
+import type { Rejection } from '@/lib/linkStore/linkRecord';
 import type { CloudStatus } from '@/lib/session/cloudSwitch';
-import { belongsToOtherAccount } from '@/lib/storage/linkOwnership';
-import type { Rejection } from '@/lib/storage/linkRecord';
 
 export const REJECTION_MESSAGES: Record<Rejection, string> = {
   limitReached: `Your account has reached its limit of ${MAX_LINK_COUNT} links. Delete some to make room.`,

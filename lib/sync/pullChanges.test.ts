@@ -1,5 +1,4 @@
-import { getLinkVersion } from '@/lib/storage/linkRecord';
-import { createLinkContents } from '@/test/linkFixtures';
+import { getLinkVersion } from '@/lib/linkStore/linkRecord';
 import {
   createCloud,
   createSignedInDevice,
@@ -7,7 +6,8 @@ import {
   EMAIL,
   summarizeLinks,
   syncDevices,
-} from '@/test/sync/device';
+} from '@/test/fixtures/devices';
+import { createLinkContents } from '@/test/fixtures/links';
 
 test('a late offline edit reaches a device that has pulled newer changes meanwhile', async () => {
   const { phone, tablet, id } = await createSyncedDevices();

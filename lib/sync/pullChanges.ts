@@ -2,8 +2,8 @@ import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 
 import { hasSameContent } from '@/lib/link/content';
-import type { LinkRecord } from '@/lib/storage/linkRecord';
-import { insertRecord } from '@/lib/storage/linkTransaction';
+import type { LinkRecord } from '@/lib/linkStore/linkRecord';
+import { insertRecord } from '@/lib/linkStore/linkTransaction';
 
 import { createSyncedRecord, reconcileRecord } from './reconcile';
 import { parseRemoteEntry, type RemoteEntry } from './remoteEntry';

@@ -1,4 +1,3 @@
-import { createLinkContents } from '@/test/linkFixtures';
 import {
   createCloud,
   createSignedInDevice,
@@ -6,7 +5,8 @@ import {
   HOUR_MS,
   summarizeLinks,
   syncDevices,
-} from '@/test/sync/device';
+} from '@/test/fixtures/devices';
+import { createLinkContents } from '@/test/fixtures/links';
 
 test.each(['unreachable', 'timeout', 'serverError'] as const)(
   'after the problem %s, a link stays pending until the next run',

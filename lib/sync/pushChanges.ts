@@ -10,8 +10,8 @@ import {
   type LinkRecord,
   needsUpload,
   type Rejection,
-} from '@/lib/storage/linkRecord';
-import type { LinkTransaction } from '@/lib/storage/linkTransaction';
+} from '@/lib/linkStore/linkRecord';
+import type { LinkTransaction } from '@/lib/linkStore/linkTransaction';
 
 import { reconcileRecord, restampRecord } from './reconcile';
 import { parseRemoteEntry, type RemoteEntry } from './remoteEntry';

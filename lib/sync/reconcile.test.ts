@@ -1,7 +1,6 @@
 import times from 'lodash/times';
 
 import type { SiteId } from '@/lib/link/sites';
-import { addMeasurement, changeSite, createMeasurement } from '@/test/linkFixtures';
 import {
   createSignedInDevice,
   createSyncedDevices,
@@ -9,7 +8,8 @@ import {
   summarizeLinks,
   syncDevices,
   type TestDevice,
-} from '@/test/sync/device';
+} from '@/test/fixtures/devices';
+import { addMeasurement, changeSite, createMeasurement } from '@/test/fixtures/links';
 
 describe('two devices edit one link', () => {
   test.each(['earlier', 'later'])(

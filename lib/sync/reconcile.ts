@@ -8,8 +8,8 @@ import {
   isLive,
   type LinkRecord,
   setRecordContent,
-} from '@/lib/storage/linkRecord';
-import { insertCopy, type LinkTransaction } from '@/lib/storage/linkTransaction';
+} from '@/lib/linkStore/linkRecord';
+import { insertCopy, type LinkTransaction } from '@/lib/linkStore/linkTransaction';
 
 import type { RemoteEntry } from './remoteEntry';
 

@@ -5,10 +5,10 @@ import type { ApiClient } from '@/lib/api/client';
 import { hasErrorCode, isTokenProblem } from '@/lib/api/problem';
 import type { Session } from '@/lib/api/types';
 import type { Link } from '@/lib/link/schema';
+import type { LinkStore } from '@/lib/linkStore/linkStore';
 import type { CloudSwitch } from '@/lib/session/cloudSwitch';
 import type { SessionStore } from '@/lib/session/sessionStore';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
-import type { LinkStore } from '@/lib/storage/linkStore';
 import { loadPersistedStore } from '@/lib/storage/persistedStore';
 import { createSerialQueue } from '@/lib/util/serialQueue';
 

@@ -2,8 +2,8 @@ import type { ApiClient } from '@/lib/api/client';
 import type { ApiProblem } from '@/lib/api/problem';
 import type { Session } from '@/lib/api/types';
 import type { Link } from '@/lib/link/schema';
-import type { LinkStore } from '@/lib/storage/linkStore';
-import type { LinkTransaction } from '@/lib/storage/linkTransaction';
+import type { LinkStore } from '@/lib/linkStore/linkStore';
+import type { LinkTransaction } from '@/lib/linkStore/linkTransaction';
 
 export type SyncProblem =
   | ApiProblem

@@ -2,8 +2,8 @@ import { isOutcomeUnknown } from '@/lib/api/problem';
 import { formatCount } from '@/lib/format/count';
 import type { ProblemText } from '@/lib/format/problemText';
 import { formatRelativeTime } from '@/lib/format/relativeTime';
+import type { LinkRecord } from '@/lib/linkStore/linkRecord';
 import { describeAccountProblem } from '@/lib/session/describeAccountProblem';
-import type { LinkRecord } from '@/lib/storage/linkRecord';
 
 import { REJECTION_MESSAGES } from './linkSyncStatus';
 import type { SyncProblem } from './syncRun';
@@ -39,7 +39,7 @@ export function describeRejections(records: readonly LinkRecord[]): ProblemText 
   const rejections = records.flatMap(({ rejection }) => rejection ?? []);
   if (rejections.length === 0) return null;
   return {
-    title: `${formatCount(rejections.length, 'link')} couldn’t be uploaded`,
+    title: `${formatCount(rejections.length, 'link')} could not be uploaded`,
     message: REJECTION_MESSAGES[rejections[0]],
   };
 }

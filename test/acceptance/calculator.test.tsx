@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
-import { pressControl } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/steps/calculator';
+import { pressControl } from '@/test/steps/links';
 
 test('check 1: one degree along the equator gives 111.20 km, 90.00° and 270.00°', async () => {
   await renderApp();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/calculator';
-import { dragMarker, openMapTab } from '@/test/mapSteps';
 import { renderApp } from '@/test/renderApp';
+import { fillFields, TEN_KILOMETER_SITES, waitForTerrain } from '@/test/steps/calculator';
+import { dragMarker, openMapTab } from '@/test/steps/map';
 
 test('check 11: dragging marker B updates its coordinates and the results on the Calculator', async () => {
   const { getPathname } = await renderApp();

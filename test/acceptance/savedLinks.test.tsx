@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields } from '@/test/calculator';
-import { FIELD_TEXTS } from '@/test/fieldTexts';
-import { createLinkContents } from '@/test/linkFixtures';
-import { getLinkRow, listRowNames, pressControl, saveDraftAs, seedLinks } from '@/test/linkSteps';
+import { FIELD_TEXTS } from '@/test/fixtures/fieldTexts';
+import { createLinkContents } from '@/test/fixtures/links';
 import { renderApp } from '@/test/renderApp';
+import { fillFields } from '@/test/steps/calculator';
+import { getLinkRow, listRowNames, pressControl, saveDraftAs, seedLinks } from '@/test/steps/links';
 
 test('check 7: a saved link restores every field after the form is cleared', async () => {
   await renderApp();

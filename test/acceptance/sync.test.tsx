@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSignedInServices } from '@/test/accountSteps';
-import { fillFields, TEN_KILOMETER_SITES } from '@/test/calculator';
-import { getLinkRow, pressControl, saveDraftAs } from '@/test/linkSteps';
 import { renderApp } from '@/test/renderApp';
+import { createSignedInServices } from '@/test/steps/account';
+import { fillFields, TEN_KILOMETER_SITES } from '@/test/steps/calculator';
+import { getLinkRow, pressControl, saveDraftAs } from '@/test/steps/links';
 
 test('check 9: a link saved offline is Pending, and Synced after "Sync now"', async () => {
   const { services, cloud } = await createSignedInServices();

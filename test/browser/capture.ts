@@ -12,7 +12,11 @@ const LAYOUT_DELAY_MS = 350;
  * Writes `output/screenshots/<stateName>-<width>-<scheme>.png` for each width and colour scheme,
  * and leaves the page light and at its original size. `height` shows more of a scrolling screen.
  */
-export async function capture(page: Page, stateName: string, { height }: { height?: number } = {}) {
+export async function captureScreen(
+  page: Page,
+  stateName: string,
+  { height }: { height?: number } = {},
+) {
   const originalViewport = page.viewportSize()!;
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });

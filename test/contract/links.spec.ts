@@ -5,7 +5,7 @@ import { expect, test } from '@playwright/test';
 
 import type { LinkInput } from '@/lib/api/types';
 import { createRejection, createSuccess } from '@/test/fakeApi/results';
-import { createCompleteLinkContent, createLinkContent } from '@/test/linkFixtures';
+import { createCompleteLinkContent, createLinkContent } from '@/test/fixtures/links';
 import { unwrapResult } from '@/test/unwrapResult';
 
 import { describeContract } from './describeContract';

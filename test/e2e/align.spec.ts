@@ -1,16 +1,16 @@
-import { signIn } from '@/test/browser/accountSteps';
+import { expect, test } from '@/test/browser/fixtures';
+import { createUniqueEmail } from '@/test/browser/mailbox';
+import { signIn } from '@/test/browser/steps/account';
 import {
   allowLocation,
   emitHeading,
   pasteHandoff,
   readMagneticAzimuthDeg,
   recordMeasurement,
-} from '@/test/browser/alignSteps';
-import { fillFields, openSampleLink } from '@/test/browser/calculator';
-import { expect, test } from '@/test/browser/fixtures';
-import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/linkSteps';
-import { createUniqueEmail } from '@/test/browser/mailbox';
-import { longPressMap } from '@/test/browser/mapSteps';
+} from '@/test/browser/steps/align';
+import { fillFields, openSampleLink } from '@/test/browser/steps/calculator';
+import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/steps/links';
+import { longPressMap } from '@/test/browser/steps/map';
 
 test('offline, a saved link is aligned and recorded at both ends', async ({ page, context }) => {
   await allowLocation(page);

@@ -1,5 +1,5 @@
-import { fillFields, openSampleLink } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
+import { fillFields, openSampleLink } from '@/test/browser/steps/calculator';
 
 test('a pasted radio misses the target in the real climate, until a suggestion is applied', async ({
   page,

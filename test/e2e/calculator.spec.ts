@@ -1,6 +1,6 @@
-import { fillFields, getField, openSampleLink } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
-import { getButton, saveDraftAs } from '@/test/browser/linkSteps';
+import { fillFields, getField, openSampleLink } from '@/test/browser/steps/calculator';
+import { getButton, saveDraftAs } from '@/test/browser/steps/links';
 
 test('the sample link shows its distance, ground and profile from the real server', async ({
   page,

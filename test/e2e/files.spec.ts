@@ -9,18 +9,18 @@ import {
   MAX_RADIO_MODE_COUNT,
 } from '@/lib/link/limits';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
-import { exportFile, pickFile } from '@/test/browser/fileSteps';
 import { expect, test } from '@/test/browser/fixtures';
-import { getButton, getLinkRow } from '@/test/browser/linkSteps';
+import { exportFile, pickFile } from '@/test/browser/steps/files';
+import { getButton, getLinkRow } from '@/test/browser/steps/links';
 import {
   createAnalyzedLink,
   createCandidatesCsv,
   createDetailedLink,
   createWorkbook,
   SURVEY_SHEET,
-} from '@/test/fileFixtures';
-import { createMeasurement } from '@/test/linkFixtures';
-import { createProfile } from '@/test/pathFixtures';
+} from '@/test/fixtures/files';
+import { createMeasurement } from '@/test/fixtures/links';
+import { createProfile } from '@/test/fixtures/path';
 
 test('a survey sheet is imported, screened by verdict and exported', async ({ page }) => {
   await page.goto('/links');

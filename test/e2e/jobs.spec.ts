@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { recordMeasurement } from '@/test/browser/alignSteps';
-import { fillFields, getField, openSampleLink } from '@/test/browser/calculator';
-import { exportFile, pickFile } from '@/test/browser/fileSteps';
 import { expect, test } from '@/test/browser/fixtures';
-import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/linkSteps';
-import { SURVEY_SHEET } from '@/test/fileFixtures';
+import { recordMeasurement } from '@/test/browser/steps/align';
+import { fillFields, getField, openSampleLink } from '@/test/browser/steps/calculator';
+import { exportFile, pickFile } from '@/test/browser/steps/files';
+import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/steps/links';
+import { SURVEY_SHEET } from '@/test/fixtures/files';
 
 /** The sites of the sample link, with antennas too low for the ridge at 3.4 km. */
 const BLOCKED_LINK_SHEET = `Link,Lat A,Long A,Height A,Lat B,Long B,Height B

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL } from '@/dev/addresses';
-import { fillFields, getField, openSampleLink } from '@/test/browser/calculator';
 import { stubPendingResponse } from '@/test/browser/faults';
 import { expect, test } from '@/test/browser/fixtures';
+import { fillFields, getField, openSampleLink } from '@/test/browser/steps/calculator';
 import {
   createSampleVariant,
   getButton,
@@ -12,8 +12,8 @@ import {
   seedLinks,
   seedSampleDraft,
   swipeLeft,
-} from '@/test/browser/linkSteps';
-import { FIELD_TEXTS } from '@/test/fieldTexts';
+} from '@/test/browser/steps/links';
+import { FIELD_TEXTS } from '@/test/fixtures/fieldTexts';
 
 async function getRowTop(page: Page, name: string) {
   return (await getLinkRow(page, name).boundingBox())!.y;

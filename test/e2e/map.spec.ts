@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { getDistance, getGreatCircleBearing } from 'geolib';
 
-import { getField, openSampleLink } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
-import { getButton, saveDraftAs } from '@/test/browser/linkSteps';
-import { dragMarker, longPressMap, openMapTab } from '@/test/browser/mapSteps';
+import { getField, openSampleLink } from '@/test/browser/steps/calculator';
+import { getButton, saveDraftAs } from '@/test/browser/steps/links';
+import { dragMarker, longPressMap, openMapTab } from '@/test/browser/steps/map';
 
 const SAMPLE_SITE_A = { lat: 36.26667, lng: -84.16667 };
 

@@ -1,12 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { signIn } from '@/test/browser/accountSteps';
-import { fillFields, getField } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
-import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/linkSteps';
 import { createUniqueEmail } from '@/test/browser/mailbox';
-import { getMarker } from '@/test/browser/mapSteps';
-import { addTrees, getVisibleText, openSampleProfile } from '@/test/browser/pathProfile';
+import { signIn } from '@/test/browser/steps/account';
+import { fillFields, getField } from '@/test/browser/steps/calculator';
+import { getButton, getLinkRow, saveDraftAs } from '@/test/browser/steps/links';
+import { getMarker } from '@/test/browser/steps/map';
+import { addTrees, getVisibleText, openSampleProfile } from '@/test/browser/steps/profile';
 
 /** Drags horizontally between two shares of the element's width. */
 async function dragAcross(

@@ -1,8 +1,8 @@
-import { signIn } from '@/test/browser/accountSteps';
-import { openSampleLink } from '@/test/browser/calculator';
 import { expect, test } from '@/test/browser/fixtures';
-import { getLinkRow, saveDraftAs } from '@/test/browser/linkSteps';
 import { createUniqueEmail } from '@/test/browser/mailbox';
+import { signIn } from '@/test/browser/steps/account';
+import { openSampleLink } from '@/test/browser/steps/calculator';
+import { getLinkRow, saveDraftAs } from '@/test/browser/steps/links';
 
 test('a second device sees a save and a delete without a tap', async ({ page, secondPage }) => {
   const email = createUniqueEmail();

@@ -2,7 +2,7 @@ import type { Coordinates } from '@/lib/geo/coordinates';
 import { computeDistanceKm, computePositionAlongPath } from '@/lib/geo/geodesy';
 import { MAX_PROFILE_LENGTH_KM } from '@/lib/link/limits';
 import type { Path } from '@/lib/link/sites';
-import { TEST_CLIMATE } from '@/test/linkFixtures';
+import { TEST_CLIMATE } from '@/test/fixtures/links';
 
 import { createRejection, createSuccess } from './results';
 

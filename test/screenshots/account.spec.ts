@@ -1,16 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL } from '@/dev/addresses';
-import { requestCode } from '@/test/browser/accountSteps';
-import { getField, openSampleLink } from '@/test/browser/calculator';
-import { capture } from '@/test/browser/capture';
+import { captureScreen } from '@/test/browser/capture';
 import { expect, test } from '@/test/browser/fixtures';
-import { getButton, saveDraftAs } from '@/test/browser/linkSteps';
 import { createUniqueEmail } from '@/test/browser/mailbox';
+import { requestCode } from '@/test/browser/steps/account';
+import { getField, openSampleLink } from '@/test/browser/steps/calculator';
+import { getButton, saveDraftAs } from '@/test/browser/steps/links';
 
 async function captureAfterText(page: Page, text: string, stateName: string) {
   await expect(page.getByText(text).first()).toBeVisible();
-  await capture(page, stateName);
+  await captureScreen(page, stateName);
 }
 
 async function stubResponse(page: Page, pathPattern: string, status: number, json: object) {
@@ -37,7 +37,7 @@ test('code screen', async ({ page }) => {
   await page.goto('/');
   const code = await requestCode(page, `transmission.planning.${createUniqueEmail()}`);
   await getField(page, 'Sign-in code').fill(code.slice(0, 3));
-  await capture(page, 'sign-in-code');
+  await captureScreen(page, 'sign-in-code');
 
   const wrongCode = code === '000000' ? '000001' : '000000';
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
@@ -61,7 +61,7 @@ test('account card', async ({ page, context }) => {
   await captureAfterText(page, 'Synced just now', 'account-local-links');
   await getButton(page, 'Upload 1 local link').click();
   await getButton(page, 'Upload to my account').click();
-  await captureAfterText(page, 'couldn’t be uploaded', 'account-link-refused');
+  await captureAfterText(page, 'could not be uploaded', 'account-link-refused');
 
   await getButton(page, 'Sign out').click();
   await captureAfterText(page, 'Sign out anyway', 'account-sign-out-question');

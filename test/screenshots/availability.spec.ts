@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { fillFields, openSampleLink } from '@/test/browser/calculator';
-import { capture } from '@/test/browser/capture';
+import { captureScreen } from '@/test/browser/capture';
 import { stubPendingResponse, TERRAIN_URL_PATTERN } from '@/test/browser/faults';
 import { expect, test } from '@/test/browser/fixtures';
-import { getButton } from '@/test/browser/linkSteps';
+import { fillFields, openSampleLink } from '@/test/browser/steps/calculator';
+import { getButton } from '@/test/browser/steps/links';
 
 async function openSampleLinkWithoutTerrain(page: Page) {
   await page.goto('/');
@@ -22,30 +22,30 @@ test('target met, target missed, both bounds, and no margin', async ({ page }) =
   await openSampleLink(page);
   await getButton(page, /^Availability/).click();
   await expect(page.getByText('Capacity', { exact: true })).toBeVisible();
-  await capture(page, 'availability');
+  await captureScreen(page, 'availability');
 
   await setThreshold(page, '-70');
-  await capture(page, 'availability-below-target', { height: 1850 });
+  await captureScreen(page, 'availability-below-target', { height: 1850 });
 
   await setThreshold(page, '-115');
-  await capture(page, 'availability-bound');
+  await captureScreen(page, 'availability-bound');
 
   await setThreshold(page, '-44.5');
-  await capture(page, 'availability-upper-bound');
+  await captureScreen(page, 'availability-upper-bound');
 
   await setThreshold(page, '-40');
-  await capture(page, 'availability-no-margin');
+  await captureScreen(page, 'availability-no-margin');
 });
 
 test('no path, then a blocked path', async ({ page }) => {
   await page.goto('/availability');
   await expect(page.getByText('No path yet')).toBeVisible();
-  await capture(page, 'availability-empty');
+  await captureScreen(page, 'availability-empty');
 
   await openSampleLink(page);
   await fillFields(page, { 'Site A antenna height': '0', 'Site B antenna height': '0' });
   await getButton(page, /^Availability/).click();
-  await capture(page, 'availability-blocked');
+  await captureScreen(page, 'availability-blocked');
 });
 
 test('no climate, then no threshold', async ({ page }) => {
@@ -53,10 +53,10 @@ test('no climate, then no threshold', async ({ page }) => {
   await openSampleLink(page);
   await getButton(page, /^Availability/).click();
   await expect(page.getByText('Climate unavailable')).toBeVisible();
-  await capture(page, 'availability-offline');
+  await captureScreen(page, 'availability-offline');
 
   await getButton(page, 'Enter the climate').click();
-  await capture(page, 'availability-climate');
+  await captureScreen(page, 'availability-climate');
   await getButton(page, 'Done').click();
 
   await getButton(page, /^Example radio/).click();
@@ -64,7 +64,7 @@ test('no climate, then no threshold', async ({ page }) => {
   await getButton(page, 'Remove radio').click();
   await getButton(page, 'Back').click();
   await page.getByText('Over an average year').scrollIntoViewIfNeeded();
-  await capture(page, 'availability-no-threshold');
+  await captureScreen(page, 'availability-no-threshold');
 });
 
 for (const [name, urlPattern, title] of [
@@ -77,7 +77,7 @@ for (const [name, urlPattern, title] of [
     await openSampleLinkWithoutTerrain(page);
     await getButton(page, /^Availability/).click();
     await expect(page.getByText(title).last()).toBeVisible();
-    await capture(page, `availability-${name}-loading`);
+    await captureScreen(page, `availability-${name}-loading`);
   });
 }
 
@@ -86,12 +86,12 @@ test('no elevations, then typed elevations without a profile', async ({ page }) 
   await openSampleLinkWithoutTerrain(page);
   await getButton(page, /^Availability/).click();
   await expect(page.getByText('Ground elevations missing')).toBeVisible();
-  await capture(page, 'availability-no-elevation');
+  await captureScreen(page, 'availability-no-elevation');
 
   await getButton(page, 'Open the Calculator').click();
   await fillFields(page, { 'Site A ground elevation': '460', 'Site B ground elevation': '410' });
   await getButton(page, /^Availability/).click();
-  await capture(page, 'availability-terrain-unchecked');
+  await captureScreen(page, 'availability-terrain-unchecked');
 });
 
 test('an invalid field and an invalid target', async ({ page }) => {
@@ -99,7 +99,7 @@ test('an invalid field and an invalid target', async ({ page }) => {
   await getButton(page, 'More for the radio').click();
   await fillFields(page, { 'Transmit power': '99', 'Target availability': '100' });
   await getButton(page, /^Availability/).click();
-  await capture(page, 'availability-invalid');
+  await captureScreen(page, 'availability-invalid');
 });
 
 test('the fields behind More', async ({ page }) => {
@@ -108,39 +108,39 @@ test('the fields behind More', async ({ page }) => {
   await getButton(page, 'More for the radio').click();
   await fillFields(page, { 'Site B datasheet gain': '39.4', 'Site B antenna diameter': '0.9' });
   await page.getByLabel('More for site B').evaluate((button) => button.scrollIntoView());
-  await capture(page, 'availability-fields', { height: 1850 });
+  await captureScreen(page, 'availability-fields', { height: 1850 });
 
   await getButton(page, /^Availability/).click();
-  await capture(page, 'availability-unused-gain');
+  await captureScreen(page, 'availability-unused-gain');
 });
 
 test('radio library and editor', async ({ page }) => {
   await openSampleLink(page);
   await getButton(page, 'More for the radio').click();
   await getButton(page, /^Example radio/).click();
-  await capture(page, 'radios-empty');
+  await captureScreen(page, 'radios-empty');
 
   await getButton(page, 'Add a radio').click();
   await getButton(page, 'Save radio').click();
-  await capture(page, 'radios-editor-errors');
+  await captureScreen(page, 'radios-editor-errors');
 
   await fillFields(page, {
     'Radio name': 'Long-haul split-mount unit, 18 GHz, 56 MHz, high power, XPIC',
   });
   await getButton(page, 'Paste a table').click();
   await fillFields(page, { 'Table of modes': 'QPSK 40 80 -85\n16 QAM 80 160 -78' });
-  await capture(page, 'radios-paste-error');
+  await captureScreen(page, 'radios-paste-error');
   await fillFields(page, {
     'Table of modes': 'QPSK 80 -85 23\n16 QAM 160 -78 21\n4096 QAM 1080.5 -49.5 16.5',
   });
-  await capture(page, 'radios-paste');
+  await captureScreen(page, 'radios-paste');
 
   await getButton(page, 'Use these modes').click();
-  await capture(page, 'radios-editor');
+  await captureScreen(page, 'radios-editor');
   await getButton(page, /^4096 QAM/).click();
-  await capture(page, 'radios-mode');
+  await captureScreen(page, 'radios-mode');
 
   await getButton(page, 'Done').click();
   await getButton(page, 'Save radio').click();
-  await capture(page, 'radios');
+  await captureScreen(page, 'radios');
 });

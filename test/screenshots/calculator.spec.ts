@@ -1,13 +1,13 @@
-import { fillFields, openSampleLink } from '@/test/browser/calculator';
-import { capture } from '@/test/browser/capture';
+import { captureScreen } from '@/test/browser/capture';
 import { stubPendingResponse, TERRAIN_URL_PATTERN } from '@/test/browser/faults';
 import { expect, test } from '@/test/browser/fixtures';
-import { getButton } from '@/test/browser/linkSteps';
+import { fillFields, openSampleLink } from '@/test/browser/steps/calculator';
+import { getButton } from '@/test/browser/steps/links';
 
 test('empty form and invalid fields', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('Enter two sites to see the path')).toBeVisible();
-  await capture(page, 'calculator-empty');
+  await captureScreen(page, 'calculator-empty');
 
   await fillFields(page, {
     'Site A latitude': '95',
@@ -16,20 +16,20 @@ test('empty form and invalid fields', async ({ page }) => {
   });
   await getButton(page, 'Use my location for site A').click();
   await expect(page.getByText('Location is off for Clearhop')).toBeVisible();
-  await capture(page, 'calculator-errors', { height: 1100 });
+  await captureScreen(page, 'calculator-errors', { height: 1100 });
 });
 
 test('sample link, results and menu', async ({ page }) => {
   await openSampleLink(page);
-  await capture(page, 'calculator');
+  await captureScreen(page, 'calculator');
 
   await page
     .getByRole('heading', { name: 'Aiming' })
     .evaluate((heading) => heading.scrollIntoView());
-  await capture(page, 'calculator-results', { height: 1200 });
+  await captureScreen(page, 'calculator-results', { height: 1200 });
 
   await getButton(page, 'Link actions').click();
-  await capture(page, 'calculator-menu');
+  await captureScreen(page, 'calculator-menu');
 });
 
 test('long names on a blocked path, and the discard question', async ({ page }) => {
@@ -42,12 +42,12 @@ test('long names on a blocked path, and the discard question', async ({ page }) 
     'Link name': longName,
   });
   await page.getByRole('button', { name: 'Profile' }).scrollIntoViewIfNeeded();
-  await capture(page, 'calculator-blocked');
+  await captureScreen(page, 'calculator-blocked');
 
   await getButton(page, 'Link actions').click();
   await page.getByRole('menuitem', { name: 'New link' }).click();
   await expect(page.getByText('Discard unsaved changes?')).toBeVisible();
-  await capture(page, 'calculator-discard');
+  await captureScreen(page, 'calculator-discard');
 });
 
 test('terrain downloading, then unavailable', async ({ page }) => {
@@ -55,11 +55,11 @@ test('terrain downloading, then unavailable', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Open a sample link').click();
   await expect(page.getByText('Downloading terrain…').first()).toBeVisible();
-  await capture(page, 'calculator-downloading');
+  await captureScreen(page, 'calculator-downloading');
 
   await page.route(TERRAIN_URL_PATTERN, (route) => route.abort());
   await expect(page.getByText('Terrain unavailable')).toBeVisible();
-  await capture(page, 'calculator-offline');
+  await captureScreen(page, 'calculator-offline');
 });
 
 test('rough GPS fix', async ({ page, context }) => {
@@ -68,7 +68,7 @@ test('rough GPS fix', async ({ page, context }) => {
   await page.goto('/');
   await getButton(page, 'Use my location for site A').click();
   await expect(page.getByText('Rough position: ±120 m')).toBeVisible();
-  await capture(page, 'calculator-rough-fix', { height: 900 });
+  await captureScreen(page, 'calculator-rough-fix', { height: 900 });
 });
 
 test('waiting for a GPS fix, then its timeout', async ({ page }) => {
@@ -81,22 +81,22 @@ test('waiting for a GPS fix, then its timeout', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Use my location for site A').click();
   await expect(page.getByText('Finding your position…')).toBeVisible();
-  await capture(page, 'calculator-waiting-for-fix', { height: 900 });
+  await captureScreen(page, 'calculator-waiting-for-fix', { height: 900 });
 
   await page.getByText('No position after 15 seconds').waitFor();
-  await capture(page, 'calculator-fix-timeout', { height: 900 });
+  await captureScreen(page, 'calculator-fix-timeout', { height: 900 });
 });
 
 test('a path that is too long, and one in the near field', async ({ page }) => {
   await openSampleLink(page);
   await fillFields(page, { 'Site A longitude': '84.2' });
   await page.getByText('Too long for a profile').scrollIntoViewIfNeeded();
-  await capture(page, 'calculator-too-long');
+  await captureScreen(page, 'calculator-too-long');
 
   await fillFields(page, { 'Site B latitude': '36.2, -84.2', 'Site A latitude': '36.2002, -84.2' });
   await page.getByRole('img', { name: /^Path profile/ }).waitFor();
   await page.getByRole('button', { name: 'Profile' }).scrollIntoViewIfNeeded();
-  await capture(page, 'calculator-near-field');
+  await captureScreen(page, 'calculator-near-field');
 });
 
 test('degrees, minutes and seconds, miles and feet', async ({ page }) => {
@@ -104,14 +104,14 @@ test('degrees, minutes and seconds, miles and feet', async ({ page }) => {
   await page.getByRole('tab', { name: 'Settings' }).click();
   for (const name of ['DMS', 'miles', 'feet']) await page.getByRole('radio', { name }).click();
   await page.getByRole('tab', { name: 'Calculator' }).click();
-  await capture(page, 'calculator-dms-feet', { height: 2400 });
+  await captureScreen(page, 'calculator-dms-feet', { height: 2400 });
 });
 
 test('a stored form that cannot be read', async ({ page }) => {
   await page.addInitScript(() => localStorage.setItem('draft', '{'));
   await page.goto('/');
   await expect(page.getByText('The form you last had open could not be read')).toBeVisible();
-  await capture(page, 'calculator-storage-notice');
+  await captureScreen(page, 'calculator-storage-notice');
 });
 
 test('unexpected error', async ({ page, consoleProblems }) => {
@@ -121,7 +121,7 @@ test('unexpected error', async ({ page, consoleProblems }) => {
   await expect(page.getByText('Something went wrong')).toBeVisible();
   // Hides the error overlay of the development build.
   await page.addStyleTag({ content: 'body > :not(#root) { display: none }' });
-  await capture(page, 'error');
+  await captureScreen(page, 'error');
   // React logs every error that a boundary catches.
   consoleProblems.length = 0;
 });
@@ -129,5 +129,5 @@ test('unexpected error', async ({ page, consoleProblems }) => {
 test('unknown address', async ({ page }) => {
   await page.goto('/unknown');
   await expect(page.getByText('There is nothing at this address')).toBeVisible();
-  await capture(page, 'not-found');
+  await captureScreen(page, 'not-found');
 });

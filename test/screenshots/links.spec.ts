@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL } from '@/dev/addresses';
-import { getField, openSampleLink } from '@/test/browser/calculator';
-import { capture } from '@/test/browser/capture';
+import { captureScreen } from '@/test/browser/capture';
 import { failStorageWrites } from '@/test/browser/faults';
 import { expect, test } from '@/test/browser/fixtures';
+import { getField, openSampleLink } from '@/test/browser/steps/calculator';
 import {
   createSampleVariant,
   getButton,
@@ -13,9 +13,9 @@ import {
   seedLinks,
   seedStorage,
   swipeLeft,
-} from '@/test/browser/linkSteps';
-import { createLinkContents } from '@/test/linkFixtures';
-import { createLinkEntries, type LinkSeed } from '@/test/linkRecords';
+} from '@/test/browser/steps/links';
+import { createLinkEntries, type LinkSeed } from '@/test/fixtures/linkRecords';
+import { createLinkContents } from '@/test/fixtures/links';
 
 const HOUR_MS = 3_600_000;
 const LONG_NAME = 'Cumberland Mountain relay north – Jacksboro exchange rooftop';
@@ -47,38 +47,38 @@ test('list, swipe, menus and search', async ({ page }) => {
   await page.goto('/links');
   await expect(page.getByRole('radio', { name: 'Not checked, 1' })).toBeVisible();
   await expect(page.getByRole('progressbar')).toBeHidden();
-  await capture(page, 'links-list');
+  await captureScreen(page, 'links-list');
 
   await swipeLeft(page, getLinkRow(page, 'Quarry backhaul'));
-  await capture(page, 'links-swipe');
+  await captureScreen(page, 'links-swipe');
 
   await getButton(page, `Actions for ${LONG_NAME}`).click();
-  await capture(page, 'links-row-menu');
+  await captureScreen(page, 'links-row-menu');
   await page.getByRole('menuitem', { name: 'Delete' }).click();
-  await capture(page, 'links-delete');
+  await captureScreen(page, 'links-delete');
   await getButton(page, 'Cancel').click();
 
   await getButton(page, 'Actions for Hill–Tower').click();
   await page.getByRole('menuitem', { name: 'Rename' }).click();
   await getField(page, 'Name').fill('lake crossing');
-  await capture(page, 'links-rename');
+  await captureScreen(page, 'links-rename');
   await getButton(page, 'Cancel').click();
 
   await page.getByRole('radio', { name: /^Clear/ }).click();
   await getButton(page, 'Sort').click();
-  await capture(page, 'links-sort');
+  await captureScreen(page, 'links-sort');
   await getButton(page, 'Cancel').click();
 
   await getField(page, 'Search links').fill('harbour');
-  await capture(page, 'links-no-match');
+  await captureScreen(page, 'links-no-match');
 });
 
 test('no links', async ({ page }) => {
   await page.goto('/links');
   await expect(page.getByText(/^No saved links yet/)).toBeVisible();
-  await capture(page, 'links-empty');
+  await captureScreen(page, 'links-empty');
   await getButton(page, 'Import and export').click();
-  await capture(page, 'links-empty-menu');
+  await captureScreen(page, 'links-empty-menu');
 });
 
 test('terrain loading, canceled and offline', async ({ page }) => {
@@ -88,16 +88,16 @@ test('terrain loading, canceled and offline', async ({ page }) => {
   );
   await page.goto('/links');
   await expect(page.getByText(/4\sof\s6/)).toBeVisible();
-  await capture(page, 'links-loading');
+  await captureScreen(page, 'links-loading');
 
   await getButton(page, 'Cancel loading terrain').click();
   await expect(page.getByText(/^Terrain loading stopped/)).toBeVisible();
-  await capture(page, 'links-canceled');
+  await captureScreen(page, 'links-canceled');
 
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await getButton(page, 'Resume').click();
   await expect(page.getByText(/^Terrain is still to load/)).toBeVisible();
-  await capture(page, 'links-offline');
+  await captureScreen(page, 'links-offline');
 });
 
 test('terrain rate-limited and unavailable', async ({ page }) => {
@@ -105,12 +105,12 @@ test('terrain rate-limited and unavailable', async ({ page }) => {
   await failProfileRequests(page, 503, 'terrain_unavailable');
   await page.goto('/links');
   await expect(page.getByText(/^Terrain is unavailable/)).toBeVisible();
-  await capture(page, 'links-unavailable');
+  await captureScreen(page, 'links-unavailable');
 
   await failProfileRequests(page, 429, 'rate_limited');
   await getButton(page, 'Try again').click();
   await expect(page.getByText(/^The server asked for a pause/)).toBeVisible();
-  await capture(page, 'links-rate-limited');
+  await captureScreen(page, 'links-rate-limited');
 });
 
 test('terrain that cannot be stored', async ({ page }) => {
@@ -120,7 +120,7 @@ test('terrain that cannot be stored', async ({ page }) => {
   });
   await page.goto('/links');
   await expect(page.getByText(/^Terrain could not be stored/)).toBeVisible();
-  await capture(page, 'links-write-failed');
+  await captureScreen(page, 'links-write-failed');
 });
 
 test('verdicts being computed after a change of the k-factor', async ({ page }) => {
@@ -135,10 +135,10 @@ test('verdicts being computed after a change of the k-factor', async ({ page }) 
   await getField(page, 'k-factor').fill('1');
   await page.getByRole('tab', { name: 'Links' }).click();
   await expect(page.getByText('Checking paths…')).toBeVisible();
-  await capture(page, 'links-checking-filtered');
+  await captureScreen(page, 'links-checking-filtered');
 
   await page.getByRole('radio', { name: /^All/ }).click();
-  await capture(page, 'links-checking');
+  await captureScreen(page, 'links-checking');
 });
 
 test('the limit of 500 links', async ({ page }) => {
@@ -147,7 +147,7 @@ test('the limit of 500 links', async ({ page }) => {
   await getButton(page, 'Save').click();
   await getButton(page, 'Save link').click();
   await expect(page.getByText(/^You can keep up to 500/)).toBeVisible();
-  await capture(page, 'save-limit');
+  await captureScreen(page, 'save-limit');
 });
 
 test('unreadable record and refused upload', async ({ page }) => {
@@ -155,25 +155,25 @@ test('unreadable record and refused upload', async ({ page }) => {
   await seedStorage(page, [...entries, ['link/truncated', '{"vers']]);
   await page.goto('/links');
   await expect(getLinkRow(page, 'Ridge – Water tower')).toContainText('Clear');
-  await capture(page, 'links-unreadable');
+  await captureScreen(page, 'links-unreadable');
 });
 
 test('save sheet', async ({ page }) => {
   await seedLinks(page, LINKS.slice(1, 3));
   await openSampleLink(page);
   await getButton(page, 'Save').click();
-  await capture(page, 'save-new');
+  await captureScreen(page, 'save-new');
   await getField(page, 'Name').fill(`${LONG_NAME} 2`);
-  await capture(page, 'save-name-too-long');
+  await captureScreen(page, 'save-name-too-long');
   await getField(page, 'Name').fill('Quarry backhaul');
-  await capture(page, 'save-name-in-use');
+  await captureScreen(page, 'save-name-in-use');
   await getButton(page, 'Cancel').click();
 
   await saveDraftAs(page, LONG_NAME);
-  await capture(page, 'save-done');
+  await captureScreen(page, 'save-done');
   await expect(page.getByText(/^Saved “/)).toBeHidden();
   await getButton(page, 'Save').click();
   await failStorageWrites(page);
   await getButton(page, 'Overwrite').click();
-  await capture(page, 'save-failed');
+  await captureScreen(page, 'save-failed');
 });

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import type { DraftSite } from '@/lib/link/draftPlan';
-import { getField } from '@/test/browser/calculator';
-import { capture } from '@/test/browser/capture';
+import { captureScreen } from '@/test/browser/capture';
 import { stubPendingResponse, TERRAIN_URL_PATTERN } from '@/test/browser/faults';
 import { expect, test } from '@/test/browser/fixtures';
-import { getButton, seedSampleDraft } from '@/test/browser/linkSteps';
-import { dragMarker, getMarker, longPressMap } from '@/test/browser/mapSteps';
+import { getField } from '@/test/browser/steps/calculator';
+import { getButton, seedSampleDraft } from '@/test/browser/steps/links';
+import { dragMarker, getMarker, longPressMap } from '@/test/browser/steps/map';
 
 const LONG_NAME = 'Cumberland Mountain fire lookout, north-east leg, upper deck';
 
@@ -27,21 +27,21 @@ test('a link, its layers and its sheets', async ({ page, context }) => {
   await expect(getMarker(page, 'Site B')).not.toBeInViewport();
   await getButton(page, 'Fit to link').click();
   await expect(getMarker(page, 'Critical point')).toBeVisible();
-  await capture(page, 'map-satellite');
+  await captureScreen(page, 'map-satellite');
 
   await page.getByRole('radio', { name: 'Road' }).click();
-  await capture(page, 'map-road');
+  await captureScreen(page, 'map-road');
 
   await getMarker(page, 'Critical point').click();
-  await capture(page, 'map-critical-point');
+  await captureScreen(page, 'map-critical-point');
   await getButton(page, 'Cancel').click();
 
   await longPressMap(page, 300, 450);
-  await capture(page, 'map-long-press');
+  await captureScreen(page, 'map-long-press');
   await getButton(page, 'Cancel').click();
 
   await dragMarker(page, 'Site B', { x: -30, y: 20 });
-  await capture(page, 'map-drag-undo');
+  await captureScreen(page, 'map-drag-undo');
 });
 
 test('under a status bar and above a home indicator', async ({ page, context }) => {
@@ -49,7 +49,7 @@ test('under a status bar and above a home indicator', async ({ page, context }) 
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59, bottom: 34 } });
   await openMap(page);
   await expect(getMarker(page, 'Critical point')).toBeVisible();
-  await capture(page, 'map-safe-area');
+  await captureScreen(page, 'map-safe-area');
 });
 
 test('a blocked path with long names and a landmark', async ({ page }) => {
@@ -58,52 +58,52 @@ test('a blocked path with long names and a landmark', async ({ page }) => {
     siteB: { name: LONG_NAME, lat: 36.29, lng: -84.33 },
   });
   await expect(page.getByRole('button', { name: /Path blocked$/ })).toBeVisible();
-  await capture(page, 'map-blocked');
+  await captureScreen(page, 'map-blocked');
 
   await getMarker(page, 'Landmark A').click();
-  await capture(page, 'map-landmark-menu');
+  await captureScreen(page, 'map-landmark-menu');
 });
 
 test('a landmark that Align asked for', async ({ page }) => {
   await openMap(page, { url: '/map?landmark=A' });
   await expect(getButton(page, 'Back to Align')).toBeVisible();
-  await capture(page, 'map-landmark-request');
+  await captureScreen(page, 'map-landmark-request');
 
   await longPressMap(page, 300, 200);
   await getField(page, 'Name').fill('Church tower');
-  await capture(page, 'map-landmark-name');
+  await captureScreen(page, 'map-landmark-name');
 });
 
 test('no sites', async ({ page }) => {
   await page.goto('/map');
   await expect(page.getByText('No sites yet')).toBeVisible();
-  await capture(page, 'map-no-sites');
+  await captureScreen(page, 'map-no-sites');
 });
 
 test('one site', async ({ page }) => {
   await openMap(page, { siteB: { lat: undefined } });
   await expect(page.getByText('Now set Site B')).toBeVisible();
-  await capture(page, 'map-one-site');
+  await captureScreen(page, 'map-one-site');
 });
 
 test('sites too close', async ({ page }) => {
   await openMap(page, { siteB: { lat: 36.26673, lng: -84.16667 } });
   await expect(page.getByRole('heading', { name: 'The sites are too close' })).toBeVisible();
-  await capture(page, 'map-too-close');
+  await captureScreen(page, 'map-too-close');
 });
 
 test('location denied', async ({ page }) => {
   await openMap(page);
   await getButton(page, 'Show my position').click();
   await expect(getButton(page, 'Open settings')).toBeVisible();
-  await capture(page, 'map-location-denied');
+  await captureScreen(page, 'map-location-denied');
 });
 
 test('terrain downloading', async ({ page }) => {
   await stubPendingResponse(page, '**/profile?*');
   await openMap(page);
   await expect(page.getByText('Downloading terrain…')).toBeVisible();
-  await capture(page, 'map-downloading');
+  await captureScreen(page, 'map-downloading');
 });
 
 test('across the antimeridian, with terrain unavailable', async ({ page }) => {
@@ -113,11 +113,11 @@ test('across the antimeridian, with terrain unavailable', async ({ page }) => {
     siteB: { name: 'Des Voeux Peak', lat: -16.84, lng: -179.97 },
   });
   await expect(page.getByText('Terrain unavailable')).toBeVisible();
-  await capture(page, 'map-antimeridian');
+  await captureScreen(page, 'map-antimeridian');
 });
 
 test('no Google key', async ({ page }) => {
   await openMap(page, { url: '/map?noMapKey' });
   await expect(page.getByRole('button', { name: /Path clear$/ })).toBeVisible();
-  await capture(page, 'map-no-key');
+  await captureScreen(page, 'map-no-key');
 });

@@ -1,10 +1,10 @@
 import { API_URL } from '@/dev/addresses';
-import { fillFields } from '@/test/browser/calculator';
-import { capture } from '@/test/browser/capture';
+import { captureScreen } from '@/test/browser/capture';
 import { stubPendingResponse } from '@/test/browser/faults';
 import { test } from '@/test/browser/fixtures';
-import { getButton } from '@/test/browser/linkSteps';
-import { addTrees, getVisibleText, openSampleProfile } from '@/test/browser/pathProfile';
+import { fillFields } from '@/test/browser/steps/calculator';
+import { getButton } from '@/test/browser/steps/links';
+import { addTrees, getVisibleText, openSampleProfile } from '@/test/browser/steps/profile';
 
 const MOVED_SITE = { 'Site B longitude': '-84.13' };
 const MOVED_PROFILE_URL = `${API_URL}/profile*bLng=-84.13*`;
@@ -13,21 +13,21 @@ const WHOLE_SCREEN = { height: 1350 };
 test('clear, then marginal behind trees', async ({ page }) => {
   await openSampleProfile(page);
   await getVisibleText(page, 'Clear').waitFor();
-  await capture(page, 'profile-clear');
+  await captureScreen(page, 'profile-clear');
   await addTrees(page, '3.43', '18');
-  await capture(page, 'profile-marginal', WHOLE_SCREEN);
+  await captureScreen(page, 'profile-marginal', WHOLE_SCREEN);
   await page.getByRole('button', { name: /^Trees, 18 m/ }).click();
   await page.getByLabel('Distance from site A').fill('15');
-  await capture(page, 'profile-obstacle-sheet');
+  await captureScreen(page, 'profile-obstacle-sheet');
 });
 
 test('blocked, with a tree allowance', async ({ page }) => {
   await openSampleProfile(page, { 'Site B longitude': '-84.4' });
   await page.getByLabel('Tree allowance').fill('20');
   await getVisibleText(page, 'Blocked').waitFor();
-  await capture(page, 'profile-blocked', WHOLE_SCREEN);
+  await captureScreen(page, 'profile-blocked', WHOLE_SCREEN);
   await page.getByRole('button', { name: 'Back' }).click();
-  await capture(page, 'profile-card-blocked', WHOLE_SCREEN);
+  await captureScreen(page, 'profile-card-blocked', WHOLE_SCREEN);
 });
 
 test('lower heights, an obstacle off the path and an invalid height', async ({ page }) => {
@@ -41,9 +41,9 @@ test('lower heights, an obstacle off the path and an invalid height', async ({ p
   });
   await getButton(page, 'Profile').click();
   await getVisibleText(page, 'Clear').waitFor();
-  await capture(page, 'profile-lower', WHOLE_SCREEN);
+  await captureScreen(page, 'profile-lower', WHOLE_SCREEN);
   await page.getByLabel('Antenna A height').fill('400');
-  await capture(page, 'profile-invalid');
+  await captureScreen(page, 'profile-invalid');
 });
 
 test('a ground typed far above the terrain, for another position', async ({ page }) => {
@@ -53,38 +53,38 @@ test('a ground typed far above the terrain, for another position', async ({ page
     ...MOVED_SITE,
   });
   await getVisibleText(page, /^A site has moved/).waitFor();
-  await capture(page, 'profile-stale-ground', WHOLE_SCREEN);
+  await captureScreen(page, 'profile-stale-ground', WHOLE_SCREEN);
 });
 
 test('gaps', async ({ page }) => {
   await openSampleProfile(page, { 'Site B latitude': '36.5', 'Site B ground elevation': '600' });
   await getVisibleText(page, 'The terrain data has gaps').waitFor();
-  await capture(page, 'profile-gaps');
+  await captureScreen(page, 'profile-gaps');
 });
 
 test('loading', async ({ page }) => {
   await page.route(MOVED_PROFILE_URL, () => {});
   await openSampleProfile(page, MOVED_SITE);
-  await capture(page, 'profile-loading');
+  await captureScreen(page, 'profile-loading');
 });
 
 test('downloading, then unavailable', async ({ page }) => {
   await stubPendingResponse(page, MOVED_PROFILE_URL);
   await openSampleProfile(page, MOVED_SITE);
   await getVisibleText(page, 'Downloading terrain…').waitFor();
-  await capture(page, 'profile-downloading');
+  await captureScreen(page, 'profile-downloading');
   await page.route(MOVED_PROFILE_URL, (route) => route.abort());
   await getVisibleText(page, 'Terrain unavailable').waitFor();
-  await capture(page, 'profile-unavailable');
+  await captureScreen(page, 'profile-unavailable');
 });
 
 test('too long', async ({ page }) => {
   await openSampleProfile(page, { 'Site B longitude': '84.1275' });
-  await capture(page, 'profile-too-long');
+  await captureScreen(page, 'profile-too-long');
 });
 
 test('no sites', async ({ page }) => {
   await page.goto('/profile');
   await getVisibleText(page, 'No path yet').waitFor();
-  await capture(page, 'profile-empty');
+  await captureScreen(page, 'profile-empty');
 });

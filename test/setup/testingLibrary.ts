@@ -1,7 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import failOnConsole from 'jest-fail-on-console';
 
-import { MID_2027 } from '@/test/clock';
+import { MID_2027 } from '@/test/fixtures/clock';
 
 // @gluestack-ui/toast and nativewind import React Native's deprecated SafeAreaView.
 failOnConsole({

@@ -1,14 +1,14 @@
 import round from 'lodash/round';
 
 import { truncateAvailability } from '@/lib/availability/formatAvailability';
+import { CLEARANCE_LABELS } from '@/lib/clearance/describeClearance';
+import { getClearanceStatus } from '@/lib/clearance/pathAnalysis';
 import { normalizeAzimuthDeg } from '@/lib/geo/angles';
 import { getEntryValue } from '@/lib/input/numberEntry';
 import type { LinkAnalysis } from '@/lib/link/analyzeLink';
 import { getApplicableDatasheetGain } from '@/lib/link/antennaGain';
 import type { LinkContent } from '@/lib/link/content';
 import { SITE_IDS, type SiteId } from '@/lib/link/sites';
-import { CLEARANCE_LABELS } from '@/lib/path/describeClearance';
-import { getClearanceStatus } from '@/lib/path/pathAnalysis';
 
 /** Values by column header, in metric units whatever the settings. Nullish is an empty cell. */
 export type ColumnValues = Record<string, string | number | null | undefined>;

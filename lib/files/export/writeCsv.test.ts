@@ -3,9 +3,14 @@ import Papa from 'papaparse';
 
 import type { LinkContent } from '@/lib/link/content';
 import type { Profile } from '@/lib/terrain/profile';
-import { createAnalyzedLink, createDetailedLink, getValue, MARKUP_NAME } from '@/test/fileFixtures';
-import { changeSite, createLinkContent } from '@/test/linkFixtures';
-import { createProfile } from '@/test/pathFixtures';
+import {
+  createAnalyzedLink,
+  createDetailedLink,
+  getValue,
+  MARKUP_NAME,
+} from '@/test/fixtures/files';
+import { changeSite, createLinkContent } from '@/test/fixtures/links';
+import { createProfile } from '@/test/fixtures/path';
 
 import { parseSurveyCsv } from '../parseSurveyCsv';
 import { writeCsv } from './writeCsv';

@@ -1,6 +1,11 @@
 import type { LinkContent } from '@/lib/link/content';
-import { createAnalyzedLink, createDetailedLink, getValue, MARKUP_NAME } from '@/test/fileFixtures';
-import { changeSite } from '@/test/linkFixtures';
+import {
+  createAnalyzedLink,
+  createDetailedLink,
+  getValue,
+  MARKUP_NAME,
+} from '@/test/fixtures/files';
+import { changeSite } from '@/test/fixtures/links';
 
 import { writeKml } from './writeKml';
 import { parsePlacemarks } from '../kml/parsePlacemarks';

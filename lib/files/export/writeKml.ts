@@ -2,10 +2,10 @@ import XMLBuilder from 'fast-xml-builder';
 import omit from 'lodash/omit';
 import uniqBy from 'lodash/uniqBy';
 
+import { type ClearanceStatus, getClearanceStatus } from '@/lib/clearance/pathAnalysis';
 import { formatCompactNumber, toAsciiMinus } from '@/lib/format/numbers';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import { getSiteLabel, SITE_IDS, type SiteId } from '@/lib/link/sites';
-import { type ClearanceStatus, getClearanceStatus } from '@/lib/path/pathAnalysis';
 import { PALETTES } from '@/lib/theme/palettes';
 
 import type { AnalyzedLink } from '../analyzedLink';

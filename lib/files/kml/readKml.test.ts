@@ -1,4 +1,4 @@
-import { createKml, getValue } from '@/test/fileFixtures';
+import { createKml, getValue } from '@/test/fixtures/files';
 
 import { readKml } from './readKml';
 

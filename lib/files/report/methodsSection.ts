@@ -1,8 +1,8 @@
 import type { AboutEntry } from '@/lib/about/aboutEntry';
 import { OTHER_CREDITS, TERRAIN_CREDITS } from '@/lib/about/credits';
 import { METHODS } from '@/lib/about/methods';
+import { describeTerrainSources } from '@/lib/clearance/describeClearance';
 import { formatKFactor } from '@/lib/input/kFactor';
-import { describeTerrainSources } from '@/lib/path/describeClearance';
 import type { TerrainSource } from '@/lib/terrain/profile';
 
 import { renderSection } from './elements';

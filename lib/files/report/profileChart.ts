@@ -4,8 +4,8 @@ import {
   type ProfileChartGeometry,
   projectMarker,
 } from '@/lib/chart/profileChart';
-import { describeProfileChart } from '@/lib/path/describeClearance';
-import type { PathAnalysis } from '@/lib/path/pathAnalysis';
+import { describeProfileChart } from '@/lib/clearance/describeClearance';
+import type { PathAnalysis } from '@/lib/clearance/pathAnalysis';
 import type { DisplaySettings } from '@/lib/settings/settings';
 import { PALETTES } from '@/lib/theme/palettes';
 

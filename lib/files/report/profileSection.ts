@@ -1,15 +1,15 @@
+import { CLEARANCE_LABELS, describeClearance } from '@/lib/clearance/describeClearance';
+import {
+  type ClearanceStatus,
+  getClearanceStatus,
+  type PathAnalysis,
+} from '@/lib/clearance/pathAnalysis';
+import { listPathWarnings } from '@/lib/clearance/pathWarnings';
 import { formatPosition } from '@/lib/format/coordinates';
 import { formatCount } from '@/lib/format/count';
 import { formatCompactHeight } from '@/lib/format/figures';
 import { formatCompactNumber } from '@/lib/format/numbers';
 import { formatKFactor } from '@/lib/input/kFactor';
-import { CLEARANCE_LABELS, describeClearance } from '@/lib/path/describeClearance';
-import {
-  type ClearanceStatus,
-  getClearanceStatus,
-  type PathAnalysis,
-} from '@/lib/path/pathAnalysis';
-import { listPathWarnings } from '@/lib/path/pathWarnings';
 import type { DisplaySettings } from '@/lib/settings/settings';
 
 import {

@@ -3,9 +3,9 @@ import times from 'lodash/times';
 import type { LinkContent } from '@/lib/link/content';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import type { Profile } from '@/lib/terrain/profile';
-import { createAnalyzedLink, MARKUP_NAME } from '@/test/fileFixtures';
-import { changeSite, createLinkContent, createMeasurement } from '@/test/linkFixtures';
-import { createProfile } from '@/test/pathFixtures';
+import { createAnalyzedLink, MARKUP_NAME } from '@/test/fixtures/files';
+import { changeSite, createLinkContent, createMeasurement } from '@/test/fixtures/links';
+import { createProfile } from '@/test/fixtures/path';
 
 import { writeReport } from './writeReport';
 

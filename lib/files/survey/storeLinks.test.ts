@@ -1,7 +1,7 @@
-import { loadLinkStore } from '@/lib/storage/linkStore';
+import { loadLinkStore } from '@/lib/linkStore/linkStore';
 import { createFakeStorage } from '@/test/fakes/storage';
-import { getValue } from '@/test/fileFixtures';
-import { createLinkContent } from '@/test/linkFixtures';
+import { getValue } from '@/test/fixtures/files';
+import { createLinkContent } from '@/test/fixtures/links';
 
 import { parseSurveyCsv } from '../parseSurveyCsv';
 import { connectSites } from './connectSites';

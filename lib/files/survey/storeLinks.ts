@@ -2,7 +2,7 @@ import omit from 'lodash/omit';
 
 import { createUniqueNames } from '@/lib/link/names';
 import type { Link } from '@/lib/link/schema';
-import type { LinkStore } from '@/lib/storage/linkStore';
+import type { LinkStore } from '@/lib/linkStore/linkStore';
 import type { WriteResult } from '@/lib/storage/writeResult';
 
 import { separateDuplicates } from './duplicates';

@@ -1,4 +1,4 @@
-import { getValue } from '@/test/fileFixtures';
+import { getValue } from '@/test/fixtures/files';
 
 import { listMappingCaveats } from './columnMapping';
 import { detectMapping } from './detectMapping';

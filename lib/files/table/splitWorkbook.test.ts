@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import times from 'lodash/times';
 
-import { createWorkbook } from '@/test/fileFixtures';
+import { createWorkbook } from '@/test/fixtures/files';
 
 import { readWorkbook } from './readWorkbook';
 import { splitWorkbook } from './splitWorkbook';
