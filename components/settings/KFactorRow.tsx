@@ -50,8 +50,10 @@ export function KFactorRow(): ReactElement {
       >
         <TextField
           isLabelHidden
+          isErrorHidden
           label="k-factor"
           value={edit?.text ?? formatKFactor(kFactor)}
+          error={error ?? undefined}
           keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
           enterKeyHint="done"
           onChangeText={changeText}

@@ -12,6 +12,8 @@ export interface TextFieldProps extends TextInputProps {
   /** A unit or a counter, shown inside the frame. */
   suffix?: string;
   error?: string;
+  /** For a field too narrow for its message, which the caller then shows. */
+  isErrorHidden?: boolean;
 }
 
 export function getBorderClass(hasError: boolean, isFocused: boolean): string {
@@ -26,6 +28,7 @@ export function TextField({
   isLabelHidden = false,
   suffix = '',
   error,
+  isErrorHidden = false,
   className = '',
   onFocus,
   onBlur,
@@ -62,7 +65,7 @@ export function TextField({
           </Text>
         )}
       </View>
-      {error !== undefined && <InlineMessage tone="danger" message={error} />}
+      {error !== undefined && !isErrorHidden && <InlineMessage tone="danger" message={error} />}
     </View>
   );
 }
