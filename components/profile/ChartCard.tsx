@@ -12,7 +12,7 @@ import { describeClearance } from '@/lib/clearance/describeClearance';
 import { type ClearanceAnalysis, getClearanceStatus } from '@/lib/clearance/pathAnalysis';
 import { listPathWarnings } from '@/lib/clearance/pathWarnings';
 import { computeReadout } from '@/lib/clearance/readout';
-import { formatFrequency } from '@/lib/format/figures';
+import { bindUnitsToNumbers, formatFrequency } from '@/lib/format/figures';
 import { formatKFactor } from '@/lib/input/kFactor';
 
 import { ChartFrame } from './ChartFrame';
@@ -72,7 +72,7 @@ function ChartContent({ pathAnalysis, selectedKm, onSelect }: ChartContentProps)
           worstCaseKFactor={pathAnalysis.worstCase.kFactor}
         />
         <Text variant="detail" className={sentenceClass}>
-          {describeClearance(pathAnalysis, settings)}
+          {bindUnitsToNumbers(describeClearance(pathAnalysis, settings))}
         </Text>
         {listPathWarnings(pathAnalysis, settings).map((warning) => (
           <InlineMessage key={warning} tone="warning" icon={TriangleAlert} message={warning} />
