@@ -4,12 +4,12 @@ import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/ui/Row';
-import { useLinkAnalysis } from '@/context/analysis';
+import { useDeferredAnalysis } from '@/context/analysis';
 import { describeAvailability } from '@/lib/availability/describeAvailability';
 import { formatTargetStatus } from '@/lib/availability/formatAvailability';
 
 export function AvailabilityRow(): ReactElement {
-  const { availability } = useLinkAnalysis();
+  const { availability } = useDeferredAnalysis();
   const target = availability.annual?.target;
   return (
     <Row

@@ -5,6 +5,7 @@ import { CALCULATOR_ACTION } from '@/components/ui/navigation';
 import { StackScreen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
+import { DeferredAnalysisProvider } from '@/context/analysis';
 import { useDraft, useDraftPath } from '@/context/draft';
 import { AVAILABILITY_METHODS_TEXT } from '@/lib/availability/describeAvailability';
 import { getDraftTitle } from '@/lib/draft/draft';
@@ -22,17 +23,19 @@ export function AvailabilityScreen(): ReactElement {
   return (
     <StackScreen title="Availability" subtitle={title}>
       {path ? (
-        <ScreenScrollView>
-          <StaleClimateNotice />
-          <SummaryCard />
-          <SuggestionsCard />
-          <CapacityCard />
-          <AntennaComparisonCard />
-          <InputsCard />
-          <Text variant="label" color="muted" className="px-1">
-            {AVAILABILITY_METHODS_TEXT}
-          </Text>
-        </ScreenScrollView>
+        <DeferredAnalysisProvider>
+          <ScreenScrollView>
+            <StaleClimateNotice />
+            <SummaryCard />
+            <SuggestionsCard />
+            <CapacityCard />
+            <AntennaComparisonCard />
+            <InputsCard />
+            <Text variant="label" color="muted" className="px-1">
+              {AVAILABILITY_METHODS_TEXT}
+            </Text>
+          </ScreenScrollView>
+        </DeferredAnalysisProvider>
       ) : (
         <EmptyState
           title="No path yet"

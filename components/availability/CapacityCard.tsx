@@ -5,7 +5,7 @@ import { Card, CardHeader } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowList } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useLinkAnalysis } from '@/context/analysis';
+import { useDeferredAnalysis } from '@/context/analysis';
 import { useDraft } from '@/context/draft';
 import type { ModeAvailability } from '@/lib/availability/analyzeAvailability';
 import { formatCapacity } from '@/lib/format/figures';
@@ -61,7 +61,7 @@ function CapacityRow({
 
 export function CapacityCard(): ReactNode {
   const radioName = useDraft(({ plan }) => plan.radio?.name);
-  const { modes, fadingParameters } = useLinkAnalysis().availability;
+  const { modes, fadingParameters } = useDeferredAnalysis().availability;
   if (modes.length === 0 || !fadingParameters) return null;
   return (
     <Card variant="rows">

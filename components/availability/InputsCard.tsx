@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Row, RowList } from '@/components/ui/Row';
-import { useLinkAnalysis } from '@/context/analysis';
-import { useDraft } from '@/context/draft';
+import { useDeferredAnalysis } from '@/context/analysis';
 import { getClimateValue } from '@/lib/availability/climate';
 import { formatTarget } from '@/lib/availability/formatAvailability';
 import { formatCompactNumber } from '@/lib/format/numbers';
@@ -34,8 +33,8 @@ function summarizeClimate(plan: DraftPlan): string {
 }
 
 export function InputsCard(): ReactElement {
-  const plan = useDraft((draft) => draft.plan);
-  const analysis = useLinkAnalysis();
+  const analysis = useDeferredAnalysis();
+  const { plan } = analysis;
   const showInputSheet = useShowInputSheet();
   return (
     <Card variant="rows">

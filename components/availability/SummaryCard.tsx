@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { InlineMessage } from '@/components/ui/InlineMessage';
 import { KeyFigures } from '@/components/ui/KeyFigures';
 import { Text } from '@/components/ui/Text';
-import { useLinkAnalysis } from '@/context/analysis';
+import { useDeferredAnalysis } from '@/context/analysis';
 import { useDraft } from '@/context/draft';
 import type { AnnualAvailability } from '@/lib/availability/annualAvailability';
 import { listAvailabilityNotes } from '@/lib/availability/describeAvailability';
@@ -79,7 +79,7 @@ function ThresholdPrompt(): ReactNode {
 }
 
 export function SummaryCard(): ReactElement {
-  const analysis = useLinkAnalysis();
+  const analysis = useDeferredAnalysis();
   const { annual, status, targetPct } = analysis.availability;
   return (
     <Card>

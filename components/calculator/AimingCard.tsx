@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { RowList } from '@/components/ui/Row';
-import { useLinkAnalysis } from '@/context/analysis';
+import { useDeferredAnalysis } from '@/context/analysis';
 import { useSettings } from '@/context/settings';
 import { formatAzimuth, formatHeight, formatTilt } from '@/lib/format/figures';
 
@@ -13,7 +13,7 @@ import { ResultsHeader, SiteResultRow } from './ResultRow';
 
 export function AimingCard(): ReactElement {
   const settings = useSettings();
-  const { siteA, siteB } = useLinkAnalysis().results;
+  const { siteA, siteB } = useDeferredAnalysis().results;
   return (
     <Card variant="rows">
       <RowList>

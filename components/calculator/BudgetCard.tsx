@@ -1,28 +1,20 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AvailabilityRow } from '@/components/availability/AvailabilityRow';
 import { UnusedGainWarning } from '@/components/availability/UnusedGainWarning';
 import { Card } from '@/components/ui/Card';
 import { RowList } from '@/components/ui/Row';
-import { useLinkAnalysis } from '@/context/analysis';
-import { useDraft } from '@/context/draft';
+import { useDeferredAnalysis } from '@/context/analysis';
 import { formatFigure } from '@/lib/format/figures';
 import { formatObstructionLoss } from '@/lib/format/obstructionLoss';
 import { getEntryValue } from '@/lib/input/numberEntry';
-import type { LinkAnalysis } from '@/lib/link/analyzeLink';
-import type { DraftPlan } from '@/lib/link/draftPlan';
 
 import { LevelCaveats } from './LevelCaveats';
 import { ResultRow, ResultsHeader, SiteResultRow } from './ResultRow';
 
-interface BudgetTableProps {
-  plan: DraftPlan;
-  analysis: LinkAnalysis;
-}
-
-const BudgetTable = memo(function BudgetTable({ plan, analysis }: BudgetTableProps): ReactElement {
-  const { results, budget } = analysis;
+export function BudgetCard(): ReactElement {
+  const { plan, results, budget } = useDeferredAnalysis();
   const txPowerDbm = getEntryValue(plan.txPowerDbm);
   const extraLossDb = getEntryValue(plan.extraLossDb);
   const receivedPower = formatFigure(results.rxDbm, 'dBm');
@@ -67,11 +59,4 @@ const BudgetTable = memo(function BudgetTable({ plan, analysis }: BudgetTablePro
       </RowList>
     </Card>
   );
-});
-
-/** Deferred, so that the typed text and the key figures render before this long table. */
-export function BudgetCard(): ReactElement {
-  const plan = useDeferredValue(useDraft((draft) => draft.plan));
-  const analysis = useDeferredValue(useLinkAnalysis());
-  return <BudgetTable plan={plan} analysis={analysis} />;
 }

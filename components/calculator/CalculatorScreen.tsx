@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { DeferredAnalysisProvider } from '@/context/analysis';
 import { useDraftFormState } from '@/context/draft';
 
 import { AimingCard } from './AimingCard';
@@ -43,15 +44,17 @@ export function CalculatorScreen(): ReactElement {
   return (
     <Screen>
       <TopBar />
-      <SummarizedScrollView key={draftKey}>
-        <ProfileCard />
-        <DraftStorageNotice />
-        <SiteCard siteId="A" />
-        <SiteCard siteId="B" />
-        <RadioCard />
-        <AimingCard />
-        <BudgetCard />
-      </SummarizedScrollView>
+      <DeferredAnalysisProvider key={draftKey}>
+        <SummarizedScrollView>
+          <ProfileCard />
+          <DraftStorageNotice />
+          <SiteCard siteId="A" />
+          <SiteCard siteId="B" />
+          <RadioCard />
+          <AimingCard />
+          <BudgetCard />
+        </SummarizedScrollView>
+      </DeferredAnalysisProvider>
     </Screen>
   );
 }

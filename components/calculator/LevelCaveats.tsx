@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { InlineMessage } from '@/components/ui/InlineMessage';
-import { useLinkAnalysis } from '@/context/analysis';
+import { useDeferredAnalysis } from '@/context/analysis';
 import { listLevelCaveats } from '@/lib/link/levelCaveats';
 
 /** What the open link's "Expected on site" does not account for. */
 export function LevelCaveats({ className = '' }: { className?: string }): ReactNode {
-  const caveats = listLevelCaveats(useLinkAnalysis());
+  const caveats = listLevelCaveats(useDeferredAnalysis());
   if (caveats.length === 0) return null;
   return (
     <View className={`gap-1 ${className}`}>

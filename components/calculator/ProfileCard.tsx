@@ -13,7 +13,7 @@ import { InlineMessage } from '@/components/ui/InlineMessage';
 import { KeyFigures } from '@/components/ui/KeyFigures';
 import { LinkIllustration } from '@/components/ui/LinkIllustration';
 import { Text } from '@/components/ui/Text';
-import { useLinkAnalysis } from '@/context/analysis';
+import { useDeferredAnalysis } from '@/context/analysis';
 import { useSettings } from '@/context/settings';
 import { getClearanceStatus, type PathAnalysis } from '@/lib/clearance/pathAnalysis';
 import { SAMPLE_DRAFT } from '@/lib/draft/draft';
@@ -76,7 +76,7 @@ function PathPreview({ pathAnalysis }: { pathAnalysis: PathAnalysis | null }): R
 /** The first card of the Calculator: profile, clearance status and three key figures. */
 export function ProfileCard(): ReactElement {
   const settings = useSettings();
-  const analysis = useLinkAnalysis();
+  const analysis = useDeferredAnalysis();
   const { results, pathAnalysis } = analysis;
   const hasPath = results.distanceKm !== null;
   return (

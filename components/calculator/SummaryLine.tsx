@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ClearanceBadge } from '@/components/profile/ClearanceBadge';
 import { Figure } from '@/components/ui/Figure';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
-import { useLinkAnalysis } from '@/context/analysis';
+import { useDeferredAnalysis } from '@/context/analysis';
 import { useSettings } from '@/context/settings';
 import { getClearanceStatus } from '@/lib/clearance/pathAnalysis';
 
@@ -13,7 +13,7 @@ import { listKeyFigures } from './keyFigures';
 /** The clearance status and key figures in one line, shown once the profile card has scrolled away. */
 export function SummaryLine(): ReactElement {
   const settings = useSettings();
-  const analysis = useLinkAnalysis();
+  const analysis = useDeferredAnalysis();
   const isNarrow = useIsNarrowScreen();
   return (
     <View
