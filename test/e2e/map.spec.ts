@@ -34,11 +34,10 @@ test('check 11: dragging marker B updates its coordinates and the results', asyn
   expect(siteB.lat).toBeLessThan(36.36);
   expect(siteB.lng).toBeLessThan(-84.15);
   const expectedDistanceKm = (getDistance(SAMPLE_SITE_A, siteB) * RADIUS_RATIO) / 1000;
-  expect(await readFigure(page, /^Distance: /)).toBeCloseTo(expectedDistanceKm, 1);
-  expect(await readFigure(page, /^Azimuth A→B: /)).toBeCloseTo(
-    getGreatCircleBearing(SAMPLE_SITE_A, siteB),
-    1,
-  );
+  await expect.poll(() => readFigure(page, /^Distance: /)).toBeCloseTo(expectedDistanceKm, 1);
+  await expect
+    .poll(() => readFigure(page, /^Azimuth A→B: /))
+    .toBeCloseTo(getGreatCircleBearing(SAMPLE_SITE_A, siteB), 1);
   await expect(getField(page, 'Site B ground elevation')).toHaveValue(/\d/);
   expect(await readNumberField(page, 'Site B ground elevation')).not.toBe(initialElevationM);
 });
