@@ -26,7 +26,7 @@ async function dragAcross(
 test('a suggested height rescues a path that trees block', async ({ page }) => {
   await openSampleProfile(page);
   await addTrees(page, '3.45', '30');
-  await expect(getVisibleText(page, /^Trees at 3.45 km block the line of sight/)).toBeVisible();
+  await expect(getVisibleText(page, /^Trees at 3.45\skm block the line of sight/)).toBeVisible();
 
   await page.getByRole('button', { name: /^Raise A/ }).click();
 
